@@ -81,7 +81,9 @@ module.exports = defineConfig([
   {
     files: ["src/**/*.{ts,tsx}"],
     ignores: ["**/*.test.{ts,tsx}"],
-    rules: { "import/no-restricted-paths": ["error", { basePath: __dirname, zones: IMPORT_ZONES }] },
+    rules: {
+      "import/no-restricted-paths": ["error", { basePath: __dirname, zones: IMPORT_ZONES }],
+    },
   },
   {
     files: ["src/shared/domain/**"],
