@@ -3,6 +3,9 @@ import type { ReactElement } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
 import { mergeClasses } from "@/shared/theme/merge-classes";
+import { COMPACT_FONT_SCALE_LIMIT } from "@/shared/theme/tokens";
+
+import { type Tone, useIsInverse } from "./surface";
 
 const getTextClasses = cva("", {
   variants: {
@@ -19,22 +22,40 @@ const getTextClasses = cva("", {
       detailStrong: "font-body-strong text-[14px] leading-[20px]",
       caption: "font-body-strong text-[12px] leading-[16px]",
     },
-    tone: {
-      primary: "text-text",
-      secondary: "text-textSecondary",
-      accent: "text-accentText",
-      success: "text-success",
-      warning: "text-warning",
-      danger: "text-danger",
-    },
   },
-  defaultVariants: { variant: "body", tone: "primary" },
 });
 
-export type TextProps = NativeTextProps & VariantProps<typeof getTextClasses>;
+const toneClasses: Record<Tone, { dark: string; inverse: string }> = {
+  primary: { dark: "text-text", inverse: "text-textInverse" },
+  secondary: { dark: "text-textSecondary", inverse: "text-textInverseSecondary" },
+  accent: { dark: "text-accentText", inverse: "text-accentInverse" },
+  success: { dark: "text-success", inverse: "text-successInverse" },
+  warning: { dark: "text-warning", inverse: "text-warningInverse" },
+  danger: { dark: "text-danger", inverse: "text-dangerInverse" },
+};
 
-export function Text({ variant, tone, className, ...props }: TextProps): ReactElement {
+export interface TextProps extends NativeTextProps, VariantProps<typeof getTextClasses> {
+  tone?: Tone;
+  /** Gives all digits one width, for scores and countdowns. */
+  isTabular?: boolean;
+}
+
+export function Text({
+  variant = "body",
+  tone = "primary",
+  isTabular = false,
+  className,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const toneClass = toneClasses[tone][useIsInverse() ? "inverse" : "dark"];
+  const isLarge = variant === "hero" || variant === "display";
   return (
-    <NativeText className={mergeClasses(getTextClasses({ variant, tone }), className)} {...props} />
+    <NativeText
+      maxFontSizeMultiplier={isLarge ? COMPACT_FONT_SCALE_LIMIT : 2}
+      className={mergeClasses(getTextClasses({ variant }), toneClass, className)}
+      style={[isTabular && { fontVariant: ["tabular-nums"] }, style]}
+      {...props}
+    />
   );
 }

@@ -15,6 +15,7 @@ export const colors = {
   danger: "#FF5D60",
   surfaceInverse: "#FFFFFF",
   surfaceInverseRaised: "#F2F2F2",
+  outlineInverse: "#8A8A8A",
   textInverse: "#111111",
   textInverseSecondary: "#555555",
   accentInverse: "#7437E0",
@@ -29,6 +30,23 @@ export const colors = {
 
 export type ColorName = keyof typeof colors;
 
+export type Gradient = readonly [start: string, end: string];
+
+export const gradients = {
+  violet: ["#5B2BD1", "#E5609B"],
+  teal: ["#11707C", "#52C79A"],
+  amber: ["#B8441F", "#F2B04A"],
+  blue: ["#1F3FA8", "#6FA8FF"],
+  berry: ["#7D1A6E", "#FF8A7A"],
+  indigo: ["#2F2A7A", "#975DFF"],
+} as const satisfies Record<string, Gradient>;
+
+/** Appends an alpha channel to a `#RRGGBB` colour. `opacity` is between 0 and 1. */
+export function applyOpacity(color: string, opacity: number): string {
+  const alpha = Math.round(opacity * 255);
+  return `${color}${alpha.toString(16).padStart(2, "0")}`;
+}
+
 /** One family per weight: Android selects the system font for a weight that a family lacks. */
 export const fontFamilies = {
   display: "Unbounded_500Medium",
@@ -42,3 +60,6 @@ export const radii = { tile: 16, row: 20, card: 30, panel: 40 } as const;
 export const GUTTER = 20;
 
 export const TRANSITION_DURATION_MS = 280;
+
+/** Font scale limit for text in a fixed-size control, such as a tab or a code box. */
+export const COMPACT_FONT_SCALE_LIMIT = 1.3;

@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+
+import { mergeClasses } from "@/shared/theme/merge-classes";
+
+import { Illustration } from "./illustration";
+import type { IllustrationName } from "./illustrations";
+import { Text } from "./text";
+
+interface EmptyStateProps {
+  illustration: IllustrationName;
+  title: string;
+  /** Says what to do next. */
+  message?: string;
+  /** Actions under the message. */
+  children?: ReactNode;
+  className?: string;
+}
+
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  children,
+  className,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View
+      className={mergeClasses("grow items-center justify-center gap-2 px-gutter py-9", className)}
+    >
+      <Illustration name={illustration} />
+      <Text role="heading" variant="heading" className="mt-4 text-center">
+        {title}
+      </Text>
+      {message ? (
+        <Text tone="secondary" className="text-center">
+          {message}
+        </Text>
+      ) : null}
+      {children ? <View className="mt-4 min-w-44 gap-2">{children}</View> : null}
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, View, type ViewProps } from "react-native";
+
+import { mergeClasses } from "@/shared/theme/merge-classes";
+
+import { KeyboardFrame, ScreenFooter, useBottomPadding } from "./screen-footer";
+import { ScreenHeader, type ScreenHeaderProps } from "./screen-header";
+import { InverseSurface } from "./surface";
+
+interface TaskFrameProps extends Omit<ScreenHeaderProps, "isFrosted"> {
+  /** Fills the area above the panel and continues under its rounded corners. */
+  media: ReactNode;
+  children: ReactNode;
+  footer?: ReactNode;
+}
+
+/** Media above and a white panel below. The panel grows with its content, then scrolls. */
+export function TaskFrame({
+  media,
+  children,
+  footer,
+  ...headerProps
+}: TaskFrameProps): ReactElement {
+  const bottomPadding = useBottomPadding();
+  return (
+    <View className="flex-1 bg-background">
+      <KeyboardFrame>
+        <View pointerEvents="box-none" className="grow">
+          <View className="absolute inset-x-0 -bottom-10 top-0 overflow-hidden">{media}</View>
+          <ScreenHeader {...headerProps} isFrosted />
+        </View>
+        <InverseSurface className="min-h-[42%] shrink overflow-hidden rounded-t-panel">
+          <ScrollView keyboardShouldPersistTaps="handled">
+            <View
+              className="gap-3 px-6 pt-7"
+              style={{ paddingBottom: footer ? 12 : bottomPadding }}
+            >
+              {children}
+            </View>
+          </ScrollView>
+          {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
+        </InverseSurface>
+      </KeyboardFrame>
+    </View>
+  );
+}
+
+/** The rounded frame shared by the camera, the scanner and the photo preview. */
+export function MediaFrame({ className, ...props }: ViewProps): ReactElement {
+  return (
+    <View
+      className={mergeClasses("flex-1 overflow-hidden rounded-panel bg-surface", className)}
+      {...props}
+    />
+  );
+}

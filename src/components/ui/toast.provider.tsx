@@ -1,0 +1,110 @@
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useState,
+} from "react";
+import { AccessibilityInfo, Pressable, View } from "react-native";
+import Animated, { FadeInUp } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { GUTTER, TRANSITION_DURATION_MS } from "@/shared/theme/tokens";
+
+import { IconTile } from "./icon";
+import { noticeAppearances, type NoticeContent } from "./notice";
+import { Text } from "./text";
+
+const TOAST_DURATION_MS = 4500;
+
+export interface ToastOptions extends NoticeContent {
+  /** Runs when the toast is tapped, which also dismisses it. */
+  onPress?: () => void;
+}
+
+type ShowToast = (options: ToastOptions) => void;
+
+const ToastContext = createContext<ShowToast | null>(null);
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const [toast, setToast] = useState<ToastOptions | null>(null);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(
+      [toast.title, toast.message].filter(Boolean).join(". "),
+    );
+    const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      {toast && <Toast key={toast.message} {...toast} onDismiss={() => setToast(null)} />}
+    </ToastContext>
+  );
+}
+
+/** Returns a function that shows a banner at the top of the screen, replacing the current one. */
+export function useToast(): ShowToast {
+  const showToast = useContext(ToastContext);
+  if (!showToast) throw new Error("useToast requires a ToastProvider ancestor");
+  return showToast;
+}
+
+interface ToastProps extends ToastOptions {
+  onDismiss: () => void;
+}
+
+function Toast({
+  tone = "info",
+  title,
+  message,
+  icon,
+  onPress,
+  onDismiss,
+}: ToastProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const appearance = noticeAppearances[tone];
+  return (
+    <Animated.View
+      entering={FadeInUp.duration(TRANSITION_DURATION_MS)}
+      pointerEvents="box-none"
+      // The offset leaves the header's buttons reachable.
+      style={{
+        position: "absolute",
+        top: Math.max(insets.top, 12) + 64,
+        left: GUTTER,
+        right: GUTTER,
+      }}
+    >
+      <Pressable
+        role="button"
+        accessibilityHint={onPress ? "Opens it" : "Dismisses the message"}
+        onPress={() => {
+          onDismiss();
+          onPress?.();
+        }}
+        className="flex-row items-center gap-3 rounded-row border border-white/10 bg-surfaceRaised p-2.5 pr-4 active:opacity-90"
+      >
+        <IconTile icon={icon ?? appearance.icon} tone={appearance.tone} size={40} />
+        <View className="flex-1">
+          {title ? (
+            <Text variant="detailStrong" numberOfLines={2}>
+              {title}
+            </Text>
+          ) : null}
+          <Text
+            variant={title ? "detail" : "detailStrong"}
+            tone={title ? "secondary" : "primary"}
+            numberOfLines={4}
+          >
+            {message}
+          </Text>
+        </View>
+      </Pressable>
+    </Animated.View>
+  );
+}
