@@ -1,0 +1,72 @@
+import type { ExpoConfig } from "expo/config";
+
+const BACKGROUND_COLOR = "#111111";
+const ACCENT_COLOR = "#975DFF";
+const APPLICATION_ID = "app.waypost";
+const CAMERA_REASON = "Waypost uses the camera to take photos and scan QR codes for your tasks.";
+
+const googleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+
+const config: ExpoConfig = {
+  name: "Waypost",
+  slug: "waypost",
+  scheme: "waypost",
+  version: "1.0.0",
+  platforms: ["ios", "android"],
+  orientation: "portrait",
+  userInterfaceStyle: "dark",
+  backgroundColor: BACKGROUND_COLOR,
+  icon: "./assets/icon.png",
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSPhotoLibraryAddUsageDescription:
+        "Waypost saves the photos and QR codes that you choose to keep.",
+    },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: ACCENT_COLOR },
+    // Libraries and the template declare these permissions, but the app uses none of them.
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+    ],
+  },
+  plugins: [
+    [
+      "expo-camera",
+      { cameraPermission: CAMERA_REASON, microphonePermission: false, recordAudioAndroid: false },
+    ],
+    [
+      "expo-image-picker",
+      {
+        photosPermission: "Waypost uses the photos that you choose for tasks and for your hunts.",
+        cameraPermission: CAMERA_REASON,
+        microphonePermission: false,
+      },
+    ],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission:
+          "Waypost uses your location to guide you to a task and to check you in when you arrive.",
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ["expo-notifications", { icon: "./assets/notification-icon.png", color: ACCENT_COLOR }],
+    ["expo-secure-store", { faceIDPermission: false }],
+    [
+      "expo-splash-screen",
+      { image: "./assets/splash-icon.png", imageWidth: 160, backgroundColor: BACKGROUND_COLOR },
+    ],
+    ["react-native-maps", { androidGoogleMapsApiKey: googleMapsApiKey }],
+  ],
+  extra: { hasGoogleMapsKey: Boolean(googleMapsApiKey) },
+};
+
+export default config;
