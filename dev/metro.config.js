@@ -9,4 +9,8 @@ config.watchFolders = [rootDirectory];
 const serverDirectory = path.join(rootDirectory, "server", path.sep);
 config.resolver.blockList.push(new RegExp(`^${serverDirectory.replace(/\W/g, "\\$&")}`));
 
-module.exports = withNativeWind(config, { input: "../src/global.css", inlineRem: 16 });
+module.exports = withNativeWind(config, {
+  input: "../src/global.css",
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});
