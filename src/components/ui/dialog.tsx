@@ -1,11 +1,12 @@
 import { BlurView } from "expo-blur";
 import type { ReactElement, ReactNode } from "react";
-import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { TRANSITION_DURATION_MS } from "@/shared/theme/tokens";
 
+import { FormScrollView } from "./form-scroll-view";
 import { Illustration } from "./illustration";
 import type { IllustrationName } from "./illustrations";
 import { Overlay } from "./overlay";
@@ -55,7 +56,7 @@ export function Dialog({
               style={StyleSheet.absoluteFill}
             />
             <InverseSurface className="w-full max-w-[400px] shrink overflow-hidden rounded-card">
-              <ScrollView keyboardShouldPersistTaps="handled" bounces={false}>
+              <FormScrollView bounces={false}>
                 <View className="gap-5 px-5 pb-5 pt-7">
                   <View className="items-center gap-2">
                     {illustration && <Illustration name={illustration} size={80} />}
@@ -70,7 +71,7 @@ export function Dialog({
                   </View>
                   {children}
                 </View>
-              </ScrollView>
+              </FormScrollView>
             </InverseSurface>
           </View>
         </KeyboardFrame>

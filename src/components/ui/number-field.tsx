@@ -33,7 +33,8 @@ export function NumberField({ min, max, step = 1, ...fieldProps }: NumberFieldPr
       // The number pad has no minus key.
       keyboardType={min < 0 ? "numbers-and-punctuation" : "number-pad"}
       selectTextOnFocus
-      inputClassName="px-1 text-center font-display"
+      inputClassName="px-1 font-display"
+      style={{ textAlign: "center" }}
       left={
         <IconButton
           icon={Minus}

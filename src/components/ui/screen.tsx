@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
-import { RefreshControl, ScrollView, View } from "react-native";
+import { RefreshControl, View } from "react-native";
 
 import { mergeClasses } from "@/shared/theme/merge-classes";
 import { colors } from "@/shared/theme/tokens";
 
+import { FormScrollView } from "./form-scroll-view";
 import { KeyboardFrame, ScreenFooter } from "./screen-footer";
 import { ScreenHeader, type ScreenHeaderProps } from "./screen-header";
 import { useContentBottomInset } from "./tab-bar";
@@ -43,8 +44,7 @@ export function Screen({
       <KeyboardFrame>
         <ScreenHeader {...headerProps} />
         {layout === "scroll" ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FormScrollView
             contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 12 : bottomInset }}
             refreshControl={
               onRefresh && (
@@ -59,7 +59,7 @@ export function Screen({
             <View className={mergeClasses("grow gap-4 px-gutter pt-2", contentClassName)}>
               {children}
             </View>
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View className={mergeClasses("flex-1", contentClassName)}>{children}</View>
         )}

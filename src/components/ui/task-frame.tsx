@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, View, type ViewProps } from "react-native";
+import { View, type ViewProps } from "react-native";
 
 import { mergeClasses } from "@/shared/theme/merge-classes";
 
+import { FormScrollView } from "./form-scroll-view";
 import { KeyboardFrame, ScreenFooter, useBottomPadding } from "./screen-footer";
 import { ScreenHeader, type ScreenHeaderProps } from "./screen-header";
 import { InverseSurface } from "./surface";
@@ -30,14 +31,14 @@ export function TaskFrame({
           <ScreenHeader {...headerProps} isFrosted />
         </View>
         <InverseSurface className="min-h-[42%] shrink overflow-hidden rounded-t-panel">
-          <ScrollView keyboardShouldPersistTaps="handled">
+          <FormScrollView>
             <View
               className="gap-3 px-6 pt-7"
               style={{ paddingBottom: footer ? 12 : bottomPadding }}
             >
               {children}
             </View>
-          </ScrollView>
+          </FormScrollView>
           {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
         </InverseSurface>
       </KeyboardFrame>
