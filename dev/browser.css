@@ -11,3 +11,8 @@ body > div[style*="safe-area-inset-top"] {
 * {
   scrollbar-width: none;
 }
+
+/* View capture measures text baselines with this image, which Tailwind's reset makes a block. */
+body > div > img[src^="data:image/gif"] {
+  display: inline;
+}

@@ -1,11 +1,9 @@
-import { Onest_400Regular } from "@expo-google-fonts/onest/400Regular";
-import { Onest_500Medium } from "@expo-google-fonts/onest/500Medium";
-import { Unbounded_500Medium } from "@expo-google-fonts/unbounded/500Medium";
 import { useFonts } from "expo-font";
 import { useEffect, useRef, useState, type ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 
 import { Text } from "@/components/ui/text";
+import { fonts } from "@/shared/theme/fonts";
 
 import type { DevControls } from "../controls";
 import { Panel } from "./panel";
@@ -15,7 +13,7 @@ export const CONTROLS_READY_MESSAGE = "waypost-dev:ready";
 
 /** Shows the panel beside the app. The iframe gives the app and its modals a phone-sized window. */
 export function DesktopPreview(): ReactElement {
-  useFonts({ Onest_400Regular, Onest_500Medium, Unbounded_500Medium });
+  useFonts(fonts);
   const frameRef = useRef<HTMLIFrameElement>(null);
   const [controls, setControls] = useState<DevControls>();
 

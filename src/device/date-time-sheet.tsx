@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { Modal, Pressable, View } from "react-native";
+import { Modal, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button } from "@/components/ui/button";
@@ -13,7 +13,7 @@ interface DateTimeSheetProps {
   onCancel(): void;
 }
 
-/** The modal frame for a date-time control that has no dialog of its own. */
+/** The modal frame for iOS's wheels. Unlike `Sheet`, it has no drag gesture to compete with them. */
 export function DateTimeSheet({
   title,
   children,
@@ -25,7 +25,7 @@ export function DateTimeSheet({
   return (
     <Modal transparent animationType="fade" onRequestClose={onCancel}>
       <View className="flex-1 bg-black/60">
-        <Pressable accessible={false} focusable={false} className="flex-1" onPress={onCancel} />
+        <View className="flex-1" onTouchEnd={onCancel} />
         <View
           className="gap-4 rounded-t-card bg-surface px-5 pt-6"
           style={{ paddingBottom: Math.max(insets.bottom, GUTTER) }}
