@@ -5,7 +5,7 @@ const ACCENT_COLOR = "#975DFF";
 const APPLICATION_ID = "app.waypost";
 const CAMERA_REASON = "Waypost uses the camera to take photos and scan QR codes for your tasks.";
 
-const googleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+const googleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY as string | undefined;
 
 const config: ExpoConfig = {
   name: "Waypost",

@@ -4,13 +4,13 @@ import type { TestLoginName } from "./test-logins";
 /** The browser preview's `window.waypostDev`. It is defined once the fakes are ready. */
 export interface DevControls extends DeviceControls {
   /** Signs in as a test login and restarts the app. */
-  switchUser(displayName: TestLoginName): Promise<void>;
+  switchUser: (displayName: TestLoginName) => Promise<void>;
   /** Signs in with any credential of 64 hex digits and restarts the app. `displayName` renames the user. */
-  signIn(deviceCredential: string, displayName?: string): Promise<void>;
+  signIn: (deviceCredential: string, displayName?: string) => Promise<void>;
   /** Remounts the app, which keeps only what it has stored. */
-  restartApp(): void;
+  restartApp: () => void;
   /** Reads a file, such as a shared item's `uri`. */
-  readFileAsBase64(uri: string): Promise<string>;
+  readFileAsBase64: (uri: string) => Promise<string>;
 }
 
 declare global {

@@ -29,7 +29,7 @@ async function sendJson(
     body: JSON.stringify(body),
   });
   if (!response.ok) throw new Error(`${method} ${url} returned status ${response.status}`);
-  return response.json();
+  return (await response.json()) as object;
 }
 
 /** Stores a session from the public API, as the app's Sign-in screen does, and restarts the app. */

@@ -9,7 +9,7 @@ import { PanelDrawer } from "./panel/panel-drawer";
 import { UserSection } from "./panel/user-section";
 
 /** On a phone the adapters are real, so the panel only switches users. */
-export async function createRoot(): Promise<ComponentType> {
+export function createRoot(): ComponentType {
   const hostUri = Constants.expoConfig?.hostUri;
   if (!hostUri) throw new Error("expoConfig.hostUri is missing: start the app with npm run dev");
   const apiUrl = getDevApiUrl(new URL(`http://${hostUri}`).hostname);

@@ -10,30 +10,30 @@ import {
 /** Drives the fakes. The developer panel, Playwright and Jest all use these controls. */
 export interface DeviceControls {
   /** Also holds what the app has shared, printed, copied and displayed. */
-  getState(): DeviceState;
-  subscribe(listener: () => void): () => void;
+  getState: () => DeviceState;
+  subscribe: (listener: () => void) => () => void;
   /** Null removes the fix. Accuracy defaults to 5 m. */
-  setLocation(position: (Coordinates & Partial<Position>) | null): void;
-  setLocationServicesEnabled(isEnabled: boolean): void;
-  setPermission<Name extends keyof PermissionSettings>(
+  setLocation: (position: (Coordinates & Partial<Position>) | null) => void;
+  setLocationServicesEnabled: (isEnabled: boolean) => void;
+  setPermission: <Name extends keyof PermissionSettings>(
     name: Name,
     setting: PermissionSettings[Name],
-  ): void;
-  setOffline(isOffline: boolean): void;
-  setHasMapsKey(hasMapsKey: boolean): void;
+  ) => void;
+  setOffline: (isOffline: boolean) => void;
+  setHasMapsKey: (hasMapsKey: boolean) => void;
   /** False makes sharing behave as on Android. */
-  setCanShareImageCaption(canShareImageCaption: boolean): void;
+  setCanShareImageCaption: (canShareImageCaption: boolean) => void;
   /** Shows `payload` to the scanner that is mounted now. */
-  scanCode(payload: string): void;
+  scanCode: (payload: string) => void;
   /** Sets the gallery's next result: a URI, such as a data URI, or null to cancel. */
-  setNextImage(uri: string | null): void;
+  setNextImage: (uri: string | null) => void;
   /** Sets the image that was picked while Android had destroyed the app. */
-  setPendingImage(uri: string): void;
+  setPendingImage: (uri: string) => void;
   /** Sets the document picker's next result, or null to cancel. */
-  setNextDocument(document: { name: string; text: string } | null): void;
-  setClipboardText(text: string): void;
+  setNextDocument: (document: { name: string; text: string } | null) => void;
+  setClipboardText: (text: string) => void;
   /** Presses a displayed or scheduled notification. */
-  pressNotification(notificationId: string): void;
+  pressNotification: (notificationId: string) => void;
 }
 
 export function createDeviceControls(store: DeviceStore): DeviceControls {

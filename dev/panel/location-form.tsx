@@ -16,7 +16,7 @@ const positionSchema = z.object({
 
 interface LocationFormProps {
   initialPosition: Position;
-  onSubmit(position: z.infer<typeof positionSchema>): void;
+  onSubmit: (position: z.infer<typeof positionSchema>) => void;
 }
 
 export function LocationForm({ initialPosition, onSubmit }: LocationFormProps): ReactElement {

@@ -6,7 +6,7 @@ import { Text } from "@/components/ui/text";
 import type { DeviceState, SharedItem } from "../fakes/device-store";
 import { PanelButton, PanelSection } from "./panel-fields";
 
-function OutputRow({ text, onOpen }: { text: string; onOpen?(): void }): ReactElement {
+function OutputRow({ text, onOpen }: { text: string; onOpen?: () => void }): ReactElement {
   return (
     <View className="flex-row items-center gap-2">
       <Text selectable variant="detail" tone="secondary" className="flex-1">
@@ -27,7 +27,7 @@ function SharedItemRow({ item }: { item: SharedItem }): ReactElement {
 
 interface OutputSectionProps {
   state: DeviceState;
-  onNotificationPress(notificationId: string): void;
+  onNotificationPress: (notificationId: string) => void;
 }
 
 /** Lists what the app has passed to the system. */

@@ -25,7 +25,7 @@ interface PanelButtonProps {
   label: string;
   /** Set for a button that is one option of a radio group. */
   isChecked?: boolean;
-  onPress(): void;
+  onPress: () => void;
 }
 
 export function PanelButton({ label, isChecked, onPress }: PanelButtonProps): ReactElement {
@@ -49,7 +49,7 @@ interface PanelOptionsProps<Value> {
   /** Maps each option's label to its value. */
   options: Record<string, Value>;
   value: Value;
-  onChange(value: Value): void;
+  onChange: (value: Value) => void;
 }
 
 export function PanelOptions<Value>({
@@ -80,7 +80,7 @@ export function PanelOptions<Value>({
 interface PanelInputProps {
   label: string;
   value: string;
-  onChange(value: string): void;
+  onChange: (value: string) => void;
 }
 
 export function PanelInput({ label, value, onChange }: PanelInputProps): ReactElement {

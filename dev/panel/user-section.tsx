@@ -9,7 +9,7 @@ import { PanelButton, PanelSection } from "./panel-fields";
 export function UserSection({
   onSelect,
 }: {
-  onSelect(login: TestLogin): Promise<void>;
+  onSelect: (login: TestLogin) => Promise<void>;
 }): ReactElement {
   const [status, setStatus] = useState<{ text: string; tone: "success" | "danger" }>();
 

@@ -9,8 +9,8 @@ import { GUTTER } from "@/shared/theme/tokens";
 interface DateTimeSheetProps {
   title: string;
   children: ReactNode;
-  onConfirm(): void;
-  onCancel(): void;
+  onConfirm: () => void;
+  onCancel: () => void;
 }
 
 /** The modal frame for iOS's wheels. Unlike `Sheet`, it has no drag gesture to compete with them. */

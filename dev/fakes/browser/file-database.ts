@@ -2,9 +2,9 @@ const DATABASE_NAME = "waypost-files";
 const STORE_NAME = "files";
 
 export interface FileDatabase {
-  listFiles(): Promise<File[]>;
-  saveFile(file: File): Promise<void>;
-  deleteFile(fileName: string): Promise<void>;
+  listFiles: () => Promise<File[]>;
+  saveFile: (file: File) => Promise<void>;
+  deleteFile: (fileName: string) => Promise<void>;
 }
 
 /** Opens the IndexedDB database that keeps persisted files across page reloads. */
@@ -13,7 +13,8 @@ export async function openFileDatabase(): Promise<FileDatabase> {
     const request = indexedDB.open(DATABASE_NAME);
     request.onupgradeneeded = () => request.result.createObjectStore(STORE_NAME);
     request.onsuccess = () => resolve(request.result);
-    request.onerror = () => reject(request.error);
+    request.onerror = () =>
+      reject(new Error(`Opening ${DATABASE_NAME} failed`, { cause: request.error }));
   });
 
   function runTransaction<Result>(
@@ -23,12 +24,13 @@ export async function openFileDatabase(): Promise<FileDatabase> {
       const transaction = database.transaction(STORE_NAME, "readwrite");
       const request = createRequest(transaction.objectStore(STORE_NAME));
       transaction.oncomplete = () => resolve(request.result);
-      transaction.onabort = () => reject(transaction.error);
+      transaction.onabort = () =>
+        reject(new Error("The file transaction was aborted", { cause: transaction.error }));
     });
   }
 
   return {
-    listFiles: () => runTransaction<File[]>((store) => store.getAll()),
+    listFiles: () => runTransaction((store) => store.getAll() as IDBRequest<File[]>),
     async saveFile(file) {
       await runTransaction((store) => store.put(file, file.name));
     },

@@ -14,8 +14,8 @@ export interface Point {
 
 export interface Projection {
   pixelsPerMeter: number;
-  toPoint(coordinates: Coordinates): Point;
-  toCoordinates(point: Point): Coordinates;
+  toPoint: (coordinates: Coordinates) => Point;
+  toCoordinates: (point: Point) => Coordinates;
 }
 
 /** Creates an equirectangular projection that fits `region` inside the padding of a view. */

@@ -51,7 +51,7 @@ it("centers on request", () => {
   const ref = createRef<MapHandle>();
   render(<MapView ref={ref} accessibilityLabel="Map" />);
   ref.current?.centerOn({ lat: 10, lng: 20 });
-  expect(mockAnimateToRegion.mock.lastCall?.[0]).toMatchObject({ latitude: 10, longitude: 20 });
+  expect(mockAnimateToRegion.mock.calls).toMatchObject([[{ latitude: 10, longitude: 20 }, 280]]);
 });
 
 it("reports the pressed point", () => {

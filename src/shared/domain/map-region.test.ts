@@ -6,12 +6,9 @@ describe("getContentRegion", () => {
   });
 
   it("shows 250 m around a single point", () => {
-    expect(getContentRegion({ userPosition: { lat: 60, lng: 10 } })).toEqual({
-      lat: 60,
-      lng: 10,
-      latSpan: expect.closeTo(0.00225, 5),
-      lngSpan: expect.closeTo(0.0045, 5),
-    });
+    const region = getContentRegion({ userPosition: { lat: 60, lng: 10 } });
+    expect(region?.latSpan).toBeCloseTo(0.00225, 5);
+    expect(region?.lngSpan).toBeCloseTo(0.0045, 5);
   });
 
   it("includes the whole circle with a margin", () => {

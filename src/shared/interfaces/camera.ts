@@ -7,27 +7,27 @@ export type CameraFacing = "back" | "front";
 
 export interface CameraHandle {
   /** Resolves with the URI of a temporary JPEG. Call it only after `onReady`. */
-  capturePhoto(): Promise<string>;
+  capturePhoto: () => Promise<string>;
 }
 
 interface CameraViewProps {
   isTorchOn?: boolean;
   style?: StyleProp<ViewStyle>;
   /** Called when the camera fails to start. */
-  onError?(error: Error): void;
+  onError?: (error: Error) => void;
 }
 
 export interface CameraPreviewProps extends CameraViewProps {
   ref?: Ref<CameraHandle>;
   facing: CameraFacing;
-  onReady?(): void;
+  onReady?: () => void;
 }
 
 export interface QrScannerProps extends CameraViewProps {
   /** While true, codes in view are ignored. */
   isPaused?: boolean;
   /** Called once per scan: a code is reported again only after it has left the frame. */
-  onScan(payload: string): void;
+  onScan: (payload: string) => void;
 }
 
 /** Mount one camera view at a time, with permission granted and only on a focused screen. */

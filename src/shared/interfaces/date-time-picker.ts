@@ -4,6 +4,6 @@ export interface DateTimePickerProps {
   initialValue: Date;
   /** Android applies it to the day only, so the caller still validates the result. */
   minimumDate?: Date;
-  onConfirm(value: Date): void;
-  onCancel(): void;
+  onConfirm: (value: Date) => void;
+  onCancel: () => void;
 }

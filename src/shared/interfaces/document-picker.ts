@@ -7,5 +7,5 @@ export interface PickedDocument {
 
 export interface DocumentPicker {
   /** Resolves with null if the user cancels. */
-  pickDocument(mimeTypes: string[]): Promise<PickedDocument | null>;
+  pickDocument: (mimeTypes: string[]) => Promise<PickedDocument | null>;
 }

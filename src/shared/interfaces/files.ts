@@ -4,7 +4,7 @@ interface TransferOptions {
   token: string;
   signal?: AbortSignal;
   /** Receives a fraction from 0 to 1. Not called while the total size is unknown. */
-  onProgress?(fraction: number): void;
+  onProgress?: (fraction: number) => void;
 }
 
 export interface UploadOptions extends TransferOptions {
@@ -24,19 +24,19 @@ export interface DownloadOptions extends TransferOptions {
 
 export interface Files {
   /** Copies `sourceUri` to permanent storage. Store `fileName`: URIs change when the app updates. */
-  persistFile(sourceUri: string, fileName: string): Promise<void>;
-  getPersistedFileUri(fileName: string): string;
+  persistFile: (sourceUri: string, fileName: string) => Promise<void>;
+  getPersistedFileUri: (fileName: string) => string;
   /** Does nothing if the file is missing. */
-  deletePersistedFile(fileName: string): Promise<void>;
-  listPersistedFileNames(): Promise<string[]>;
-  readText(uri: string): Promise<string>;
+  deletePersistedFile: (fileName: string) => Promise<void>;
+  listPersistedFileNames: () => Promise<string[]>;
+  readText: (uri: string) => Promise<string>;
   /** Writes `text` to the cache directory and resolves with the file's URI. */
-  writeCacheFile(fileName: string, text: string): Promise<string>;
+  writeCacheFile: (fileName: string, text: string) => Promise<string>;
   /**
    * POSTs the file as the multipart part `file`. Resolves for every HTTP status, and rejects on a
    * network failure or an abort.
    */
-  uploadFile(options: UploadOptions): Promise<UploadResponse>;
+  uploadFile: (options: UploadOptions) => Promise<UploadResponse>;
   /** Resolves with the file's URI. Rejects on a network failure, an abort or a non-2xx status. */
-  downloadFile(options: DownloadOptions): Promise<string>;
+  downloadFile: (options: DownloadOptions) => Promise<string>;
 }

@@ -1,8 +1,8 @@
 export interface Haptics {
   /** For tab changes and reordering. */
-  playSelection(): void;
+  playSelection: () => void;
   /** For likes and the shutter. */
-  playLightImpact(): void;
-  playSuccess(): void;
-  playError(): void;
+  playLightImpact: () => void;
+  playSuccess: () => void;
+  playError: () => void;
 }

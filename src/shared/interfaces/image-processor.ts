@@ -15,7 +15,7 @@ export interface LocalImage extends ImageSize {
 /** Re-encodes images without their EXIF data and never upscales. Rejects if `uri` is no image. */
 export interface ImageProcessor {
   /** Longest edge at most 2,048 px, JPEG at 80% quality. */
-  preparePhoto(uri: string): Promise<LocalImage>;
+  preparePhoto: (uri: string) => Promise<LocalImage>;
   /** Longest edge at most 512 px, PNG with its transparency. */
-  prepareLogo(uri: string): Promise<LocalImage>;
+  prepareLogo: (uri: string) => Promise<LocalImage>;
 }

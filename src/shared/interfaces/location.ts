@@ -19,12 +19,12 @@ export interface LocationPermission extends Permission {
 
 export interface Location extends PermissionService<LocationPermission> {
   /** Reads the system-wide location switch. */
-  areServicesEnabled(): Promise<boolean>;
+  areServicesEnabled: () => Promise<boolean>;
   /** Starts high-accuracy updates, and returns a function that stops them. */
-  watchPosition(
+  watchPosition: (
     onPosition: (position: Position) => void,
     onError: (error: Error) => void,
-  ): () => void;
+  ) => () => void;
   /** Rejects if no fix arrives within `timeoutMs`. */
-  getCurrentPosition(timeoutMs: number): Promise<Position>;
+  getCurrentPosition: (timeoutMs: number) => Promise<Position>;
 }

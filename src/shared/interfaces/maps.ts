@@ -32,9 +32,9 @@ export interface MapPadding {
 
 export interface MapHandle {
   /** Moves the viewport so that the markers, the circle and the user's position are all visible. */
-  fitToContent(): void;
+  fitToContent: () => void;
   /** Centers the viewport on `center` at street level. */
-  centerOn(center: Coordinates): void;
+  centerOn: (center: Coordinates) => void;
 }
 
 /** The map fits its content when it first has any. After that, only `MapHandle` and gestures move it. */
@@ -50,8 +50,8 @@ export interface MapViewProps {
   /** False disables gestures, for a preview inside a scroll view. Defaults to true. */
   isInteractive?: boolean;
   style?: StyleProp<ViewStyle>;
-  onPress?(coordinates: Coordinates): void;
-  onMarkerPress?(markerId: string): void;
+  onPress?: (coordinates: Coordinates) => void;
+  onMarkerPress?: (markerId: string) => void;
 }
 
 export interface Maps {

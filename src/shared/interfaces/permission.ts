@@ -6,6 +6,6 @@ export interface Permission {
 
 export interface PermissionService<State extends Permission = Permission> {
   /** Reads the permission without a prompt. Read it again when the app returns to the foreground. */
-  getPermission(): Promise<State>;
-  requestPermission(): Promise<State>;
+  getPermission: () => Promise<State>;
+  requestPermission: () => Promise<State>;
 }

@@ -1,4 +1,4 @@
 export interface Printing {
   /** Renders `html` to a PDF named `fileName` in the cache directory, and resolves with its URI. */
-  createPdf(html: string, fileName: string): Promise<string>;
+  createPdf: (html: string, fileName: string) => Promise<string>;
 }

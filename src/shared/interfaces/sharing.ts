@@ -19,7 +19,7 @@ export interface SharedImage {
 export interface Sharing {
   /** False on Android, where `shareImage` drops the caption: draw it on the image beforehand. */
   canShareImageCaption: boolean;
-  shareText(text: string): Promise<void>;
-  shareFile(file: SharedFile): Promise<void>;
-  shareImage(image: SharedImage): Promise<void>;
+  shareText: (text: string) => Promise<void>;
+  shareFile: (file: SharedFile) => Promise<void>;
+  shareImage: (image: SharedImage) => Promise<void>;
 }

@@ -8,5 +8,5 @@ export interface ViewCapture {
    * Draws a mounted view to a temporary image and resolves with its URI. The view needs an opaque
    * background and `collapsable={false}`, and its images must have loaded.
    */
-  captureView(viewRef: RefObject<View | null>, mimeType: ImageMimeType): Promise<string>;
+  captureView: (viewRef: RefObject<View | null>, mimeType: ImageMimeType) => Promise<string>;
 }
