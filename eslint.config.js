@@ -86,6 +86,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // These implement asynchronous interfaces, where `async` turns a synchronous throw into a rejection.
+    files: ["src/device/**", "dev/fakes/**", "test/doubles/**"],
+    rules: { "@typescript-eslint/require-await": "off" },
+  },
+  {
     files: ["src/shared/domain/**"],
     rules: { "no-restricted-imports": ["error", "react", "react-native"] },
   },
