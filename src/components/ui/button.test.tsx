@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { fireEvent, render, screen } from "@testing-library/react-native";
 
 import { Button } from "./button";
 
@@ -18,8 +18,10 @@ describe("Button", () => {
   it("accepts another press after the first has settled", async () => {
     const onPress = jest.fn(() => Promise.resolve());
     render(<Button label="Save" onPress={onPress} />);
-    await act(async () => pressSave());
-    await act(async () => pressSave());
+    pressSave();
+    await screen.findByRole("button", { busy: false });
+    pressSave();
+    await screen.findByRole("button", { busy: false });
     expect(onPress).toHaveBeenCalledTimes(2);
   });
 

@@ -21,7 +21,7 @@ const getButtonClasses = cva(
         plain: "",
         link: "",
       },
-      size: { regular: "min-h-14 px-4", small: "min-h-11 px-4" },
+      size: { regular: "min-h-14 px-3", small: "min-h-11 px-4" },
       isInverse: { true: "" },
     },
     compoundVariants: [{ fill: "secondary", isInverse: true, className: "bg-black/10" }],

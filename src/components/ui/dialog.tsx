@@ -12,7 +12,7 @@ import type { IllustrationName } from "./illustrations";
 import { Overlay } from "./overlay";
 import { KeyboardFrame, useBottomPadding } from "./screen-footer";
 import { InverseSurface } from "./surface";
-import { Text } from "./text";
+import { TitleBlock } from "./title-block";
 
 interface DialogProps {
   isOpen: boolean;
@@ -58,16 +58,9 @@ export function Dialog({
             <InverseSurface className="w-full max-w-[400px] shrink overflow-hidden rounded-card">
               <FormScrollView bounces={false}>
                 <View className="gap-5 px-5 pb-5 pt-7">
-                  <View className="items-center gap-2">
+                  <View className="items-center gap-3">
                     {illustration && <Illustration name={illustration} size={80} />}
-                    <Text role="heading" variant="heading" className="max-w-full text-center">
-                      {title}
-                    </Text>
-                    {message ? (
-                      <Text tone="secondary" className="max-w-full text-center">
-                        {message}
-                      </Text>
-                    ) : null}
+                    <TitleBlock title={title} message={message} />
                   </View>
                   {children}
                 </View>

@@ -5,7 +5,7 @@ import { mergeClasses } from "@/shared/theme/merge-classes";
 
 import { Illustration } from "./illustration";
 import type { IllustrationName } from "./illustrations";
-import { Text } from "./text";
+import { TitleBlock } from "./title-block";
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -26,18 +26,11 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   return (
     <View
-      className={mergeClasses("grow items-center justify-center gap-2 px-gutter py-9", className)}
+      className={mergeClasses("grow items-center justify-center gap-6 px-gutter py-9", className)}
     >
       <Illustration name={illustration} />
-      <Text role="heading" variant="heading" className="mt-4 text-center">
-        {title}
-      </Text>
-      {message ? (
-        <Text tone="secondary" className="text-center">
-          {message}
-        </Text>
-      ) : null}
-      {children ? <View className="mt-4 min-w-44 gap-2">{children}</View> : null}
+      <TitleBlock title={title} message={message} />
+      {children ? <View className="min-w-44 gap-2">{children}</View> : null}
     </View>
   );
 }

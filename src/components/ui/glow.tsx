@@ -10,7 +10,7 @@ export function Glow(): ReactElement {
     <View aria-hidden pointerEvents="none" className="absolute inset-0">
       <Svg width="100%" height="100%">
         <Defs>
-          <RadialGradient id="glow" cx="50%" cy="36%" r="50%">
+          <RadialGradient id="glow" cx="50%" cy="36%" r="42%" gradientUnits="userSpaceOnUse">
             <Stop offset={0} stopColor={colors.accentFill} stopOpacity={0.55} />
             <Stop offset={1} stopColor={colors.accentFill} stopOpacity={0} />
           </RadialGradient>

@@ -17,13 +17,19 @@ export function GradientFill({ gradient }: { gradient: Gradient }): ReactElement
   );
 }
 
-/** Fades its parent into the screen background, from the fraction `start` of its height. */
-export function BackgroundFade({ start = 0.35 }: { start?: number }): ReactElement {
+/** Fades its parent into the screen background, between two fractions of its height. */
+export function BackgroundFade({
+  start = 0.35,
+  end = 1,
+}: {
+  start?: number;
+  end?: number;
+}): ReactElement {
   return (
     <LinearGradient
       pointerEvents="none"
       colors={[applyOpacity(colors.background, 0), colors.background]}
-      locations={[start, 1]}
+      locations={[start, end]}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -71,7 +71,7 @@ export function ScreenHeader({
         <View className="min-w-12 flex-row justify-end gap-2">{right}</View>
       </View>
       {subtitle ? (
-        <View className="items-center">
+        <View className="items-center pt-0.5">
           {typeof subtitle === "string" ? (
             <Text variant="detail" tone="secondary" numberOfLines={2} className="text-center">
               {subtitle}

@@ -3,7 +3,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -11,7 +11,7 @@ import { colors, radii, TRANSITION_DURATION_MS } from "@/shared/theme/tokens";
 
 import { Overlay } from "./overlay";
 import { KeyboardFrame, useBottomPadding } from "./screen-footer";
-import { Text } from "./text";
+import { TitleBlock } from "./title-block";
 
 const ANIMATION_CONFIG = { duration: TRANSITION_DURATION_MS };
 
@@ -34,35 +34,37 @@ export function Sheet({
 }: SheetProps): ReactElement | null {
   const insets = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
+  const sheetRef = useRef<BottomSheet>(null);
+
+  function handleClose(): void {
+    onClose();
+    // The parent may keep the sheet open, for example to confirm that edits are discarded.
+    sheetRef.current?.expand();
+  }
+
   if (!isOpen) return null;
   return (
     <Overlay label={title} onRequestClose={onClose}>
       <KeyboardFrame>
         <View className="flex-1">
           <BottomSheet
+            ref={sheetRef}
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
             enablePanDownToClose
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
             topInset={insets.top + 12}
             animationConfigs={ANIMATION_CONFIG}
             backdropComponent={SheetBackdrop}
             backgroundComponent={SheetBackground}
             handleComponent={SheetHandle}
-            onClose={onClose}
+            onClose={handleClose}
           >
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
               <View className="gap-5 px-gutter pt-2" style={{ paddingBottom: bottomPadding }}>
-                <View className="gap-1.5">
-                  <Text role="heading" variant="heading" numberOfLines={3} className="text-center">
-                    {title}
-                  </Text>
-                  {message ? (
-                    <Text tone="secondary" className="text-center">
-                      {message}
-                    </Text>
-                  ) : null}
-                </View>
+                <TitleBlock title={title} message={message} />
                 {children}
               </View>
             </BottomSheetScrollView>

@@ -6,9 +6,9 @@ import { COMPACT_FONT_SCALE_LIMIT } from "@/shared/theme/tokens";
 import { useIsInverse } from "./surface";
 import { Text } from "./text";
 
-/** Joins its `StatTile` children into one rounded block. */
+/** Joins its `StatTile` children into one rounded block. Tiles that do not fit wrap. */
 export function StatTiles({ children }: { children: ReactNode }): ReactElement {
-  return <View className="flex-row gap-1 overflow-hidden rounded-card">{children}</View>;
+  return <View className="flex-row flex-wrap gap-1 overflow-hidden rounded-card">{children}</View>;
 }
 
 interface StatTileProps {
@@ -23,7 +23,7 @@ interface StatTileProps {
 export function StatTile({ value, suffix, label, children }: StatTileProps): ReactElement {
   const fillClass = useIsInverse() ? "bg-surfaceInverseRaised" : "bg-surface";
   return (
-    <View className={`shrink grow basis-16 rounded-md py-4 pl-5 pr-3 ${fillClass}`}>
+    <View className={`min-w-[30%] max-w-full grow rounded-md p-4 ${fillClass}`}>
       <View className="flex-row flex-wrap items-baseline gap-x-1">
         <Text
           variant="title"
@@ -45,7 +45,7 @@ export function StatTile({ value, suffix, label, children }: StatTileProps): Rea
           {label}
         </Text>
       ) : null}
-      {children ? <View className="pr-2 pt-2">{children}</View> : null}
+      {children ? <View className="pt-2">{children}</View> : null}
     </View>
   );
 }

@@ -35,7 +35,7 @@ export function TabBar<Value extends string>({
       className="absolute inset-x-0 bottom-0 px-gutter pt-5"
       style={{ paddingBottom: Math.max(insets.bottom, 16) }}
     >
-      <BackgroundFade start={0} />
+      <BackgroundFade start={0} end={0.7} />
       <View
         role="tablist"
         className="flex-row rounded-full border border-white/10 bg-surface p-1.5"
