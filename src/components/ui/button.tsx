@@ -11,7 +11,7 @@ import { Text } from "./text";
 type ButtonVariant = "primary" | "secondary" | "danger" | "plain" | "link";
 
 const getButtonClasses = cva(
-  "grow flex-row items-center justify-center gap-2 rounded-full py-2 active:opacity-80",
+  "flex-row items-center justify-center gap-2 rounded-full py-2 active:opacity-80",
   {
     variants: {
       fill: {

@@ -56,7 +56,7 @@ export function Dialog({
               style={StyleSheet.absoluteFill}
             />
             <InverseSurface className="w-full max-w-[400px] shrink overflow-hidden rounded-card">
-              <FormScrollView bounces={false}>
+              <FormScrollView bounces={false} style={{ flexGrow: 0 }}>
                 <View className="gap-5 px-5 pb-5 pt-7">
                   <View className="items-center gap-3">
                     {illustration && <Illustration name={illustration} size={80} />}

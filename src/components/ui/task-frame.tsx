@@ -30,8 +30,8 @@ export function TaskFrame({
           <View className="absolute inset-x-0 -bottom-10 top-0 overflow-hidden">{media}</View>
           <ScreenHeader {...headerProps} isFrosted />
         </View>
-        <InverseSurface className="min-h-[42%] shrink overflow-hidden rounded-t-panel">
-          <FormScrollView>
+        <InverseSurface className="min-h-[42%] shrink justify-between overflow-hidden rounded-t-panel">
+          <FormScrollView style={{ flexGrow: 0 }}>
             <View
               className="gap-3 px-6 pt-7"
               style={{ paddingBottom: footer ? 12 : bottomPadding }}
