@@ -1,0 +1,89 @@
+-- Up Migration
+
+CREATE TABLE photos (
+  id uuid PRIMARY KEY,
+  hunt_id uuid NOT NULL REFERENCES hunts ON DELETE CASCADE,
+  participant_id uuid NOT NULL REFERENCES participants ON DELETE CASCADE,
+  task_id uuid REFERENCES tasks ON DELETE SET NULL,
+  storage_key uuid NOT NULL UNIQUE REFERENCES media,
+  caption text CHECK (char_length(caption) BETWEEN 1 AND 500),
+  like_count integer NOT NULL DEFAULT 0 CHECK (like_count >= 0),
+  hidden boolean NOT NULL DEFAULT false,
+  created_at timestamptz(3) NOT NULL
+);
+CREATE INDEX ON photos (hunt_id, created_at, id);
+CREATE INDEX ON photos (participant_id, created_at, id);
+CREATE INDEX ON photos (task_id);
+
+CREATE TABLE likes (
+  photo_id uuid NOT NULL REFERENCES photos ON DELETE CASCADE,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  created_at timestamptz(3) NOT NULL,
+  PRIMARY KEY (photo_id, user_id)
+);
+CREATE INDEX ON likes (user_id);
+
+CREATE TABLE comments (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  photo_id uuid NOT NULL REFERENCES photos ON DELETE CASCADE,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  client_id uuid NOT NULL,
+  body text NOT NULL CHECK (char_length(body) BETWEEN 1 AND 500),
+  hidden boolean NOT NULL DEFAULT false,
+  created_at timestamptz(3) NOT NULL,
+  UNIQUE (user_id, client_id)
+);
+CREATE INDEX ON comments (photo_id, created_at, id);
+
+CREATE TABLE completions (
+  id uuid PRIMARY KEY,
+  -- The order received, which decides the teammate whose completion carries the points.
+  sequence_number bigint GENERATED ALWAYS AS IDENTITY,
+  hunt_id uuid NOT NULL,
+  task_id uuid NOT NULL,
+  participant_id uuid NOT NULL REFERENCES participants ON DELETE CASCADE,
+  -- A copy of the participant's competitor_id, for aggregation.
+  competitor_id uuid NOT NULL,
+  -- The competitor's version at which this row last changed; live updates read the newer rows.
+  competitor_version integer NOT NULL,
+  client_id uuid NOT NULL,
+  points_awarded integer NOT NULL CHECK (points_awarded >= 0),
+  -- Set only on the completion that carries the task's points: the competitor's earliest
+  -- completed_at for the task.
+  scored_at timestamptz(3),
+  photo_id uuid REFERENCES photos ON DELETE SET NULL,
+  answer text,
+  lat double precision,
+  lng double precision,
+  accuracy_m double precision,
+  is_location_mocked boolean NOT NULL DEFAULT false,
+  completed_at timestamptz(3) NOT NULL,
+  received_at timestamptz(3) NOT NULL,
+  FOREIGN KEY (task_id, hunt_id) REFERENCES tasks (id, hunt_id) ON DELETE CASCADE,
+  UNIQUE (participant_id, client_id),
+  UNIQUE (task_id, participant_id),
+  CHECK (completed_at <= received_at)
+);
+CREATE INDEX ON completions (competitor_id, task_id);
+CREATE INDEX ON completions (photo_id) WHERE photo_id IS NOT NULL;
+
+-- Wrong answers, kept so that a corrected question can credit them.
+CREATE TABLE answer_attempts (
+  participant_id uuid NOT NULL REFERENCES participants ON DELETE CASCADE,
+  client_id uuid NOT NULL,
+  task_id uuid NOT NULL REFERENCES tasks ON DELETE CASCADE,
+  answer text NOT NULL,
+  normalized_answer text NOT NULL,
+  attempted_at timestamptz(3) NOT NULL,
+  received_at timestamptz(3) NOT NULL,
+  PRIMARY KEY (participant_id, client_id)
+);
+CREATE INDEX ON answer_attempts (task_id);
+
+-- Every use of a media key. It decides who may read a file, and which files are unused.
+CREATE VIEW media_references (key, kind, hunt_id, is_hidden) AS
+SELECT avatar_key, 'avatar', NULL::uuid, false FROM users WHERE avatar_key IS NOT NULL
+UNION ALL SELECT logo_key, 'branding', id, false FROM hunts WHERE logo_key IS NOT NULL
+UNION ALL SELECT background_key, 'branding', id, false FROM hunts WHERE background_key IS NOT NULL
+UNION ALL SELECT image_key, 'reward', hunt_id, false FROM rewards WHERE image_key IS NOT NULL
+UNION ALL SELECT storage_key, 'photo', hunt_id, hidden FROM photos;

@@ -1,0 +1,64 @@
+import { config as loadEnvironmentFile } from "dotenv";
+import { Type } from "typebox";
+import { Value } from "typebox/value";
+
+/** A failure at start-up that one line explains to the operator. */
+export class StartupError extends Error {}
+
+const Environment = Type.Object({
+  DATABASE_URL: Type.String({ pattern: "^postgres(ql)?://" }),
+  DATABASE_POOL_SIZE: Type.Integer({ minimum: 2, maximum: 500, default: 10 }),
+  HOST: Type.String({ minLength: 1, default: "127.0.0.1" }),
+  PORT: Type.Integer({ minimum: 0, maximum: 65_535, default: 3000 }),
+  MEDIA_DIRECTORY: Type.String({ minLength: 1, default: "media" }),
+  CORS_ORIGINS: Type.String({ default: "" }),
+  TRUSTED_PROXIES: Type.String({ default: "" }),
+  LOG_LEVEL: Type.Enum(["silent", "error", "warn", "info", "debug"], { default: "info" }),
+});
+
+export interface Config {
+  databaseUrl: string;
+  databasePoolSize: number;
+  host: string;
+  port: number;
+  mediaDirectory: string;
+  corsOrigins: string[];
+  trustedProxies: string[];
+  logLevel: string;
+}
+
+function splitList(text: string): string[] {
+  return text
+    .split(",")
+    .map((item) => item.trim())
+    .filter(Boolean);
+}
+
+export function parseConfig(variables: NodeJS.ProcessEnv): Config {
+  if (!variables.DATABASE_URL) {
+    throw new StartupError(
+      "DATABASE_URL is not set. Set it to your PostgreSQL address, such as postgres://USER:PASSWORD@HOST:5432/waypost",
+    );
+  }
+  const environment = Value.Convert(Environment, Value.Default(Environment, { ...variables }));
+  if (!Value.Check(Environment, environment)) {
+    const [error] = Value.Errors(Environment, environment);
+    throw new StartupError(`${error?.instancePath.slice(1) ?? ""} ${error?.message ?? ""}`);
+  }
+  return {
+    databaseUrl: environment.DATABASE_URL,
+    databasePoolSize: environment.DATABASE_POOL_SIZE,
+    host: environment.HOST,
+    port: environment.PORT,
+    mediaDirectory: environment.MEDIA_DIRECTORY,
+    corsOrigins: splitList(environment.CORS_ORIGINS),
+    trustedProxies: splitList(environment.TRUSTED_PROXIES),
+    logLevel: environment.LOG_LEVEL,
+  };
+}
+
+/** Reads the environment, with `.env` in the working directory as the fallback. */
+export function loadConfig(): Config {
+  loadEnvironmentFile({ quiet: true });
+  return parseConfig(process.env);
+}

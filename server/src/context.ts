@@ -1,0 +1,50 @@
+import { type Logger, pino } from "pino";
+
+import type { Config } from "./config.js";
+import { createDatabase } from "./repositories/database.js";
+import { JobQueue } from "./repositories/job-queue.js";
+import { SignalBus } from "./repositories/signal-bus.js";
+import { createDiskStorage } from "./storage/disk-storage.js";
+import type { Clock, Context } from "./usecases/context.js";
+import { createRateLimiters } from "./usecases/rate-limits.js";
+
+const systemClock: Clock = { getTime: () => new Date() };
+
+/** Creates the services without connecting to anything. */
+export function createContext(
+  config: Config,
+  { clock = systemClock, logger = createLogger(config) }: { clock?: Clock; logger?: Logger } = {},
+): Context {
+  const database = createDatabase({
+    databaseUrl: config.databaseUrl,
+    poolSize: config.databasePoolSize,
+    onConnectionError: (error) => logger.warn({ err: error }, "A database connection failed"),
+  });
+  return {
+    clock,
+    database,
+    jobs: new JobQueue(database, (error) => logger.error({ err: error }, "The job queue failed")),
+    logger,
+    mediaStorage: createDiskStorage(config.mediaDirectory),
+    rateLimiters: createRateLimiters(database),
+    signals: new SignalBus(database, config.databaseUrl, (error) => {
+      logger.warn({ err: error }, "The signal bus failed");
+    }),
+  };
+}
+
+function createLogger({ logLevel }: Config): Logger {
+  // A PostgreSQL error's detail quotes row values, and its client holds the password.
+  return pino({ level: logLevel, redact: { paths: ["err.detail", "err.client"], remove: true } });
+}
+
+export async function startContext({ signals, jobs }: Context): Promise<void> {
+  await signals.listen();
+  await jobs.start();
+}
+
+export async function closeContext({ signals, jobs, database }: Context): Promise<void> {
+  await jobs.close();
+  await signals.close();
+  await database.close();
+}

@@ -1,0 +1,16 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export function addMilliseconds(time: Date, durationMs: number): Date {
+  return new Date(time.getTime() + durationMs);
+}
+
+export function getEarlierTime(first: Date, second: Date): Date {
+  return first <= second ? first : second;
+}
+
+export function getLaterTime(first: Date, second: Date): Date {
+  return first >= second ? first : second;
+}

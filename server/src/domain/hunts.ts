@@ -1,0 +1,119 @@
+import { addMilliseconds, DAY_MS, getEarlierTime, getLaterTime } from "./durations.js";
+import { DomainError } from "./errors.js";
+
+export const HUNT_STATUSES = ["draft", "launched", "archived"] as const;
+
+/**
+ * The state of a hunt's rank rewards: `pending` until the end, then `provisional` until the
+ * completion deadline, then `final`. A late completion makes provisional winners `outdated`.
+ */
+export const WINNERS_STATUSES = ["pending", "provisional", "outdated", "final"] as const;
+export type WinnersStatus = (typeof WINNERS_STATUSES)[number];
+
+export interface HuntSchedule {
+  status: (typeof HUNT_STATUSES)[number];
+  startsAt: Date;
+  endsAt: Date;
+}
+
+export interface Hunt extends HuntSchedule {
+  id: string;
+  ownerId: string | null;
+  title: string;
+  description: string;
+  logoKey: string | null;
+  backgroundKey: string | null;
+  joinCode: string | null;
+  teamMode: boolean;
+  participantCount: number;
+  winnersStatus: WinnersStatus;
+  createdAt: Date;
+}
+
+export interface HuntSummary extends Hunt {
+  taskCount: number;
+  totalPoints: number;
+  rewardCount: number;
+  hasCompletions: boolean;
+}
+
+export interface HuntRoles {
+  isOrganizer: boolean;
+  isParticipant: boolean;
+}
+
+export type HuntView = HuntSummary & HuntRoles;
+
+/** Returns the hunt as a member with `roles` sees it: only organizers receive the join code. */
+export function toHuntView(hunt: HuntSummary, { isOrganizer, isParticipant }: HuntRoles): HuntView {
+  return { ...hunt, joinCode: isOrganizer ? hunt.joinCode : null, isOrganizer, isParticipant };
+}
+
+/** Returns the last instant at which a completion made before the end is still accepted. */
+export function getCompletionDeadline({ endsAt }: Pick<HuntSchedule, "endsAt">): Date {
+  return addMilliseconds(endsAt, DAY_MS);
+}
+
+export function assertTimeWindow({ startsAt, endsAt }: HuntSchedule): void {
+  if (endsAt <= startsAt) {
+    throw new DomainError("invalid_time_window", "endsAt must be later than startsAt");
+  }
+}
+
+export function assertNotArchived(hunt: HuntSchedule): void {
+  if (hunt.status === "archived") throw new DomainError("hunt_archived", "The hunt is archived");
+}
+
+export function assertLaunched(hunt: HuntSchedule): void {
+  if (hunt.status === "draft") throw new DomainError("hunt_not_launched", "The hunt is a draft");
+}
+
+export function assertNotEnded({ endsAt }: HuntSchedule, time: Date): void {
+  if (time >= endsAt) {
+    throw new DomainError("hunt_ended", `The hunt ended at ${endsAt.toISOString()}`);
+  }
+}
+
+export function assertEnded(hunt: HuntSchedule, now: Date): void {
+  assertLaunched(hunt);
+  if (now < hunt.endsAt) {
+    throw new DomainError("hunt_not_ended", `The hunt ends at ${hunt.endsAt.toISOString()}`);
+  }
+}
+
+/** Asserts that the hunt is launched and has not ended; it need not have started. */
+export function assertOpen(hunt: HuntSchedule, now: Date): void {
+  assertLaunched(hunt);
+  assertNotEnded(hunt, now);
+}
+
+interface CompletionTimes {
+  /** The time that the phone reports. */
+  completedAt: Date;
+  receivedAt: Date;
+  joinedAt: Date;
+}
+
+/** Returns the `completedAt` to store, or throws if the hunt was not playable at that time. */
+export function resolveCompletedAt(hunt: HuntSchedule, times: CompletionTimes): Date {
+  const completedAt = getEarlierTime(times.completedAt, times.receivedAt);
+  assertOpen(hunt, completedAt);
+  if (completedAt < hunt.startsAt) {
+    throw new DomainError("hunt_not_started", `The hunt starts at ${hunt.startsAt.toISOString()}`);
+  }
+  const deadline = getCompletionDeadline(hunt);
+  if (times.receivedAt > deadline) {
+    throw new DomainError(
+      "completion_deadline_exceeded",
+      `Completions were accepted until ${deadline.toISOString()}`,
+    );
+  }
+  // joinedAt can come from another server process, whose clock may be slightly ahead.
+  return getEarlierTime(getLaterTime(completedAt, times.joinedAt), times.receivedAt);
+}
+
+/** Returns the status that freshly computed rank rewards have at `now`. */
+export function getDueWinnersStatus(hunt: HuntSchedule, now: Date): WinnersStatus {
+  if (hunt.status === "draft" || now < hunt.endsAt) return "pending";
+  return now > getCompletionDeadline(hunt) ? "final" : "provisional";
+}

@@ -1,0 +1,11 @@
+/** Limits that are not a property of one request field. The OpenAPI file lists them as `x-limits`. */
+export const LIMITS = {
+  tasksPerHunt: 200,
+  participantsPerHunt: 5000,
+  rewardsPerHunt: 20,
+  uploadBytes: 10 * 1024 * 1024,
+  uploadPixels: 50_000_000,
+  imageEdgePixels: 2048,
+  accuracyAllowanceM: 50,
+  liveLeaderboardRows: 50,
+} as const;

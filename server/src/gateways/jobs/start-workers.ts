@@ -1,0 +1,14 @@
+import type { Context } from "../../usecases/context.js";
+import { removeExpiredUploads } from "../../usecases/media/remove-media.js";
+import { settleDueWinners } from "../../usecases/rewards/winners.js";
+
+const EVERY_MINUTE = "* * * * *";
+const EVERY_HOUR = "0 * * * *";
+
+export async function startWorkers(context: Context): Promise<void> {
+  // Each hunt enqueues this job for its exact times; the schedule covers a failed enqueue.
+  await context.jobs.addWorker("settle-winners", EVERY_MINUTE, () => settleDueWinners(context));
+  await context.jobs.addWorker("remove-unused-media", EVERY_HOUR, () =>
+    removeExpiredUploads(context),
+  );
+}

@@ -1,0 +1,29 @@
+import type { Context } from "../../usecases/context.js";
+import { addEventRoutes } from "../ws/routes.js";
+import type { Api } from "./api.js";
+import { requireAuthentication } from "./plugins/authentication.js";
+import { applyDeclaredStatus } from "./plugins/success-status.js";
+import { addHealthRoutes } from "./routes/health.js";
+import { addHuntRoutes } from "./routes/hunts.js";
+import { addMediaRoutes } from "./routes/media.js";
+import { addParticipantRoutes } from "./routes/participants.js";
+import { addRewardRoutes } from "./routes/rewards.js";
+import { addScoreRoutes } from "./routes/scores.js";
+import { addTaskRoutes } from "./routes/tasks.js";
+import { addUserRoutes } from "./routes/users.js";
+
+/** Adds every route under the API prefix. */
+export function registerApi(api: Api, context: Context): void {
+  requireAuthentication(api, context);
+  applyDeclaredStatus(api);
+
+  addEventRoutes(api, context);
+  addHealthRoutes(api, context);
+  addHuntRoutes(api, context);
+  addMediaRoutes(api, context);
+  addParticipantRoutes(api, context);
+  addRewardRoutes(api, context);
+  addScoreRoutes(api, context);
+  addTaskRoutes(api, context);
+  addUserRoutes(api, context);
+}

@@ -1,0 +1,74 @@
+import type { Context } from "../../../usecases/context.js";
+import { createTask, editTask, moveTask, removeTask } from "../../../usecases/tasks/edit-tasks.js";
+import { getTaskImpact, listHuntTasks } from "../../../usecases/tasks/read-tasks.js";
+import { createPage, HuntParams, NoContent } from "../../schemas/common.js";
+import {
+  CreateTaskRequest,
+  MoveTaskRequest,
+  Task,
+  TaskImpact,
+  TaskParams,
+  UpdateTaskRequest,
+} from "../../schemas/tasks.js";
+import type { Api } from "../api.js";
+
+export function addTaskRoutes(api: Api, context: Context): void {
+  api.get(
+    "/hunts/:huntId/tasks",
+    {
+      schema: { operationId: "listTasks", params: HuntParams, response: { 200: createPage(Task) } },
+    },
+    ({ actor, params }) => listHuntTasks(context, actor, params.huntId),
+  );
+
+  api.post(
+    "/hunts/:huntId/tasks",
+    {
+      schema: {
+        operationId: "createTask",
+        params: HuntParams,
+        body: CreateTaskRequest,
+        response: { 201: Task },
+      },
+    },
+    ({ actor, params, body }) => createTask(context, actor, params.huntId, body),
+  );
+
+  api.patch(
+    "/tasks/:taskId",
+    {
+      schema: {
+        operationId: "updateTask",
+        params: TaskParams,
+        body: UpdateTaskRequest,
+        response: { 200: Task },
+      },
+    },
+    ({ actor, params, body }) => editTask(context, actor, params.taskId, body),
+  );
+
+  api.delete(
+    "/tasks/:taskId",
+    { schema: { operationId: "deleteTask", params: TaskParams, response: { 204: NoContent } } },
+    ({ actor, params }) => removeTask(context, actor, params.taskId),
+  );
+
+  api.put(
+    "/tasks/:taskId/order",
+    {
+      schema: {
+        operationId: "moveTask",
+        params: TaskParams,
+        body: MoveTaskRequest,
+        response: { 200: createPage(Task) },
+      },
+    },
+    ({ actor, params, body }) => moveTask(context, actor, params.taskId, body.order),
+  );
+
+  api.get(
+    "/tasks/:taskId/impact",
+    { schema: { operationId: "getTaskImpact", params: TaskParams, response: { 200: TaskImpact } } },
+    ({ actor, params }) => getTaskImpact(context, actor, params.taskId),
+  );
+}

@@ -1,0 +1,83 @@
+import { type Static, type TLiteral, type TObject, type TProperties, Type } from "typebox";
+
+import { Id } from "../../domain/value-schemas.js";
+import { makeNullable } from "./common.js";
+import { ProgressCompletion } from "./completions.js";
+import { Hunt } from "./hunts.js";
+import { LeaderboardEntry, Standing } from "./leaderboard.js";
+import { Team } from "./participants.js";
+import { Reward, RewardGrant } from "./rewards.js";
+import { Task } from "./tasks.js";
+
+function createMessage<const Name extends string, Properties extends TProperties>(
+  type: Name,
+  description: string,
+  properties: Properties,
+): TObject<{ type: TLiteral<Name> } & Properties> {
+  return Type.Object({ type: Type.Literal(type), ...properties }, { description });
+}
+
+export const ClientMessage = Type.Union(
+  [
+    createMessage("authenticate", "The first message. An invalid token closes with code 4401.", {
+      token: Type.String({ maxLength: 200 }),
+    }),
+    createMessage("subscribe", "Starts a hunt's events.", { huntId: Id }),
+    createMessage("unsubscribe", "Stops a hunt's events.", { huntId: Id }),
+    createMessage("ping", "The client's heartbeat.", {}),
+  ],
+  { title: "ClientMessage" },
+);
+export type ClientMessage = Static<typeof ClientMessage>;
+
+export const ServerMessage = Type.Union(
+  [
+    createMessage("authenticated", "The token is valid.", {}),
+    createMessage("pong", "Answers a ping.", {
+      serverTime: Type.Integer({ description: "Epoch milliseconds." }),
+    }),
+    createMessage(
+      "subscribed",
+      "Events are complete from here on, so the client refetches. Repeated whenever some may have been missed.",
+      { huntId: Id },
+    ),
+    createMessage("unsubscribed", "The client asked for it, or is not or no longer a member.", {
+      huntId: Id,
+    }),
+    createMessage("hunt", "The hunt changed.", { huntId: Id, hunt: Hunt }),
+    createMessage("tasks", "Tasks were added, changed, moved or deleted.", {
+      huntId: Id,
+      items: Type.Array(Task),
+      removedIds: Type.Array(Id),
+    }),
+    createMessage("rewards", "Rewards changed. Lists all of them.", {
+      huntId: Id,
+      items: Type.Array(Reward),
+    }),
+    createMessage(
+      "progress",
+      "Lists new and changed completions, and all of the player's grants.",
+      {
+        huntId: Id,
+        score: Type.Integer(),
+        team: makeNullable(Team),
+        completions: Type.Array(ProgressCompletion),
+        grants: Type.Array(RewardGrant),
+      },
+    ),
+    createMessage(
+      "leaderboard",
+      "Changes to the top rows; a missing field is unchanged. To apply them, drop the rows named in removedIds and entries, insert entries at their ranks, and renumber. A snapshot follows each subscribed message and replaces all top rows.",
+      {
+        huntId: Id,
+        isSnapshot: Type.Optional(Type.Boolean()),
+        entries: Type.Optional(Type.Array(LeaderboardEntry)),
+        removedIds: Type.Optional(Type.Array(Id)),
+        rankedCount: Type.Optional(Type.Integer()),
+        own: Type.Optional(Standing),
+      },
+    ),
+  ],
+  { title: "ServerMessage" },
+);
+export type ServerMessage = Static<typeof ServerMessage>;

@@ -1,0 +1,67 @@
+import { Type } from "typebox";
+
+import { HUNT_STATUSES, WINNERS_STATUSES } from "../../domain/hunts.js";
+import {
+  createOptionalText,
+  createRequiredText,
+  Id,
+  TimeText,
+} from "../../domain/value-schemas.js";
+import { createBody, createEnum, makeNullable, PAGE_PARAMETERS, Time } from "./common.js";
+
+const PUBLIC_FIELDS = {
+  id: Id,
+  title: Type.String(),
+  description: Type.String(),
+  startsAt: Time,
+  endsAt: Time,
+  logoKey: makeNullable(Id),
+  backgroundKey: makeNullable(Id),
+  status: createEnum("HuntStatus", HUNT_STATUSES),
+  teamMode: Type.Boolean(),
+  taskCount: Type.Integer(),
+  totalPoints: Type.Integer(),
+  participantCount: Type.Integer(),
+};
+
+export const Hunt = Type.Object(
+  {
+    ...PUBLIC_FIELDS,
+    ownerId: makeNullable(Id),
+    joinCode: makeNullable(
+      Type.String({ description: "Null for players, and before the launch." }),
+    ),
+    rewardCount: Type.Integer(),
+    hasCompletions: Type.Boolean(),
+    winnersStatus: createEnum("WinnersStatus", WINNERS_STATUSES),
+    isOrganizer: Type.Boolean(),
+    isParticipant: Type.Boolean(),
+    createdAt: Time,
+  },
+  { title: "Hunt" },
+);
+
+export const HuntPreview = Type.Object(
+  { ...PUBLIC_FIELDS, hasJoined: Type.Boolean() },
+  { title: "HuntPreview" },
+);
+
+export const CreateHuntRequest = createBody("CreateHuntRequest", {
+  title: createRequiredText(80),
+  description: Type.Optional(createOptionalText(1000)),
+  startsAt: TimeText,
+  endsAt: TimeText,
+  teamMode: Type.Optional(Type.Boolean()),
+  logoKey: Type.Optional(makeNullable(Id)),
+  backgroundKey: Type.Optional(makeNullable(Id)),
+});
+
+export const UpdateHuntRequest = createBody(
+  "UpdateHuntRequest",
+  Type.Partial(CreateHuntRequest).properties,
+);
+
+export const HuntListQuery = Type.Object({
+  role: createEnum("HuntRole", ["organizing", "playing"]),
+  ...PAGE_PARAMETERS,
+});

@@ -1,0 +1,62 @@
+import { Type } from "typebox";
+
+import { LIMITS } from "../../domain/limits.js";
+import { TASK_TYPES } from "../../domain/tasks.js";
+import { createOptionalText, createRequiredText, Id } from "../../domain/value-schemas.js";
+import { createBody, createEnum, makeNullable } from "./common.js";
+
+export const TaskType = createEnum("TaskType", TASK_TYPES);
+export const Latitude = Type.Number({ minimum: -90, maximum: 90 });
+export const Longitude = Type.Number({ minimum: -180, maximum: 180 });
+export const Answer = createRequiredText(200);
+
+export const TaskParams = Type.Object({ taskId: Id });
+
+export const Task = Type.Object(
+  {
+    id: Id,
+    huntId: Id,
+    order: Type.Integer({ description: "The index in the hunt, from 0." }),
+    type: TaskType,
+    title: Type.String(),
+    instructions: Type.String(),
+    points: Type.Integer(),
+    question: makeNullable(Type.String()),
+    lat: makeNullable(Latitude),
+    lng: makeNullable(Longitude),
+    radiusM: makeNullable(Type.Integer()),
+    answers: Type.Optional(Type.Array(Type.String(), { description: "For organizers only." })),
+    qrPayload: Type.Optional(Type.String({ description: "For organizers only." })),
+  },
+  { title: "Task" },
+);
+
+const EditableFields = Type.Object({
+  title: createRequiredText(120),
+  instructions: Type.Optional(createOptionalText(4000)),
+  points: Type.Integer({ minimum: 1, maximum: 1000 }),
+  question: Type.Optional(createRequiredText(500)),
+  answers: Type.Optional(Type.Array(Answer, { minItems: 1, maxItems: 10 })),
+  lat: Type.Optional(Latitude),
+  lng: Type.Optional(Longitude),
+  radiusM: Type.Optional(Type.Integer({ minimum: 20, maximum: 500 })),
+});
+
+export const CreateTaskRequest = createBody("CreateTaskRequest", {
+  type: TaskType,
+  ...EditableFields.properties,
+  qrSecret: Type.Optional(
+    Type.String({ pattern: "^[0-9A-Za-z]{8}$", description: "Generated if it is left out." }),
+  ),
+});
+
+export const UpdateTaskRequest = createBody(
+  "UpdateTaskRequest",
+  Type.Partial(EditableFields).properties,
+);
+
+export const MoveTaskRequest = createBody("MoveTaskRequest", {
+  order: Type.Integer({ minimum: 0, maximum: LIMITS.tasksPerHunt - 1 }),
+});
+
+export const TaskImpact = Type.Object({ playerCount: Type.Integer() }, { title: "TaskImpact" });

@@ -1,0 +1,25 @@
+import type { SignalTopic } from "../../../domain/signals.js";
+import type { Context } from "../../../usecases/context.js";
+import type { Feed } from "../subscribers.js";
+import { createHuntFeed, createRewardFeed, createTaskFeed } from "./content-feeds.js";
+import { createScoreFeed } from "./score-feed.js";
+
+/** Returns one hunt's feeds, in the order in which a tick runs them. */
+export function createFeeds(context: Context, huntId: string): [SignalTopic, Feed][] {
+  const huntFeed = createHuntFeed(context, huntId);
+  return [
+    ["scores", createScoreFeed(context, huntId)],
+    ["hunt", huntFeed],
+    // Only organizers follow the participant count, which changes with every join.
+    [
+      "participants",
+      (subscribers) =>
+        huntFeed(
+          subscribers.filter(({ membership }) => membership.isOrganizer),
+          [],
+        ),
+    ],
+    ["task", createTaskFeed(context, huntId)],
+    ["rewards", createRewardFeed(context, huntId)],
+  ];
+}

@@ -1,0 +1,57 @@
+import { groupBy } from "../../../domain/collections.js";
+import { listProgressCompletions } from "../../../repositories/completions.js";
+import type { Queryable } from "../../../repositories/database.js";
+import { listGrants } from "../../../repositories/grants.js";
+import { listTeamsById } from "../../../repositories/teams.js";
+import { isShownInProgress } from "../../../usecases/scores/read-progress.js";
+import type { Subscriber } from "../subscribers.js";
+
+export interface CompetitorChange {
+  id: string;
+  /** The version that the competitor's subscribers have already received. */
+  afterVersion: number;
+  score: number;
+}
+
+/** Sends the members of each changed competitor its score, team, newer completions and grants. */
+export async function pushProgress(
+  database: Queryable,
+  huntId: string,
+  subscribers: Subscriber[],
+  allChanges: CompetitorChange[],
+): Promise<void> {
+  const members = groupBy(subscribers, ({ membership }) => membership.competitorId);
+  const changes = allChanges.filter(({ id }) => members.has(id));
+  if (changes.length === 0) return;
+
+  const participantIds = changes
+    .flatMap(({ id }) => members.get(id) ?? [])
+    .flatMap(({ membership }) => membership.participantId ?? []);
+  const [completionRows, teamRows, grantRows] = await Promise.all([
+    listProgressCompletions(database, changes),
+    listTeamsById(
+      database,
+      changes.map(({ id }) => id),
+    ),
+    listGrants(database, participantIds),
+  ]);
+  const completions = groupBy(completionRows, ({ competitorId }) => competitorId);
+  const teams = new Map(teamRows.map((team) => [team.id, team]));
+  const grants = groupBy(grantRows, ({ participantId }) => participantId);
+
+  for (const { id, score } of changes) {
+    for (const { connection, membership } of members.get(id) ?? []) {
+      const participantId = membership.participantId ?? "";
+      connection.send({
+        type: "progress",
+        huntId,
+        score,
+        team: teams.get(id) ?? null,
+        completions: (completions.get(id) ?? [])
+          .filter((completion) => isShownInProgress(completion, participantId))
+          .map(({ competitorId, ...completion }) => completion),
+        grants: grants.get(participantId) ?? [],
+      });
+    }
+  }
+}

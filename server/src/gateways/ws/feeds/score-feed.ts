@@ -1,0 +1,97 @@
+import { isDeepStrictEqual } from "node:util";
+
+import { diffLeaderboard, type RankedEntry, type Standing } from "../../../domain/leaderboard.js";
+import { LIMITS } from "../../../domain/limits.js";
+import type { Queryable } from "../../../repositories/database.js";
+import { listCompetitorStates, listRankedEntries } from "../../../repositories/leaderboard.js";
+import type { Context } from "../../../usecases/context.js";
+import type { Feed, Subscriber } from "../subscribers.js";
+import { type CompetitorChange, pushProgress } from "./progress.js";
+
+interface Ranking {
+  topEntries: RankedEntry[];
+  rankedCount: number;
+  competitors: Map<string, { version: number; standing: Standing }>;
+}
+
+const EMPTY_RANKING: Ranking = { topEntries: [], rankedCount: 0, competitors: new Map() };
+
+async function readRanking(database: Queryable, huntId: string): Promise<Ranking> {
+  const [states, topEntries] = await Promise.all([
+    listCompetitorStates(database, huntId),
+    listRankedEntries(database, { huntId, limit: LIMITS.liveLeaderboardRows }),
+  ]);
+  const competitors: Ranking["competitors"] = new Map();
+  states.forEach(({ id, score, version, isRanked }, index) => {
+    const ahead = isRanked ? states[index - 1] : undefined;
+    const rank = isRanked ? index + 1 : null;
+    const pointsBehind = ahead ? ahead.score - score : null;
+    competitors.set(id, { version, standing: { rank, score, pointsBehind } });
+  });
+  return { topEntries, competitors, rankedCount: states.filter(({ isRanked }) => isRanked).length };
+}
+
+function getStanding({ competitors }: Ranking, { membership }: Subscriber): Standing | undefined {
+  return competitors.get(membership.competitorId ?? "")?.standing;
+}
+
+function pushLeaderboardChanges(
+  huntId: string,
+  subscribers: Subscriber[],
+  previous: Ranking,
+  current: Ranking,
+): void {
+  const { entries, removedIds } = diffLeaderboard(previous.topEntries, current.topEntries);
+  const changes = {
+    ...(entries.length > 0 && { entries }),
+    ...(removedIds.length > 0 && { removedIds }),
+    ...(current.rankedCount !== previous.rankedCount && { rankedCount: current.rankedCount }),
+  };
+  const hasChanges = Object.keys(changes).length > 0;
+  for (const subscriber of subscribers) {
+    const standing = getStanding(current, subscriber);
+    const own = isDeepStrictEqual(standing, getStanding(previous, subscriber))
+      ? undefined
+      : standing;
+    if (hasChanges || own)
+      subscriber.connection.send({ type: "leaderboard", huntId, ...changes, own });
+  }
+}
+
+function synchronizeSubscribers(huntId: string, subscribers: Subscriber[], ranking: Ranking): void {
+  const { entries } = diffLeaderboard([], ranking.topEntries);
+  for (const subscriber of subscribers) {
+    subscriber.isSynchronized = true;
+    subscriber.connection.send({ type: "subscribed", huntId });
+    subscriber.connection.send({
+      type: "leaderboard",
+      huntId,
+      isSnapshot: true,
+      entries,
+      rankedCount: ranking.rankedCount,
+      own: getStanding(ranking, subscriber),
+    });
+  }
+}
+
+function listCompetitorChanges(previous: Ranking, current: Ranking): CompetitorChange[] {
+  return [...current.competitors].flatMap(([id, { version, standing }]) => {
+    const afterVersion = previous.competitors.get(id)?.version ?? 0;
+    return version === afterVersion ? [] : [{ id, afterVersion, score: standing.score }];
+  });
+}
+
+/** Reads the ranking once per tick, and pushes its differences from the previous tick. */
+export function createScoreFeed({ database }: Context, huntId: string): Feed {
+  let previous = EMPTY_RANKING;
+  return async (subscribers) => {
+    const current = await readRanking(database, huntId);
+    const synchronized = subscribers.filter(({ isSynchronized }) => isSynchronized);
+    const unsynchronized = subscribers.filter(({ isSynchronized }) => !isSynchronized);
+    const changes = listCompetitorChanges(previous, current);
+    pushLeaderboardChanges(huntId, synchronized, previous, current);
+    synchronizeSubscribers(huntId, unsynchronized, current);
+    previous = current;
+    await pushProgress(database, huntId, synchronized, changes);
+  };
+}

@@ -1,0 +1,70 @@
+import sql, { empty } from "sql-template-tag";
+
+import type { Queryable, Transaction } from "./database.js";
+
+export interface NewCompetitor {
+  huntId: string;
+  teamName: string | null;
+  normalizedTeamName: string | null;
+  joinedAt: Date;
+}
+
+export interface CompetitorScore {
+  id: string;
+  score: number;
+}
+
+export async function insertCompetitor(
+  transaction: Transaction,
+  competitor: NewCompetitor,
+): Promise<string> {
+  const { id } = await transaction.queryOne<{ id: string }>(sql`
+    INSERT INTO competitors (hunt_id, team_name, normalized_team_name, joined_at)
+    VALUES (
+      ${competitor.huntId}, ${competitor.teamName}, ${competitor.normalizedTeamName},
+      ${competitor.joinedAt}
+    )
+    RETURNING id`);
+  return id;
+}
+
+/**
+ * Locks the given competitors of a hunt, or all of them, and increments their versions. A
+ * concurrent completion that read the previous version waits for the commit and then reads again.
+ * To lock more than one competitor, hold the hunt's lock.
+ */
+export function lockCompetitors(
+  transaction: Transaction,
+  huntId: string,
+  competitorIds?: string[],
+): Promise<CompetitorScore[]> {
+  return transaction.queryRows(sql`
+    UPDATE competitors SET version = version + 1
+    WHERE hunt_id = ${huntId} ${competitorIds ? sql`AND id = ANY (${competitorIds})` : empty}
+    RETURNING id, score`);
+}
+
+/** Sets the totals of locked competitors to the aggregate of their completions. */
+export function updateCompetitorTotals(
+  transaction: Transaction,
+  competitorIds: string[],
+): Promise<CompetitorScore[]> {
+  return transaction.queryRows(sql`
+    UPDATE competitors SET (score, task_count, reached_at) = (
+      SELECT coalesce(sum(points_awarded), 0), count(scored_at),
+        max(scored_at) FILTER (WHERE points_awarded > 0)
+      FROM completions WHERE competitor_id = competitors.id
+    )
+    WHERE id = ANY (${competitorIds})
+    RETURNING id, score`);
+}
+
+export async function deleteCompetitorIfEmpty(
+  database: Queryable,
+  competitorId: string,
+): Promise<void> {
+  await database.execute(sql`
+    DELETE FROM competitors
+    WHERE id = ${competitorId}
+      AND NOT EXISTS (SELECT FROM participants WHERE competitor_id = competitors.id)`);
+}

@@ -1,0 +1,104 @@
+import pg from "pg";
+import type { Sql } from "sql-template-tag";
+
+/** Runs statements, on the pool or inside a transaction. Column names arrive in camelCase. */
+export interface Queryable {
+  queryRows<Row>(statement: Sql): Promise<Row[]>;
+  /** Returns the first row, if there is one. */
+  queryOptional<Row>(statement: Sql): Promise<Row | undefined>;
+  /** Returns the first row of a statement that always yields one. */
+  queryOne<Row>(statement: Sql): Promise<Row>;
+  /** Returns the number of affected rows. */
+  execute(statement: Sql): Promise<number>;
+}
+
+/** A `Queryable` whose row locks last until the commit. */
+export interface Transaction extends Queryable {
+  readonly isTransaction: true;
+}
+
+export interface Database extends Queryable {
+  readonly pool: pg.Pool;
+  runTransaction<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+export const CONNECTION_TIMEOUT_MS = 10_000;
+
+const statementNames = new Map<string, string>();
+
+/** Names each distinct statement, so that a connection parses it once. */
+function getStatementName(text: string): string {
+  const name = statementNames.get(text) ?? `statement_${statementNames.size}`;
+  statementNames.set(text, name);
+  return name;
+}
+
+function toCamelCase(columnName: string): string {
+  return columnName.replace(/_(.)/g, (_match, letter: string) => letter.toUpperCase());
+}
+
+function createQueryable(client: pg.Pool | pg.PoolClient): Queryable {
+  function runStatement({ text, values }: Sql): Promise<pg.QueryArrayResult<unknown[]>> {
+    return client.query({ name: getStatementName(text), text, values, rowMode: "array" });
+  }
+
+  async function queryRows<Row>(statement: Sql): Promise<Row[]> {
+    const { fields, rows } = await runStatement(statement);
+    const keys = fields.map(({ name }) => toCamelCase(name));
+    return rows.map((values) => {
+      const row: Record<string, unknown> = {};
+      keys.forEach((key, index) => (row[key] = values[index]));
+      return row as Row;
+    });
+  }
+
+  return {
+    queryRows,
+    queryOptional: async <Row>(statement: Sql) => (await queryRows<Row>(statement))[0],
+    async queryOne<Row>(statement: Sql) {
+      const [row] = await queryRows<Row>(statement);
+      if (row === undefined) throw new Error(`Statement returned no row: ${statement.text}`);
+      return row;
+    },
+    execute: async (statement) => (await runStatement(statement)).rowCount ?? 0,
+  };
+}
+
+interface DatabaseOptions {
+  databaseUrl: string;
+  poolSize: number;
+  onConnectionError: (error: Error) => void;
+}
+
+export function createDatabase(options: DatabaseOptions): Database {
+  const pool = new pg.Pool({
+    connectionString: options.databaseUrl,
+    max: options.poolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // Without these listeners, a lost connection ends the process. The pool re-emits only the
+  // errors of idle clients, which the client's own listener has already reported.
+  pool.on("connect", (client) => client.on("error", options.onConnectionError));
+  pool.on("error", () => undefined);
+
+  async function runTransaction<Result>(
+    work: (transaction: Transaction) => Promise<Result>,
+  ): Promise<Result> {
+    const client = await pool.connect();
+    let isClientBroken = false;
+    try {
+      await client.query("BEGIN");
+      const result = await work({ ...createQueryable(client), isTransaction: true });
+      await client.query("COMMIT");
+      return result;
+    } catch (error) {
+      await client.query("ROLLBACK").catch(() => (isClientBroken = true));
+      throw error;
+    } finally {
+      client.release(isClientBroken);
+    }
+  }
+
+  return { ...createQueryable(pool), pool, runTransaction, close: () => pool.end() };
+}

@@ -1,0 +1,70 @@
+import sql, { type Sql } from "sql-template-tag";
+
+import type { RewardGrant } from "../domain/rewards.js";
+import type { Queryable, Transaction } from "./database.js";
+
+/** A reward whose condition holds, or no longer holds, for a competitor. */
+export interface Award {
+  rewardId: string;
+  competitorId: string;
+}
+
+/** Yields a row for each award and each member of its competitor. */
+function joinAwardMembers(awards: Award[]): Sql {
+  return sql`
+    unnest(
+      ${awards.map(({ rewardId }) => rewardId)}::uuid[],
+      ${awards.map(({ competitorId }) => competitorId)}::uuid[]
+    ) AS award (reward_id, competitor_id)
+    JOIN participants USING (competitor_id)`;
+}
+
+export async function insertGrants(
+  transaction: Transaction,
+  awards: Award[],
+  grantedAt: Date,
+): Promise<void> {
+  await transaction.execute(sql`
+    INSERT INTO reward_grants (reward_id, participant_id, granted_at)
+    SELECT award.reward_id, participants.id, ${grantedAt} FROM ${joinAwardMembers(awards)}
+    WHERE participants.status = 'active'
+    ON CONFLICT DO NOTHING`);
+}
+
+export async function deleteUncollectedGrants(
+  transaction: Transaction,
+  awards: Award[],
+): Promise<void> {
+  await transaction.execute(sql`
+    DELETE FROM reward_grants USING ${joinAwardMembers(awards)}
+    WHERE reward_grants.reward_id = award.reward_id AND participant_id = participants.id
+      AND collected_at IS NULL`);
+}
+
+/** Withdraws the uncollected grants of `rewardIds`, except those that `keptAwards` cover. */
+export async function deleteUncollectedGrantsExcept(
+  transaction: Transaction,
+  rewardIds: string[],
+  keptAwards: Award[],
+): Promise<void> {
+  await transaction.execute(sql`
+    DELETE FROM reward_grants
+    WHERE reward_id = ANY (${rewardIds}) AND collected_at IS NULL AND NOT EXISTS (
+      SELECT FROM ${joinAwardMembers(keptAwards)}
+      WHERE award.reward_id = reward_grants.reward_id AND participants.id = participant_id
+    )`);
+}
+
+export async function deleteUncollectedGrantsOfParticipant(
+  transaction: Transaction,
+  participantId: string,
+): Promise<void> {
+  await transaction.execute(sql`
+    DELETE FROM reward_grants WHERE participant_id = ${participantId} AND collected_at IS NULL`);
+}
+
+export function listGrants(database: Queryable, participantIds: string[]): Promise<RewardGrant[]> {
+  return database.queryRows(sql`
+    SELECT reward_id, participant_id, granted_at, collected_at FROM reward_grants
+    WHERE participant_id = ANY (${participantIds})`);
+}

@@ -1,0 +1,99 @@
+import sql, { empty, type Sql } from "sql-template-tag";
+
+import type { LeaderboardEntry, RankedEntry, Standing } from "../domain/leaderboard.js";
+import type { Queryable } from "./database.js";
+
+/** The leaderboard's condition and order. Both match the index `competitors_ranking`. */
+const IS_RANKED = sql`competitors.score > 0`;
+const RANK_KEY = sql`-competitors.score, competitors.reached_at, competitors.joined_at, competitors.id`;
+const REVERSED_RANK_KEY = sql`
+  -competitors.score DESC, competitors.reached_at DESC, competitors.joined_at DESC,
+  competitors.id DESC`;
+
+/** Selects the entry columns of the competitors that `source` yields, under the alias `entry`. */
+function selectEntries(source: Sql, extraColumns: Sql): Sql {
+  return sql`
+    SELECT entry.id, coalesce(entry.team_name, player.display_name) AS name, player.avatar_key,
+      EXISTS (
+        SELECT FROM participants JOIN organizers USING (hunt_id, user_id)
+        WHERE participants.competitor_id = entry.id
+      ) AS is_organizer,
+      entry.score, entry.task_count, ${extraColumns}
+    FROM (${source}) AS entry
+    LEFT JOIN LATERAL (
+      SELECT display_name, avatar_key FROM participant_profiles
+      WHERE competitor_id = entry.id AND entry.team_name IS NULL
+      LIMIT 1
+    ) AS player ON true`;
+}
+
+export type RankCursor = [
+  rank: number,
+  score: number,
+  reachedAt: string,
+  joinedAt: string,
+  id: string,
+];
+
+export async function listRankedEntries(
+  database: Queryable,
+  { huntId, after, limit }: { huntId: string; after?: RankCursor; limit: number },
+): Promise<RankedEntry[]> {
+  const page = sql`
+    SELECT * FROM competitors
+    WHERE hunt_id = ${huntId} AND ${IS_RANKED}
+      ${after ? sql`AND (${RANK_KEY}) > (${-after[1]}, ${after[2]}, ${after[3]}, ${after[4]})` : empty}
+    ORDER BY ${RANK_KEY}
+    LIMIT ${limit}`;
+  const rows = await database.queryRows<Omit<RankedEntry, "rank">>(sql`
+    ${selectEntries(page, sql`entry.reached_at, entry.joined_at`)}
+    ORDER BY -entry.score, entry.reached_at, entry.joined_at, entry.id`);
+  const firstRank = (after?.[0] ?? 0) + 1;
+  return rows.map((row, index) => ({ ...row, rank: firstRank + index }));
+}
+
+export type OwnEntry = Omit<LeaderboardEntry, "rank"> & Standing;
+
+export function findOwnEntry(
+  database: Queryable,
+  competitorId: string,
+): Promise<OwnEntry | undefined> {
+  const ahead = sql`
+    FROM competitors
+    WHERE competitors.hunt_id = entry.hunt_id AND ${IS_RANKED}
+      AND (${RANK_KEY}) < (-entry.score, entry.reached_at, entry.joined_at, entry.id)`;
+  return database.queryOptional(
+    selectEntries(
+      sql`SELECT *, ${IS_RANKED} AS is_ranked FROM competitors WHERE id = ${competitorId}`,
+      sql`
+        CASE WHEN entry.is_ranked THEN (SELECT count(*)::int + 1 ${ahead}) END AS rank,
+        CASE WHEN entry.is_ranked THEN (
+          SELECT competitors.score - entry.score ${ahead} ORDER BY ${REVERSED_RANK_KEY} LIMIT 1
+        ) END AS points_behind`,
+    ),
+  );
+}
+
+export async function countRankedEntries(database: Queryable, huntId: string): Promise<number> {
+  const { rankedCount } = await database.queryOne<{ rankedCount: number }>(sql`
+    SELECT count(*)::int AS ranked_count FROM competitors WHERE hunt_id = ${huntId} AND ${IS_RANKED}`);
+  return rankedCount;
+}
+
+export interface CompetitorState {
+  id: string;
+  score: number;
+  version: number;
+  isRanked: boolean;
+}
+
+/** Lists every competitor of a hunt: the ranked ones in rank order, then the others. */
+export function listCompetitorStates(
+  database: Queryable,
+  huntId: string,
+): Promise<CompetitorState[]> {
+  return database.queryRows(sql`
+    SELECT id, score, version, ${IS_RANKED} AS is_ranked FROM competitors
+    WHERE hunt_id = ${huntId}
+    ORDER BY is_ranked DESC, ${RANK_KEY}`);
+}

@@ -1,0 +1,55 @@
+import sql from "sql-template-tag";
+
+import type { Queryable } from "./database.js";
+
+/** A user's relation to a hunt: organizer, active participant, or both. */
+export interface Membership {
+  userId: string;
+  isOrganizer: boolean;
+  participantId: string | null;
+  competitorId: string | null;
+}
+
+/** Returns a row for each of `userIds` that is a member of the hunt. */
+export function listMemberships(
+  database: Queryable,
+  huntId: string,
+  userIds: string[],
+): Promise<Membership[]> {
+  return database.queryRows(sql`
+    SELECT member.user_id, organizers.user_id IS NOT NULL AS is_organizer,
+      participants.id AS participant_id, participants.competitor_id
+    FROM unnest(${userIds}::uuid[]) AS member (user_id)
+    LEFT JOIN organizers ON organizers.hunt_id = ${huntId} AND organizers.user_id = member.user_id
+    LEFT JOIN participants ON participants.hunt_id = ${huntId}
+      AND participants.user_id = member.user_id AND participants.status = 'active'
+    WHERE organizers.user_id IS NOT NULL OR participants.id IS NOT NULL`);
+}
+
+export async function insertOrganizer(
+  database: Queryable,
+  organizer: { huntId: string; userId: string; joinedAt: Date },
+): Promise<void> {
+  await database.execute(sql`
+    INSERT INTO organizers (hunt_id, user_id, joined_at)
+    VALUES (${organizer.huntId}, ${organizer.userId}, ${organizer.joinedAt})
+    ON CONFLICT DO NOTHING`);
+}
+
+/** Returns whether `viewerId` is a member of a hunt that `userId` has organized or played. */
+export async function shareAnyHunt(
+  database: Queryable,
+  viewerId: string,
+  userId: string,
+): Promise<boolean> {
+  const row = await database.queryOptional(sql`
+    (
+      SELECT hunt_id FROM organizers WHERE user_id = ${viewerId}
+      UNION SELECT hunt_id FROM participants WHERE user_id = ${viewerId} AND status = 'active'
+    ) INTERSECT (
+      SELECT hunt_id FROM organizers WHERE user_id = ${userId}
+      UNION SELECT hunt_id FROM participants WHERE user_id = ${userId}
+    )
+    LIMIT 1`);
+  return row !== undefined;
+}

@@ -1,0 +1,78 @@
+import sql from "sql-template-tag";
+
+import type { Task, TaskContent } from "../domain/tasks.js";
+import type { Queryable, Transaction } from "./database.js";
+
+export const TASK_COLUMNS = sql`
+  tasks.id, tasks.hunt_id, tasks."order", tasks.type, tasks.title, tasks.instructions,
+  tasks.points, tasks.question, tasks.answers, tasks.qr_secret, tasks.lat, tasks.lng,
+  tasks.radius_m`;
+
+export function insertTask(
+  transaction: Transaction,
+  task: TaskContent & Pick<Task, "huntId" | "order">,
+): Promise<Task> {
+  return transaction.queryOne(sql`
+    INSERT INTO tasks (
+      hunt_id, "order", type, title, instructions, points, question, answers, qr_secret, lat, lng,
+      radius_m
+    ) VALUES (
+      ${task.huntId}, ${task.order}, ${task.type}, ${task.title}, ${task.instructions},
+      ${task.points}, ${task.question}, ${task.answers}, ${task.qrSecret}, ${task.lat},
+      ${task.lng}, ${task.radiusM}
+    )
+    RETURNING ${TASK_COLUMNS}`);
+}
+
+export function findTask(database: Queryable, taskId: string): Promise<Task | undefined> {
+  return database.queryOptional(sql`SELECT ${TASK_COLUMNS} FROM tasks WHERE id = ${taskId}`);
+}
+
+export function listTasks(database: Queryable, huntId: string): Promise<Task[]> {
+  return database.queryRows(sql`
+    SELECT ${TASK_COLUMNS} FROM tasks WHERE hunt_id = ${huntId} ORDER BY "order"`);
+}
+
+export async function countTasks(database: Queryable, huntId: string): Promise<number> {
+  const { taskCount } = await database.queryOne<{ taskCount: number }>(sql`
+    SELECT count(*)::int AS task_count FROM tasks WHERE hunt_id = ${huntId}`);
+  return taskCount;
+}
+
+export async function updateTask(transaction: Transaction, task: Task): Promise<void> {
+  await transaction.execute(sql`
+    UPDATE tasks SET
+      title = ${task.title}, instructions = ${task.instructions}, points = ${task.points},
+      question = ${task.question}, answers = ${task.answers}, lat = ${task.lat},
+      lng = ${task.lng}, radius_m = ${task.radiusM}
+    WHERE id = ${task.id}`);
+}
+
+/** Numbers `taskIds` from 0, and returns the ids of the tasks whose order changed. */
+export async function updateTaskOrder(
+  transaction: Transaction,
+  taskIds: string[],
+): Promise<string[]> {
+  const rows = await transaction.queryRows<{ id: string }>(sql`
+    UPDATE tasks SET "order" = listed.ordinal - 1
+    FROM unnest(${taskIds}::uuid[]) WITH ORDINALITY AS listed (id, ordinal)
+    WHERE tasks.id = listed.id AND tasks."order" <> listed.ordinal - 1
+    RETURNING tasks.id`);
+  return rows.map(({ id }) => id);
+}
+
+export async function deleteTask(transaction: Transaction, taskId: string): Promise<void> {
+  await transaction.execute(sql`DELETE FROM tasks WHERE id = ${taskId}`);
+}
+
+/** Counts the participants whose score includes the task, teammates included. */
+export async function countPlayersScoredByTask(
+  database: Queryable,
+  taskId: string,
+): Promise<number> {
+  const { playerCount } = await database.queryOne<{ playerCount: number }>(sql`
+    SELECT count(*)::int AS player_count
+    FROM completions JOIN participants USING (competitor_id)
+    WHERE task_id = ${taskId} AND scored_at IS NOT NULL`);
+  return playerCount;
+}

@@ -1,0 +1,30 @@
+import type { Logger } from "pino";
+
+import type { Database } from "../repositories/database.js";
+import type { JobQueue } from "../repositories/job-queue.js";
+import type { SignalBus } from "../repositories/signal-bus.js";
+import type { MediaStorage } from "../storage/media-storage.js";
+import type { RateLimiters } from "./rate-limits.js";
+
+export interface Clock {
+  getTime(): Date;
+}
+
+/** The services that use cases run on. */
+export interface Context {
+  clock: Clock;
+  database: Database;
+  jobs: JobQueue;
+  logger: Logger;
+  mediaStorage: MediaStorage;
+  rateLimiters: RateLimiters;
+  signals: SignalBus;
+}
+
+/** The authenticated caller. */
+export interface Actor {
+  userId: string;
+  deviceId: string;
+  sessionId: string;
+  ipAddress: string;
+}

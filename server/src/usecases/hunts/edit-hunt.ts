@@ -1,0 +1,95 @@
+import { DomainError } from "../../domain/errors.js";
+import { assertTimeWindow, type Hunt, type HuntView } from "../../domain/hunts.js";
+import type { Transaction } from "../../repositories/database.js";
+import { insertHunt, updateHunt } from "../../repositories/hunts.js";
+import { insertOrganizer } from "../../repositories/memberships.js";
+import { lockEditableHunt } from "../access.js";
+import type { Actor, Context } from "../context.js";
+import { assertAttachable } from "../media/attach-media.js";
+import { removeUnusedMedia } from "../media/remove-media.js";
+import { scheduleWinnerJobs, settleWinners } from "../rewards/winners.js";
+import { getHunt } from "./read-hunts.js";
+
+type HuntContent = Pick<
+  Hunt,
+  "title" | "description" | "startsAt" | "endsAt" | "teamMode" | "logoKey" | "backgroundKey"
+>;
+
+export async function createHunt(
+  context: Context,
+  actor: Actor,
+  input: Pick<HuntContent, "title" | "startsAt" | "endsAt"> & Partial<HuntContent>,
+): Promise<HuntView> {
+  const now = context.clock.getTime();
+  const content = {
+    description: "",
+    teamMode: false,
+    logoKey: null,
+    backgroundKey: null,
+    ...input,
+  };
+  const hunt = await context.database.runTransaction(async (transaction) => {
+    await assertAttachable(transaction, actor, content.logoKey);
+    await assertAttachable(transaction, actor, content.backgroundKey);
+    const hunt = await insertHunt(transaction, {
+      ...content,
+      ownerId: actor.userId,
+      createdAt: now,
+    });
+    await insertOrganizer(transaction, { huntId: hunt.id, userId: actor.userId, joinedAt: now });
+    return hunt;
+  });
+  return getHunt(context, actor, hunt.id);
+}
+
+/** Returns whether the time at which winners are due differs between two states of a hunt. */
+function hasEndChanged(previousHunt: Hunt, hunt: Hunt): boolean {
+  return (
+    previousHunt.endsAt.getTime() !== hunt.endsAt.getTime() ||
+    (previousHunt.status === "draft") !== (hunt.status === "draft")
+  );
+}
+
+/** Stores the hunt that `buildHunt` derives from the locked one, and tells its members. */
+export async function changeHunt(
+  context: Context,
+  actor: Actor,
+  huntId: string,
+  buildHunt: (hunt: Hunt, transaction: Transaction) => Hunt | Promise<Hunt>,
+): Promise<HuntView> {
+  const [previousHunt, hunt] = await context.database.runTransaction(async (transaction) => {
+    const previousHunt = await lockEditableHunt(transaction, actor, huntId);
+    const hunt = await buildHunt(previousHunt, transaction);
+    if (hunt.status !== "draft") assertTimeWindow(hunt);
+    if (hasEndChanged(previousHunt, hunt)) {
+      await settleWinners(transaction, hunt, context.clock.getTime());
+    }
+    await updateHunt(transaction, hunt);
+    return [previousHunt, hunt];
+  });
+
+  context.signals.publish({ topic: "hunt", huntId });
+  if (hasEndChanged(previousHunt, hunt)) {
+    context.signals.publish({ topic: "scores", huntId });
+    await scheduleWinnerJobs(context, hunt);
+  }
+  await removeUnusedMedia(context, [previousHunt.logoKey, previousHunt.backgroundKey]);
+  return getHunt(context, actor, huntId);
+}
+
+export function editHunt(
+  context: Context,
+  actor: Actor,
+  huntId: string,
+  changes: Partial<HuntContent>,
+): Promise<HuntView> {
+  return changeHunt(context, actor, huntId, async (previousHunt, transaction) => {
+    const hunt = { ...previousHunt, ...changes };
+    if (hunt.teamMode !== previousHunt.teamMode && hunt.participantCount > 0) {
+      throw new DomainError("team_mode_locked", "teamMode cannot change once someone has joined");
+    }
+    await assertAttachable(transaction, actor, hunt.logoKey, previousHunt.logoKey);
+    await assertAttachable(transaction, actor, hunt.backgroundKey, previousHunt.backgroundKey);
+    return hunt;
+  });
+}

@@ -1,0 +1,23 @@
+import { DomainError } from "../../domain/errors.js";
+import { lockCompetitors } from "../../repositories/competitors.js";
+import { deleteHunt } from "../../repositories/hunts.js";
+import { listMediaKeysOfHunt } from "../../repositories/media.js";
+import { lockOrganizedHunt } from "../access.js";
+import type { Actor, Context } from "../context.js";
+import { removeUnusedMedia } from "../media/remove-media.js";
+
+/** Deletes a hunt with all of its rows and files. */
+export async function removeHunt(context: Context, actor: Actor, huntId: string): Promise<void> {
+  const mediaKeys = await context.database.runTransaction(async (transaction) => {
+    const hunt = await lockOrganizedHunt(transaction, actor, huntId);
+    if (hunt.ownerId !== actor.userId) {
+      throw new DomainError("forbidden", "Only the owner may delete a hunt");
+    }
+    await lockCompetitors(transaction, huntId);
+    const mediaKeys = await listMediaKeysOfHunt(transaction, huntId);
+    await deleteHunt(transaction, huntId);
+    return mediaKeys;
+  });
+  context.signals.publish({ topic: "access", huntId });
+  await removeUnusedMedia(context, mediaKeys);
+}

@@ -1,0 +1,102 @@
+import { JOIN_CODE_LENGTH, normalizeCode } from "../../domain/codes.js";
+import { DomainError, requireFound } from "../../domain/errors.js";
+import { assertLaunched, assertOpen, type Hunt, type HuntSummary } from "../../domain/hunts.js";
+import { LIMITS } from "../../domain/limits.js";
+import type { Participant } from "../../domain/participants.js";
+import { insertCompetitor } from "../../repositories/competitors.js";
+import type { Queryable } from "../../repositories/database.js";
+import { findHuntByJoinCode, findHuntSummary, lockHunt } from "../../repositories/hunts.js";
+import { findParticipant, insertParticipant } from "../../repositories/participants.js";
+import type { Actor, Context } from "../context.js";
+import { limitCodeLookup } from "../rate-limits.js";
+import { enterTeam } from "./enter-team.js";
+
+export async function requireHuntByJoinCode(
+  { database, rateLimiters }: Context,
+  actor: Actor,
+  joinCode: string,
+): Promise<Hunt> {
+  const hunt = await limitCodeLookup(rateLimiters, actor, () =>
+    findHuntByJoinCode(database, normalizeCode(joinCode)),
+  );
+  if (!hunt) {
+    throw new DomainError(
+      "unknown_join_code",
+      `No hunt has this ${JOIN_CODE_LENGTH}-character code`,
+    );
+  }
+  assertLaunched(hunt);
+  return hunt;
+}
+
+/** Throws unless the actor may enter the hunt. Returns their participant if they have one. */
+export async function checkAdmission(
+  database: Queryable,
+  actor: Actor,
+  hunt: Hunt,
+  now: Date,
+): Promise<Participant | undefined> {
+  assertOpen(hunt, now);
+  const participant = await findParticipant(database, hunt.id, actor.userId);
+  if (participant?.status === "removed") {
+    throw new DomainError("participant_removed", "An organizer removed this participant");
+  }
+  if (!participant && hunt.participantCount >= LIMITS.participantsPerHunt) {
+    throw new DomainError(
+      "participant_limit_reached",
+      `A hunt has at most ${LIMITS.participantsPerHunt} participants`,
+    );
+  }
+  return participant;
+}
+
+export async function previewHunt(
+  context: Context,
+  actor: Actor,
+  joinCode: string,
+): Promise<HuntSummary & { hasJoined: boolean }> {
+  const { database, clock } = context;
+  const hunt = await requireHuntByJoinCode(context, actor, joinCode);
+  const participant = await checkAdmission(database, actor, hunt, clock.getTime());
+  const summary = requireFound(await findHuntSummary(database, hunt.id), "hunt");
+  return { ...summary, hasJoined: participant !== undefined };
+}
+
+/** Joins a hunt by its code. Joining again returns the same participant. */
+export async function joinHunt(
+  context: Context,
+  actor: Actor,
+  { joinCode, teamName }: { joinCode: string; teamName?: string },
+): Promise<Participant> {
+  const { id: huntId } = await requireHuntByJoinCode(context, actor, joinCode);
+  const participant = await context.database.runTransaction(async (transaction) => {
+    const hunt = requireFound(await lockHunt(transaction, huntId), "hunt");
+    const joinedAt = context.clock.getTime();
+    const existingParticipant = await checkAdmission(transaction, actor, hunt, joinedAt);
+    if (existingParticipant) return existingParticipant;
+
+    const competitorId = hunt.teamMode
+      ? await enterTeam(transaction, { huntId, teamName, joinedAt })
+      : await insertCompetitor(transaction, {
+          huntId,
+          teamName: null,
+          normalizedTeamName: null,
+          joinedAt,
+        });
+    await insertParticipant(transaction, { huntId, userId: actor.userId, competitorId, joinedAt });
+    return requireFound(await findParticipant(transaction, huntId, actor.userId), "participant");
+  });
+  publishParticipantChange(context, huntId, actor.userId);
+  return participant;
+}
+
+/** Signals that a user joined or left a hunt, or changed teams. */
+export function publishParticipantChange(
+  { signals }: Context,
+  huntId: string,
+  userId: string,
+): void {
+  signals.publish({ topic: "access", huntId, subjectId: userId });
+  signals.publish({ topic: "participants", huntId });
+  signals.publish({ topic: "scores", huntId });
+}

@@ -1,0 +1,129 @@
+import { Type } from "typebox";
+
+import { normalizeAnswer } from "../../domain/answers.js";
+import { DomainError, requireFound } from "../../domain/errors.js";
+import { assertNotEnded, type Hunt } from "../../domain/hunts.js";
+import type { Participant, Team } from "../../domain/participants.js";
+import { createOptionalText, TimeAndIdKey } from "../../domain/value-schemas.js";
+import { deleteCompetitorIfEmpty, lockCompetitors } from "../../repositories/competitors.js";
+import { hasParticipantCompletions } from "../../repositories/completions.js";
+import type { Queryable, Transaction } from "../../repositories/database.js";
+import { deleteUncollectedGrantsOfParticipant } from "../../repositories/grants.js";
+import { lockHunt } from "../../repositories/hunts.js";
+import { findParticipant, updateParticipantCompetitor } from "../../repositories/participants.js";
+import {
+  listTeamMembers,
+  listTeams,
+  listTeamsById,
+  type TeamMember,
+  updateTeamClosed,
+} from "../../repositories/teams.js";
+import { type PlayerMembership, requireMember, requirePlayer } from "../access.js";
+import type { Actor, Context } from "../context.js";
+import { type Page, type PageRequest, readPage } from "../pagination.js";
+import { enterTeam } from "./enter-team.js";
+import { checkAdmission, publishParticipantChange, requireHuntByJoinCode } from "./join-hunt.js";
+
+type TeamPageRequest = PageRequest & { search?: string };
+
+const TeamKey = Type.Tuple([createOptionalText(1000)]);
+
+function readTeamPage(
+  database: Queryable,
+  huntId: string,
+  { search = "", ...pageRequest }: TeamPageRequest,
+): Promise<Page<Team>> {
+  return readPage(pageRequest, {
+    keySchema: TeamKey,
+    listRows: (range) =>
+      listTeams(database, { huntId, normalizedSearch: normalizeAnswer(search), ...range }),
+    getKey: ({ normalizedTeamName }) => [normalizedTeamName],
+  });
+}
+
+export async function listHuntTeams(
+  { database }: Context,
+  actor: Actor,
+  huntId: string,
+  request: TeamPageRequest,
+): Promise<Page<Team>> {
+  await requireMember(database, actor, huntId);
+  return readTeamPage(database, huntId, request);
+}
+
+export async function listJoinableTeams(
+  context: Context,
+  actor: Actor,
+  joinCode: string,
+  request: TeamPageRequest,
+): Promise<Page<Team>> {
+  const hunt = await requireHuntByJoinCode(context, actor, joinCode);
+  await checkAdmission(context.database, actor, hunt, context.clock.getTime());
+  return readTeamPage(context.database, hunt.id, request);
+}
+
+export async function listTeammates(
+  { database }: Context,
+  actor: Actor,
+  huntId: string,
+  pageRequest: PageRequest,
+): Promise<Page<TeamMember>> {
+  const { competitorId } = await requirePlayer(database, actor, huntId);
+  return readPage(pageRequest, {
+    keySchema: TimeAndIdKey,
+    listRows: (range) => listTeamMembers(database, { teamId: competitorId, ...range }),
+    getKey: ({ joinedAt, participantId }) => [joinedAt, participantId],
+  });
+}
+
+/** Locks the hunt and then the actor's team. */
+async function lockOwnTeam(
+  transaction: Transaction,
+  actor: Actor,
+  huntId: string,
+): Promise<[hunt: Hunt, membership: PlayerMembership]> {
+  const hunt = requireFound(await lockHunt(transaction, huntId), "hunt");
+  const membership = await requirePlayer(transaction, actor, huntId);
+  if (!hunt.teamMode) throw new DomainError("invalid_request", "The hunt is not in team mode");
+  await lockCompetitors(transaction, huntId, [membership.competitorId]);
+  return [hunt, membership];
+}
+
+export async function switchTeam(
+  context: Context,
+  actor: Actor,
+  huntId: string,
+  teamName: string,
+): Promise<Participant> {
+  const now = context.clock.getTime();
+  await context.database.runTransaction(async (transaction) => {
+    const [hunt, { participantId, competitorId }] = await lockOwnTeam(transaction, actor, huntId);
+    assertNotEnded(hunt, now);
+    const choice = { huntId, teamName, joinedAt: now, currentTeamId: competitorId };
+    const teamId = await enterTeam(transaction, choice);
+    if (teamId === competitorId) return;
+    if (await hasParticipantCompletions(transaction, participantId)) {
+      throw new DomainError("team_switch_locked", "The participant has already completed a task");
+    }
+    await updateParticipantCompetitor(transaction, participantId, teamId);
+    await deleteUncollectedGrantsOfParticipant(transaction, participantId);
+    await deleteCompetitorIfEmpty(transaction, competitorId);
+  });
+  publishParticipantChange(context, huntId, actor.userId);
+  return requireFound(await findParticipant(context.database, huntId, actor.userId), "participant");
+}
+
+export async function setTeamClosed(
+  { database, signals }: Context,
+  actor: Actor,
+  huntId: string,
+  isClosed: boolean,
+): Promise<Team> {
+  const [team] = await database.runTransaction(async (transaction) => {
+    const [, { competitorId }] = await lockOwnTeam(transaction, actor, huntId);
+    await updateTeamClosed(transaction, competitorId, isClosed);
+    return listTeamsById(transaction, [competitorId]);
+  });
+  signals.publish({ topic: "scores", huntId });
+  return requireFound(team, "team");
+}

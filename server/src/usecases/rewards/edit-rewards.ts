@@ -1,0 +1,126 @@
+import { DomainError } from "../../domain/errors.js";
+import type { Hunt } from "../../domain/hunts.js";
+import { LIMITS } from "../../domain/limits.js";
+import {
+  assertSingleCondition,
+  isThresholdMet,
+  type Reward,
+  type RewardContent,
+} from "../../domain/rewards.js";
+import { lockCompetitors } from "../../repositories/competitors.js";
+import type { Transaction } from "../../repositories/database.js";
+import { deleteUncollectedGrantsExcept, insertGrants } from "../../repositories/grants.js";
+import {
+  deleteReward,
+  findReward,
+  insertReward,
+  listRewards,
+  updateReward,
+} from "../../repositories/rewards.js";
+import { lockEditableHunt, lockEditablePart } from "../access.js";
+import type { Actor, Context } from "../context.js";
+import { assertAttachable } from "../media/attach-media.js";
+import { removeUnusedMedia } from "../media/remove-media.js";
+import { settleWinners } from "./winners.js";
+
+/** Makes a reward's grants match its new condition. */
+async function applyCondition(
+  transaction: Transaction,
+  hunt: Hunt,
+  reward: Reward,
+  now: Date,
+): Promise<void> {
+  if (reward.topRank !== null) {
+    await settleWinners(transaction, hunt, now);
+    return;
+  }
+  const competitors = await lockCompetitors(transaction, hunt.id);
+  const awards = competitors
+    .filter(({ score }) => isThresholdMet(reward, score))
+    .map(({ id }) => ({ rewardId: reward.id, competitorId: id }));
+  await deleteUncollectedGrantsExcept(transaction, [reward.id], awards);
+  await insertGrants(transaction, awards, now);
+}
+
+function publishRewardChange({ signals }: Context, { huntId }: Reward): void {
+  signals.publish({ topic: "rewards", huntId });
+  signals.publish({ topic: "hunt", huntId });
+  signals.publish({ topic: "scores", huntId });
+}
+
+export async function createReward(
+  context: Context,
+  actor: Actor,
+  huntId: string,
+  input: Pick<RewardContent, "name"> & Partial<RewardContent>,
+): Promise<Reward> {
+  const now = context.clock.getTime();
+  const content = {
+    description: "",
+    imageKey: null,
+    thresholdPoints: null,
+    topRank: null,
+    ...input,
+  };
+  const reward = await context.database.runTransaction(async (transaction) => {
+    const hunt = await lockEditableHunt(transaction, actor, huntId);
+    assertSingleCondition(content);
+    if ((await listRewards(transaction, huntId)).length >= LIMITS.rewardsPerHunt) {
+      throw new DomainError(
+        "reward_limit_reached",
+        `A hunt has at most ${LIMITS.rewardsPerHunt} rewards`,
+      );
+    }
+    await assertAttachable(transaction, actor, content.imageKey);
+    const reward = await insertReward(transaction, { ...content, huntId, createdAt: now });
+    await applyCondition(transaction, hunt, reward, now);
+    return reward;
+  });
+  publishRewardChange(context, reward);
+  return reward;
+}
+
+export async function editReward(
+  context: Context,
+  actor: Actor,
+  rewardId: string,
+  changes: Partial<RewardContent>,
+): Promise<Reward> {
+  const [previousReward, reward] = await context.database.runTransaction(async (transaction) => {
+    const [hunt, previousReward] = await lockEditablePart(transaction, actor, () =>
+      findReward(transaction, rewardId),
+    );
+    const reward = { ...previousReward, ...changes };
+    assertSingleCondition(reward);
+    await assertAttachable(transaction, actor, reward.imageKey, previousReward.imageKey);
+    await updateReward(transaction, reward);
+    if (
+      reward.thresholdPoints !== previousReward.thresholdPoints ||
+      reward.topRank !== previousReward.topRank
+    ) {
+      await applyCondition(transaction, hunt, reward, context.clock.getTime());
+    }
+    return [previousReward, reward];
+  });
+  publishRewardChange(context, reward);
+  await removeUnusedMedia(context, [previousReward.imageKey]);
+  return reward;
+}
+
+export async function removeReward(
+  context: Context,
+  actor: Actor,
+  rewardId: string,
+): Promise<void> {
+  const reward = await context.database.runTransaction(async (transaction) => {
+    const [hunt, reward] = await lockEditablePart(transaction, actor, () =>
+      findReward(transaction, rewardId),
+    );
+    // A completion in flight must not grant the deleted reward.
+    await lockCompetitors(transaction, hunt.id);
+    await deleteReward(transaction, rewardId);
+    return reward;
+  });
+  publishRewardChange(context, reward);
+  await removeUnusedMedia(context, [reward.imageKey]);
+}

@@ -1,0 +1,60 @@
+import { groupBy } from "../../domain/collections.js";
+import type { Hunt } from "../../domain/hunts.js";
+import { getRewardIdsBetween } from "../../domain/rewards.js";
+import { scoreCompletions } from "../../domain/scoring.js";
+import { lockCompetitors, updateCompetitorTotals } from "../../repositories/competitors.js";
+import { listScorableCompletions, updateCompletionScores } from "../../repositories/completions.js";
+import type { Transaction } from "../../repositories/database.js";
+import { type Award, deleteUncollectedGrants, insertGrants } from "../../repositories/grants.js";
+import { listRewards } from "../../repositories/rewards.js";
+import { settleWinners } from "../rewards/winners.js";
+
+export interface ScoreScope {
+  /** The tasks whose completions are scored again. */
+  taskIds: string[];
+  /** The competitors whose totals and grants follow. Defaults to all of the hunt's. */
+  competitorIds?: string[];
+}
+
+/** Derives points, totals and threshold grants from the stored completions. */
+export async function recomputeScores(
+  transaction: Transaction,
+  huntId: string,
+  scope: ScoreScope,
+  now: Date,
+): Promise<void> {
+  const competitors = await lockCompetitors(transaction, huntId, scope.competitorIds);
+  const previousScores = new Map(competitors.map(({ id, score }) => [id, score]));
+  const competitorIds = [...previousScores.keys()];
+
+  const completions = await listScorableCompletions(transaction, scope.taskIds, competitorIds);
+  const groups = groupBy(completions, ({ competitorId, taskId }) => `${competitorId}:${taskId}`);
+  await updateCompletionScores(transaction, [...groups.values()].flatMap(scoreCompletions));
+  const totals = await updateCompetitorTotals(transaction, competitorIds);
+
+  const rewards = await listRewards(transaction, huntId);
+  const earnedAwards: Award[] = [];
+  const lostAwards: Award[] = [];
+  for (const { id: competitorId, score } of totals) {
+    const previousScore = previousScores.get(competitorId) ?? 0;
+    for (const rewardId of getRewardIdsBetween(rewards, previousScore, score)) {
+      earnedAwards.push({ rewardId, competitorId });
+    }
+    for (const rewardId of getRewardIdsBetween(rewards, score, previousScore)) {
+      lostAwards.push({ rewardId, competitorId });
+    }
+  }
+  await insertGrants(transaction, earnedAwards, now);
+  await deleteUncollectedGrants(transaction, lostAwards);
+}
+
+/** Follows an organizer's change to the locked `hunt`. After the end, the winners follow too. */
+export async function applyCorrection(
+  transaction: Transaction,
+  hunt: Hunt,
+  scope: ScoreScope,
+  now: Date,
+): Promise<void> {
+  await recomputeScores(transaction, hunt.id, scope, now);
+  if (hunt.winnersStatus !== "pending") await settleWinners(transaction, hunt, now);
+}

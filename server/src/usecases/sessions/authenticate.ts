@@ -1,0 +1,29 @@
+import { hashSecret } from "../../domain/codes.js";
+import { addMilliseconds, DAY_MS } from "../../domain/durations.js";
+import { DomainError } from "../../domain/errors.js";
+import { findSession, updateSessionExpiry } from "../../repositories/sessions.js";
+import type { Actor, Context } from "../context.js";
+
+const SESSION_LIFETIME_MS = 180 * DAY_MS;
+
+export function getSessionExpiry(now: Date): Date {
+  return addMilliseconds(now, SESSION_LIFETIME_MS);
+}
+
+/** Resolves a session token to its actor, and extends the session at most once a day. */
+export async function authenticateToken(
+  { database, clock }: Context,
+  token: string,
+  ipAddress: string,
+): Promise<Actor> {
+  const now = clock.getTime();
+  const session = await findSession(database, hashSecret(token));
+  if (!session || session.expiresAt <= now) {
+    throw new DomainError("unauthenticated", "The session token is unknown or expired");
+  }
+  const expiresAt = getSessionExpiry(now);
+  if (addMilliseconds(session.expiresAt, DAY_MS) < expiresAt) {
+    await updateSessionExpiry(database, session.id, expiresAt);
+  }
+  return { userId: session.userId, deviceId: session.deviceId, sessionId: session.id, ipAddress };
+}

@@ -1,0 +1,199 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+
+/** The limits of each JSON request body, by operation ID and field. */
+export const REQUEST_LIMITS = {
+  "createHunt": {
+    "title": {
+      "minLength": 1,
+      "maxLength": 80
+    },
+    "description": {
+      "maxLength": 1000
+    }
+  },
+  "updateHunt": {
+    "title": {
+      "minLength": 1,
+      "maxLength": 80
+    },
+    "description": {
+      "maxLength": 1000
+    }
+  },
+  "joinHunt": {
+    "joinCode": {
+      "minLength": 1,
+      "maxLength": 40
+    },
+    "teamName": {
+      "minLength": 1,
+      "maxLength": 40
+    }
+  },
+  "switchTeam": {
+    "teamName": {
+      "minLength": 1,
+      "maxLength": 40
+    }
+  },
+  "createReward": {
+    "name": {
+      "minLength": 1,
+      "maxLength": 80
+    },
+    "description": {
+      "maxLength": 1000
+    },
+    "thresholdPoints": {
+      "minimum": 1,
+      "maximum": 200000
+    },
+    "topRank": {
+      "minimum": 1,
+      "maximum": 5000
+    }
+  },
+  "updateReward": {
+    "name": {
+      "minLength": 1,
+      "maxLength": 80
+    },
+    "description": {
+      "maxLength": 1000
+    },
+    "thresholdPoints": {
+      "minimum": 1,
+      "maximum": 200000
+    },
+    "topRank": {
+      "minimum": 1,
+      "maximum": 5000
+    }
+  },
+  "createCompletion": {
+    "answer": {
+      "minLength": 1,
+      "maxLength": 200
+    },
+    "qrPayload": {
+      "minLength": 1,
+      "maxLength": 500
+    },
+    "qrSecret": {
+      "minLength": 1,
+      "maxLength": 40
+    },
+    "lat": {
+      "minimum": -90,
+      "maximum": 90
+    },
+    "lng": {
+      "minimum": -180,
+      "maximum": 180
+    },
+    "accuracyM": {
+      "minimum": 0
+    },
+    "caption": {
+      "maxLength": 500
+    }
+  },
+  "createTask": {
+    "title": {
+      "minLength": 1,
+      "maxLength": 120
+    },
+    "instructions": {
+      "maxLength": 4000
+    },
+    "points": {
+      "minimum": 1,
+      "maximum": 1000
+    },
+    "question": {
+      "minLength": 1,
+      "maxLength": 500
+    },
+    "answers": {
+      "minItems": 1,
+      "maxItems": 10,
+      "items": {
+        "minLength": 1,
+        "maxLength": 200
+      }
+    },
+    "lat": {
+      "minimum": -90,
+      "maximum": 90
+    },
+    "lng": {
+      "minimum": -180,
+      "maximum": 180
+    },
+    "radiusM": {
+      "minimum": 20,
+      "maximum": 500
+    }
+  },
+  "updateTask": {
+    "title": {
+      "minLength": 1,
+      "maxLength": 120
+    },
+    "instructions": {
+      "maxLength": 4000
+    },
+    "points": {
+      "minimum": 1,
+      "maximum": 1000
+    },
+    "question": {
+      "minLength": 1,
+      "maxLength": 500
+    },
+    "answers": {
+      "minItems": 1,
+      "maxItems": 10,
+      "items": {
+        "minLength": 1,
+        "maxLength": 200
+      }
+    },
+    "lat": {
+      "minimum": -90,
+      "maximum": 90
+    },
+    "lng": {
+      "minimum": -180,
+      "maximum": 180
+    },
+    "radiusM": {
+      "minimum": 20,
+      "maximum": 500
+    }
+  },
+  "moveTask": {
+    "order": {
+      "minimum": 0,
+      "maximum": 199
+    }
+  },
+  "updateMe": {
+    "displayName": {
+      "minLength": 1,
+      "maxLength": 40
+    }
+  }
+} as const;
+
+/** The limits that belong to no single field: the document's `x-limits`. */
+export const API_LIMITS = {
+  "tasksPerHunt": 200,
+  "participantsPerHunt": 5000,
+  "rewardsPerHunt": 20,
+  "uploadBytes": 10485760,
+  "uploadPixels": 50000000,
+  "imageEdgePixels": 2048,
+  "accuracyAllowanceM": 50,
+  "liveLeaderboardRows": 50
+} as const;
