@@ -91,6 +91,14 @@ module.exports = defineConfig([
     rules: { "@typescript-eslint/require-await": "off" },
   },
   {
+    // These run in Node, where Expo does not inline `process.env`. Playwright fixtures start with `{}`.
+    files: ["dev/scripts/**", "test/e2e/**"],
+    rules: {
+      "expo/no-dynamic-env-var": "off",
+      "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }],
+    },
+  },
+  {
     files: ["src/shared/domain/**"],
     rules: { "no-restricted-imports": ["error", "react", "react-native"] },
   },

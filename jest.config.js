@@ -41,6 +41,7 @@ function createProject(platform, testMatch) {
 /** @type {import("jest").Config} */
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: process.env.CI ? 2 : "50%",
   projects: [
     createProject("ios", ["**/*.test.ts?(x)"]),
     // Pure logic does not depend on the platform, so only components and adapters run twice.

@@ -1,0 +1,98 @@
+import {
+  type BrowserContext,
+  type BrowserContextOptions,
+  type ConsoleMessage,
+  expect,
+  type Page,
+  test as baseTest,
+} from "@playwright/test";
+
+import type {} from "../../../dev/controls";
+import { type ApiUser, createUser } from "../../../dev/api/users";
+
+export { expect };
+
+export interface PhoneOptions extends BrowserContextOptions {
+  /** The user to sign in. Without one, the app opens on Sign-in. */
+  user?: ApiUser;
+  /** A deep link to open after signing in, such as `/join/ABC123`. */
+  path?: string;
+}
+
+interface Fixtures {
+  apiUrl: string;
+  /** Creates an account on the test server. */
+  createUser: (displayName?: string) => Promise<ApiUser>;
+  /**
+   * Opens the app in a browser context of its own. Drive its fake device with
+   * `page.evaluate(() => window.waypostDev.setOffline(true))`.
+   */
+  openPhone: (options?: PhoneOptions) => Promise<Page>;
+}
+
+function readOrigin(variableName: "TEST_API_URL" | "PREVIEW_URL"): string {
+  const origin = process.env[variableName] as string | undefined;
+  if (!origin) throw new Error(`${variableName} was not set by global-setup.ts.`);
+  return origin;
+}
+
+/** Chromium logs every refused or failed API request, and the app is expected to handle those. */
+function isApiFailureLog(message: ConsoleMessage, apiUrl: string): boolean {
+  const apiHost = new URL(apiUrl).host;
+  const text = message.text();
+  if (text.startsWith("WebSocket connection to")) return text.includes(apiHost);
+  return (
+    text.startsWith("Failed to load resource") &&
+    message.location().url.includes(apiHost) &&
+    !text.includes("status of 500")
+  );
+}
+
+function recordErrors(context: BrowserContext, apiUrl: string, errors: string[]): void {
+  context.on("weberror", (webError) => errors.push(webError.error().stack ?? "Page error"));
+  context.on("console", (message) => {
+    if (message.type() === "error" && !isApiFailureLog(message, apiUrl)) {
+      errors.push(`${message.text()} (${message.location().url})`);
+    }
+  });
+}
+
+async function loadApp(page: Page, path: string, apiUrl: string): Promise<void> {
+  const url = new URL(path, readOrigin("PREVIEW_URL"));
+  url.searchParams.set("apiPort", new URL(apiUrl).port);
+  url.searchParams.set("panel", "0");
+  await page.goto(url.href);
+  await page.waitForFunction(() => "waypostDev" in window, undefined, { timeout: 0 });
+}
+
+export const test = baseTest.extend<Fixtures>({
+  apiUrl: async ({}, provide) => provide(readOrigin("TEST_API_URL")),
+
+  createUser: async ({ apiUrl }, provide) =>
+    provide((displayName) => createUser(apiUrl, { displayName })),
+
+  openPhone: async ({ browser, apiUrl }, provide) => {
+    const contexts: BrowserContext[] = [];
+    const errors: string[] = [];
+
+    await provide(async ({ user, path, ...contextOptions } = {}) => {
+      const context = await browser.newContext(contextOptions);
+      contexts.push(context);
+      recordErrors(context, apiUrl, errors);
+
+      const page = await context.newPage();
+      await loadApp(page, "/", apiUrl);
+      if (user) {
+        await page.evaluate(
+          (deviceCredential) => window.waypostDev.signIn(deviceCredential),
+          user.deviceCredential,
+        );
+      }
+      if (path) await loadApp(page, path, apiUrl);
+      return page;
+    });
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(errors, "console errors and page errors").toEqual([]);
+  },
+});
