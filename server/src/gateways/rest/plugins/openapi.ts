@@ -42,8 +42,8 @@ export async function registerOpenApi(api: Api): Promise<void> {
       url,
       schema: {
         ...schema,
-        body: route.config?.multipartBody ?? schema?.body,
-        response: { ...(schema?.response as JsonObject | undefined), default: ERROR_RESPONSE },
+        body: route.config?.multipartBody ?? schema.body,
+        response: { ...(schema.response as JsonObject | undefined), default: ERROR_RESPONSE },
       },
     }),
   });
