@@ -65,3 +65,14 @@ export async function updateSessionExpiry(
     sql`UPDATE sessions SET expires_at = ${expiresAt} WHERE id = ${sessionId}`,
   );
 }
+
+/** Returns those of `sessionIds` that exist and have not expired at `now`. */
+export async function listValidSessionIds(
+  database: Queryable,
+  sessionIds: string[],
+  now: Date,
+): Promise<Set<string>> {
+  const rows = await database.queryRows<{ id: string }>(sql`
+    SELECT id FROM sessions WHERE id = ANY (${sessionIds}) AND expires_at > ${now}`);
+  return new Set(rows.map(({ id }) => id));
+}

@@ -1,24 +1,33 @@
 import type { Signal } from "../../domain/signals.js";
+import { listValidSessionIds } from "../../repositories/sessions.js";
 import type { Context } from "../../usecases/context.js";
 import { CLOSE_CODES, type Connection } from "./connection.js";
+import { ConnectionRegistry } from "./connection-registry.js";
 import { HuntChannel } from "./hunt-channel.js";
 
 /** Covers a signal that was lost because its process ended between the commit and the NOTIFY. */
 const POLL_INTERVAL_MS = 10_000;
 const MAX_SUBSCRIPTIONS_PER_CONNECTION = 50;
 
-/** Routes signals to the channels of the hunts that this process's connections subscribe to. */
+/** Routes signals to this process's connections, and to the channels of their hunts. */
 export class EventHub {
+  private readonly connections = new ConnectionRegistry();
   private readonly channels = new Map<string, HuntChannel>();
-  private readonly pollTimer = setInterval(() => this.pollChannels(), POLL_INTERVAL_MS).unref();
+  private readonly pollTimer = setInterval(() => this.pollChanges(), POLL_INTERVAL_MS).unref();
 
   constructor(private readonly context: Context) {
     context.signals.on("signal", (signal: Signal) => {
-      this.channels.get(signal.huntId)?.markChanged(signal);
+      if (signal.topic === "sessions")
+        this.checkSessions(this.connections.listOfUser(signal.userId));
+      else this.channels.get(signal.huntId)?.markChanged(signal);
     });
     context.signals.on("reconnect", () => {
       for (const channel of this.channels.values()) channel.resynchronize();
     });
+  }
+
+  connect(connection: Connection): void {
+    this.connections.add(connection);
   }
 
   subscribe(connection: Connection, huntId: string): void {
@@ -43,6 +52,7 @@ export class EventHub {
   }
 
   disconnect(connection: Connection): void {
+    this.connections.remove(connection);
     for (const huntId of connection.huntIds) this.unsubscribe(connection, huntId);
   }
 
@@ -51,7 +61,24 @@ export class EventHub {
     this.channels.clear();
   }
 
-  private pollChannels(): void {
+  /** Closes those of `connections` whose session is deleted or expired, with one query. */
+  private checkSessions(connections: Connection[]): void {
+    if (connections.length === 0) return;
+    const { database, clock, logger } = this.context;
+    const sessionIds = connections.map(({ actor }) => actor.sessionId);
+    listValidSessionIds(database, sessionIds, clock.getTime()).then(
+      (validIds) => {
+        for (const { actor, socket } of connections) {
+          if (validIds.has(actor.sessionId)) continue;
+          socket.close(CLOSE_CODES.unauthenticated, "The session is revoked or expired");
+        }
+      },
+      (error: unknown) => logger.error({ err: error }, "Checking sessions failed"),
+    );
+  }
+
+  private pollChanges(): void {
+    this.checkSessions(this.connections.listAll());
     for (const channel of this.channels.values()) channel.markChanged({ topic: "access" });
   }
 }

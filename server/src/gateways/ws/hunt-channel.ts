@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 
-import type { Signal, SignalTopic } from "../../domain/signals.js";
+import type { HuntSignal, SignalTopic } from "../../domain/signals.js";
 import { listMemberships } from "../../repositories/memberships.js";
 import type { Context } from "../../usecases/context.js";
 import type { Connection } from "./connection.js";
@@ -48,7 +48,7 @@ export class HuntChannel {
     this.markChanged({ topic: "access" });
   }
 
-  markChanged({ topic, subjectId }: Omit<Signal, "huntId">): void {
+  markChanged({ topic, subjectId }: Omit<HuntSignal, "huntId">): void {
     const subjectIds = this.pendingSubjects.get(topic) ?? new Set();
     this.pendingSubjects.set(topic, subjectIds);
     if (subjectId !== undefined) subjectIds.add(subjectId);

@@ -56,6 +56,9 @@ export function serveSocket(
         await authenticateToken(context, message.token, ipAddress),
       );
       clearTimeout(authenticationTimer);
+      // A socket that closed meanwhile emits no further `close`, and would stay registered.
+      if (socket.readyState !== socket.OPEN) return;
+      hub.connect(connection);
       connection.send({ type: "authenticated" });
     } else if (!message || !connection || message.type === "authenticate") {
       socket.close(CLOSE_CODES.policyViolation, "Invalid or unexpected message");
