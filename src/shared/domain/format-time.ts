@@ -12,7 +12,7 @@ function formatFields(
   return new Intl.DateTimeFormat("en-US", { ...fields, timeZone }).format(new Date(time));
 }
 
-function isSameDay(first: Timestamp, second: Timestamp, timeZone?: string): boolean {
+export function isSameDay(first: Timestamp, second: Timestamp, timeZone?: string): boolean {
   return formatFields(first, {}, timeZone) === formatFields(second, {}, timeZone);
 }
 

@@ -1,3 +1,5 @@
+import { formatDuration } from "./format-time";
+
 export type HuntPhase = "draft" | "upcoming" | "live" | "ended" | "archived";
 
 export interface HuntSchedule {
@@ -19,4 +21,16 @@ export function getNextPhaseTime(hunt: HuntSchedule, now: number): number | null
   if (phase === "upcoming") return Date.parse(hunt.startsAt);
   if (phase === "live") return Date.parse(hunt.endsAt);
   return null;
+}
+
+/** `phase` is a parameter because it changes to the millisecond, while `now` may be coarse. */
+export function formatHuntStatus(hunt: HuntSchedule, phase: HuntPhase, now: number): string {
+  const labels: Record<HuntPhase, string> = {
+    draft: "Draft",
+    upcoming: `Starts in ${formatDuration(Date.parse(hunt.startsAt) - now)}`,
+    live: `Live · ${formatDuration(Date.parse(hunt.endsAt) - now)} left`,
+    ended: "Ended",
+    archived: "Archived",
+  };
+  return labels[phase];
 }

@@ -1,0 +1,61 @@
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { ContourBackground } from "@/components/ui/contour-background";
+import { Notice } from "@/components/ui/notice";
+import { Screen } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
+import { getErrorMessage } from "@/shared/api/error-messages";
+import { useSession } from "@/shared/hooks/use-session";
+import { gradients } from "@/shared/theme/tokens";
+
+import { SignInArtwork } from "./sign-in-artwork";
+
+const EXPIRED_MESSAGE = "You’ve been signed out. Sign in again to pick up where you left off.";
+
+export function SignInScreen(): ReactElement {
+  const signIn = useSession((state) => state.signIn);
+  const hasExpired = useSession((state) => state.hasExpired);
+  const [errorMessage, setErrorMessage] = useState(hasExpired ? EXPIRED_MESSAGE : null);
+
+  async function handleSignIn(): Promise<void> {
+    try {
+      await signIn();
+    } catch (error) {
+      setErrorMessage(getErrorMessage(error));
+    }
+  }
+
+  return (
+    <Screen
+      background={
+        <View className="absolute inset-x-0 top-0 h-[66%]">
+          <ContourBackground seed="waypost" gradient={gradients.violet} hasFade />
+        </View>
+      }
+      footer={
+        <View className="gap-3">
+          {errorMessage ? (
+            <Notice tone="danger" message={errorMessage} />
+          ) : (
+            <Text variant="detail" tone="secondary" className="text-center">
+              One tap. No password to remember.
+            </Text>
+          )}
+          <Button label={errorMessage ? "Try again" : "Sign in"} onPress={handleSignIn} />
+        </View>
+      }
+    >
+      <SignInArtwork />
+      <View className="gap-2 pb-[12%] pt-[8%]">
+        <Text role="heading" variant="display" className="text-center text-[42px] leading-[54px]">
+          Waypost
+        </Text>
+        <Text tone="secondary" className="text-center">
+          Scavenger hunts and guided tours.{"\n"}Step outside, the game is on.
+        </Text>
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useRef } from "react";
+
+import { useConfirm } from "@/components/ui/confirm.provider";
+
+interface DiscardGuard {
+  /** Runs `navigate` (by default, going back) without asking: for after a save or a deletion. */
+  leaveScreen: (navigate?: () => void) => void;
+}
+
+/** Asks before the screen closes with unsaved changes, by button, gesture or Android's back. */
+export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const isLeavingRef = useRef(false);
+
+  usePreventRemove(hasUnsavedChanges, ({ data: { action } }) => {
+    if (isLeavingRef.current) return navigation.dispatch(action);
+    void confirm({
+      title: "Discard changes?",
+      message: "What you entered hasn’t been saved.",
+      confirmLabel: "Discard",
+      cancelLabel: "Keep editing",
+      isDestructive: true,
+    }).then((isConfirmed) => isConfirmed && navigation.dispatch(action));
+  });
+
+  function leaveScreen(navigate = (): void => navigation.goBack()): void {
+    isLeavingRef.current = true;
+    navigate();
+  }
+
+  return { leaveScreen };
+}

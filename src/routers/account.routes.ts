@@ -1,0 +1,3 @@
+import type { StackRoute } from "./root-stack";
+
+export const accountRoutes: StackRoute[] = [];

@@ -1,0 +1,6 @@
+import { SignInScreen } from "@/components/screens/auth/sign-in.screen";
+
+import { defineRoute, type StackRoute } from "./root-stack";
+
+/** The screens of a signed-out user. The first one opens by default. */
+export const authRoutes: StackRoute[] = [defineRoute("SignIn", "sign-in", SignInScreen)];

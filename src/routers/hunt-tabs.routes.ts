@@ -1,0 +1,17 @@
+import type { ComponentType } from "react";
+
+import type { IconComponent } from "@/components/ui/icon";
+import type { Hunt } from "@/shared/api/types";
+import type { HuntTabParams } from "@/shared/interfaces/routes";
+
+export interface HuntTab {
+  /** Also the tab's label. In lower case, it ends the tab's link: `hunts/:huntId/tasks`. */
+  name: keyof HuntTabParams;
+  icon: IconComponent;
+  component: ComponentType;
+  /** Defaults to visible for every member. */
+  isVisible?: (hunt: Hunt) => boolean;
+}
+
+/** In display order. A hunt opens on its first visible tab. */
+export const huntTabs: HuntTab[] = [];

@@ -1,0 +1,72 @@
+import { type BottomTabBarProps, createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { DrawerScreenProps } from "@react-navigation/drawer";
+import type { ReactElement } from "react";
+
+import { Screen } from "@/components/ui/screen";
+import { TabBar } from "@/components/ui/tab-bar";
+import { getQueryData, QueryFallback } from "@/components/widgets/query/query-content";
+import { useHunt } from "@/shared/api/hunts.queries";
+import type { Hunt } from "@/shared/api/types";
+import { useMenuButton } from "@/shared/hooks/use-header-buttons";
+import type { HuntTabParams, MainDrawerParams } from "@/shared/interfaces/routes";
+import { CurrentHuntProvider } from "@/shared/providers/current-hunt.provider";
+import { useDevice } from "@/shared/providers/device.provider";
+import { useHuntSubscription } from "@/shared/realtime/use-hunt-subscription";
+
+import { type HuntTab, huntTabs } from "./hunt-tabs.routes";
+
+const Tabs = createBottomTabNavigator<HuntTabParams>();
+
+export function HuntNavigator({
+  route,
+}: DrawerScreenProps<MainDrawerParams, "Hunt">): ReactElement {
+  const { huntId } = route.params;
+  const menuButton = useMenuButton();
+  const huntQuery = useHunt(huntId);
+
+  const hunt = getQueryData(huntQuery);
+  if (hunt) return <HuntTabs hunt={hunt} />;
+  return (
+    <Screen left={menuButton}>
+      <QueryFallback query={huntQuery} />
+    </Screen>
+  );
+}
+
+function HuntTabs({ hunt }: { hunt: Hunt }): ReactElement {
+  useHuntSubscription(hunt.id);
+  const tabs = huntTabs.filter((tab) => tab.isVisible?.(hunt) ?? true);
+  return (
+    <CurrentHuntProvider value={hunt}>
+      <Tabs.Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <HuntTabBar {...props} tabs={tabs} />}
+      >
+        {tabs.map(({ name, component }) => (
+          <Tabs.Screen key={name} name={name} component={component} />
+        ))}
+      </Tabs.Navigator>
+    </CurrentHuntProvider>
+  );
+}
+
+function HuntTabBar({
+  state,
+  navigation,
+  tabs,
+}: BottomTabBarProps & { tabs: HuntTab[] }): ReactElement {
+  const { haptics } = useDevice();
+
+  function selectTab(name: string): void {
+    haptics.playSelection();
+    navigation.navigate(name);
+  }
+
+  return (
+    <TabBar
+      tabs={tabs.map(({ name, icon }) => ({ value: name, label: name, icon }))}
+      value={state.routeNames[state.index] ?? ""}
+      onChange={selectTab}
+    />
+  );
+}

@@ -1,0 +1,15 @@
+import { accountRoutes } from "./account.routes";
+import { editorRoutes } from "./editor.routes";
+import { organizerRoutes } from "./organizer.routes";
+import { photosRoutes } from "./photos.routes";
+import { playRoutes } from "./play.routes";
+import type { StackRoute } from "./root-stack";
+
+/** The screens that open above the drawer. */
+export const signedInRoutes: StackRoute[] = [
+  ...accountRoutes,
+  ...editorRoutes,
+  ...organizerRoutes,
+  ...photosRoutes,
+  ...playRoutes,
+];

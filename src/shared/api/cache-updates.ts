@@ -1,0 +1,29 @@
+import type { QueryClient, QueryKey } from "@tanstack/react-query";
+
+/** Refetches every query under `queryKey`, and abandons requests that started before this call. */
+export async function refetchQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  // `invalidateQueries` alone would keep a query's first request.
+  await queryClient.cancelQueries({ queryKey, type: "active" });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
+/**
+ * Applies a change from an event or a mutation to a cached query, if it has data. A request in
+ * flight may predate the change and would overwrite it, so that request is restarted.
+ */
+export function updateCachedData<Data>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  updateData: (data: Data) => Data,
+): void {
+  queryClient.setQueryData<Data>(queryKey, (data) => data && updateData(data));
+  if (queryClient.isFetching({ queryKey }) > 0) void refetchQueries(queryClient, queryKey);
+}
+
+/** Each of `changedItems` replaces the item with the same id, or is appended if there is none. */
+export function mergeById<Item extends { id: string }>(
+  items: Item[],
+  changedItems: Item[],
+): Item[] {
+  return [...new Map([...items, ...changedItems].map((item) => [item.id, item])).values()];
+}

@@ -1,0 +1,62 @@
+import { formatNumber } from "@/shared/domain/format-number";
+
+import { ApiError, NetworkError } from "./api-error";
+import { API_LIMITS } from "./limits.generated";
+import type { ErrorCode } from "./types";
+
+const FALLBACK_MESSAGE = "Something went wrong. Please try again.";
+
+const NETWORK_MESSAGES: Record<NetworkError["reason"], string> = {
+  unreachable: "We can’t reach Waypost. Check your connection and try again.",
+  timeout: "Waypost is taking too long to answer. Check your connection and try again.",
+};
+
+const CODE_MESSAGES: Record<ErrorCode, string> = {
+  invalid_request: "Some of the details aren’t valid. Check them and try again.",
+  unauthenticated: "You’ve been signed out. Sign in again to continue.",
+  forbidden: "You don’t have permission to do that.",
+  not_found: "This is no longer available. It may have been deleted.",
+  request_too_large: "That’s too much to send at once. Shorten it and try again.",
+  rate_limited: "Too many attempts. Wait a moment and try again.",
+  internal_error: "Something went wrong on our side. Please try again.",
+  service_unavailable: "Waypost is very busy right now. Try again in a moment.",
+
+  no_tasks: "Add at least one task",
+  invalid_time_window: "The end must be after the start.",
+  hunt_not_launched: "This hunt hasn’t been launched yet. Check with your organizer.",
+  hunt_not_started: "This hunt hasn’t started yet.",
+  hunt_not_ended: "This hunt is still running. Try again once it has ended.",
+  hunt_ended: "This hunt has ended.",
+  hunt_archived: "This hunt is archived and can’t be changed.",
+  hunt_has_completions: "Players have already completed tasks, so this hunt can’t return to draft.",
+  team_mode_locked: "Team mode can’t change once someone has joined.",
+
+  task_limit_reached: `A hunt can have up to ${API_LIMITS.tasksPerHunt} tasks. Delete one to add another.`,
+  last_task_required: "A launched hunt needs at least one task. Add another one first.",
+  reward_limit_reached: `A hunt can have up to ${API_LIMITS.rewardsPerHunt} rewards. Delete one to add another.`,
+
+  unknown_join_code: "No hunt has this code. Check it and try again.",
+  participant_limit_reached: `This hunt is full: it already has ${formatNumber(API_LIMITS.participantsPerHunt)} players.`,
+  participant_removed: "The organizer has removed you from this hunt.",
+  team_name_required: "Pick a team or create one to join this hunt.",
+  team_closed: "This team is closed to new members. Pick another one.",
+  team_switch_locked: "You can’t switch teams after completing a task.",
+
+  wrong_answer: "Try again",
+  qr_mismatch: "This code belongs to another task or hunt.",
+  location_out_of_range: "You’re not close enough yet. Move closer and check in again.",
+  completion_deadline_exceeded: "This arrived more than 24 hours after the hunt ended.",
+
+  file_too_large: `This file is over ${API_LIMITS.uploadBytes / 2 ** 20} MB. Choose a smaller one.`,
+  invalid_image: "We couldn’t read this image. Choose another one.",
+  image_too_many_pixels: "This image is too large. Choose a smaller one.",
+  media_not_found: "This image is no longer available. Add it again.",
+};
+
+/** Returns the text to show the user for any thrown value. */
+export function getErrorMessage(error: unknown): string {
+  if (error instanceof NetworkError) return NETWORK_MESSAGES[error.reason];
+  // A newer server can send a code that this version of the app does not know.
+  if (error instanceof ApiError && error.code) return CODE_MESSAGES[error.code] ?? FALLBACK_MESSAGE;
+  return FALLBACK_MESSAGE;
+}

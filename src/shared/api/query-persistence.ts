@@ -1,0 +1,79 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
+import type { InfiniteData } from "@tanstack/react-query";
+import type {
+  PersistedClient,
+  PersistQueryClientProviderProps,
+} from "@tanstack/react-query-persist-client";
+
+type PersistedQuery = PersistedClient["clientState"]["queries"][number];
+
+/** Increment it when a cached response changes shape incompatibly. */
+const CACHE_FORMAT_VERSION = 1;
+
+/** All accounts share one entry, so the size limit holds for the whole phone. */
+const CACHE_STORAGE_KEY = "queryCache";
+
+/** Android limits AsyncStorage to 2 MB per entry and 6 MB in total. The rest is the outbox's. */
+const MAX_CACHE_BYTES = 1_500_000;
+
+function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === "object" && data !== null && "pages" in data && "pageParams" in data;
+}
+
+/** Keeps the last good data of a query whose refetch failed, and only the first page of a list. */
+function compactQuery(query: PersistedQuery): PersistedQuery {
+  const { data } = query.state;
+  const compactData = isInfiniteData(data)
+    ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
+    : data;
+  return {
+    ...query,
+    state: {
+      ...query.state,
+      data: compactData,
+      status: "success",
+      error: null,
+      fetchFailureReason: null,
+    },
+  };
+}
+
+function compareByPriority(first: PersistedQuery, second: PersistedQuery): number {
+  const getRank = (query: PersistedQuery): number =>
+    query.meta?.persistence === "essential" ? 0 : 1;
+  return getRank(first) - getRank(second) || second.state.dataUpdatedAt - first.state.dataUpdatedAt;
+}
+
+/** Serializes the queries that fit in `maxBytes`: essential ones first, then the most recent. */
+export function serializeCache(client: PersistedClient, maxBytes = MAX_CACHE_BYTES): string {
+  const encoder = new TextEncoder();
+  const queries: PersistedQuery[] = [];
+  let remainingBytes = maxBytes;
+  for (const query of client.clientState.queries.map(compactQuery).sort(compareByPriority)) {
+    const byteCount = encoder.encode(JSON.stringify(query)).length;
+    if (byteCount > remainingBytes) continue;
+    remainingBytes -= byteCount;
+    queries.push(query);
+  }
+  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+}
+
+export function createPersistOptions(
+  userId: string,
+): PersistQueryClientProviderProps["persistOptions"] {
+  return {
+    persister: createAsyncStoragePersister({
+      storage: AsyncStorage,
+      key: CACHE_STORAGE_KEY,
+      serialize: serializeCache,
+    }),
+    // A cache with another buster, and so another user's cache, is deleted instead of restored.
+    buster: `${CACHE_FORMAT_VERSION}:${userId}`,
+    maxAge: Infinity,
+    dehydrateOptions: {
+      shouldDehydrateQuery: (query) =>
+        query.state.data !== undefined && query.meta?.persistence !== "none",
+    },
+  };
+}

@@ -1,0 +1,103 @@
+import {
+  type QueryClient,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+
+import { useUserServices } from "@/shared/providers/user-services.provider";
+
+import { mergeById, updateCachedData } from "./cache-updates";
+import { type ApiClient, getData } from "./client";
+import { huntKeys } from "./hunts.queries";
+import type { Schemas, Task } from "./types";
+
+export const taskKeys = {
+  list: (huntId: string) => [...huntKeys.scope(huntId), "tasks"] as const,
+};
+
+interface TaskChanges {
+  huntId: string;
+  items?: Task[];
+  removedIds?: string[];
+}
+
+export function applyTaskChanges(
+  queryClient: QueryClient,
+  { huntId, items = [], removedIds = [] }: TaskChanges,
+): void {
+  updateCachedData<Task[]>(queryClient, taskKeys.list(huntId), (tasks) =>
+    mergeById(tasks, items)
+      .filter((task) => !removedIds.includes(task.id))
+      .sort((first, second) => first.order - second.order),
+  );
+}
+
+export function getTasksQueryOptions(api: ApiClient, huntId: string): UseQueryOptions<Task[]> {
+  return {
+    queryKey: taskKeys.list(huntId),
+    async queryFn() {
+      const page = await getData(
+        api.GET("/hunts/{huntId}/tasks", { params: { path: { huntId } } }),
+      );
+      return page.items;
+    },
+    meta: { persistence: "essential" },
+  };
+}
+
+/** All of a hunt's tasks, in order. */
+export function useTasks(huntId: string): UseQueryResult<Task[]> {
+  return useQuery(getTasksQueryOptions(useUserServices().api, huntId));
+}
+
+/** Applies a mutation's changes, and refetches the hunt for its task count and total points. */
+function storeTaskMutation(queryClient: QueryClient, changes: TaskChanges): void {
+  applyTaskChanges(queryClient, changes);
+  void queryClient.invalidateQueries({ queryKey: huntKeys.detail(changes.huntId) });
+}
+
+export function useCreateTask(
+  huntId: string,
+): UseMutationResult<Task, Error, Schemas["CreateTaskRequest"]> {
+  const { api, queryClient } = useUserServices();
+  return useMutation({
+    mutationFn: (body) =>
+      getData(api.POST("/hunts/{huntId}/tasks", { params: { path: { huntId } }, body })),
+    onSuccess: (task) => storeTaskMutation(queryClient, { huntId, items: [task] }),
+  });
+}
+
+export function useUpdateTask(
+  huntId: string,
+): UseMutationResult<Task, Error, { taskId: string } & Schemas["UpdateTaskRequest"]> {
+  const { api, queryClient } = useUserServices();
+  return useMutation({
+    mutationFn: ({ taskId, ...body }) =>
+      getData(api.PATCH("/tasks/{taskId}", { params: { path: { taskId } }, body })),
+    onSuccess: (task) => storeTaskMutation(queryClient, { huntId, items: [task] }),
+  });
+}
+
+export function useMoveTask(
+  huntId: string,
+): UseMutationResult<{ items: Task[] }, Error, { taskId: string; order: number }> {
+  const { api, queryClient } = useUserServices();
+  return useMutation({
+    // Mutations with one scope run in series, so rapid moves reach the server in order.
+    scope: { id: `moveTask:${huntId}` },
+    mutationFn: ({ taskId, ...body }) =>
+      getData(api.PUT("/tasks/{taskId}/order", { params: { path: { taskId } }, body })),
+    onSuccess: ({ items }) => applyTaskChanges(queryClient, { huntId, items }),
+  });
+}
+
+export function useDeleteTask(huntId: string): UseMutationResult<unknown, Error, string> {
+  const { api, queryClient } = useUserServices();
+  return useMutation({
+    mutationFn: (taskId) => api.DELETE("/tasks/{taskId}", { params: { path: { taskId } } }),
+    onSuccess: (_, taskId) => storeTaskMutation(queryClient, { huntId, removedIds: [taskId] }),
+  });
+}

@@ -1,0 +1,17 @@
+import type { ImageSource } from "expo-image";
+import { useMemo } from "react";
+
+import type { MediaSize } from "@/shared/api/media-client";
+import { useUserServices } from "@/shared/providers/user-services.provider";
+
+/** Returns the authorized expo-image source of a media key, or undefined without a key. */
+export function useMediaSource(
+  mediaKey: string | null | undefined,
+  size: MediaSize,
+): ImageSource | undefined {
+  const { media } = useUserServices();
+  return useMemo(
+    () => (mediaKey ? media.getImageSource(mediaKey, size) : undefined),
+    [media, mediaKey, size],
+  );
+}

@@ -1,0 +1,5 @@
+export type AuthParams = {
+  SignIn: undefined;
+};
+
+export type AccountParams = Record<never, never>;

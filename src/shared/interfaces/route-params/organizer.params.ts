@@ -1,0 +1,1 @@
+export type OrganizerParams = Record<never, never>;

@@ -1,0 +1,1 @@
+export type PhotosParams = Record<never, never>;

@@ -1,0 +1,3 @@
+export type PlayParams = {
+  JoinHunt: { joinCode?: string } | undefined;
+};

@@ -1,0 +1,34 @@
+import { getData } from "@/shared/api/client";
+import { storeOwnCompletion } from "@/shared/api/progress.queries";
+import type { CompletionResult, Schemas } from "@/shared/api/types";
+
+import type { OutboxSender, SenderContext } from "./outbox-entry";
+
+/** The subject is the task's id. The outbox supplies the fields that the payload omits. */
+export interface CompletionKind {
+  payload: Omit<Schemas["CreateCompletionRequest"], "clientId" | "completedAt" | "mediaKey">;
+  result: CompletionResult;
+}
+
+export function createCompletionSender({
+  api,
+  queryClient,
+  user,
+}: SenderContext): OutboxSender<"completion"> {
+  return {
+    subjectPolicy: "firstSuccess",
+    inlineErrorCodes: ["wrong_answer", "qr_mismatch"],
+
+    async send({ clientId, huntId, subjectId: taskId, payload, photo, createdAt }) {
+      const mediaKey = photo?.mediaKey ?? undefined;
+      const result = await getData(
+        api.POST("/tasks/{taskId}/completions", {
+          params: { path: { taskId } },
+          body: { ...payload, clientId, completedAt: createdAt, mediaKey },
+        }),
+      );
+      storeOwnCompletion(queryClient, huntId, result, user.displayName);
+      return result;
+    },
+  };
+}

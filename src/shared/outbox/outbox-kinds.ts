@@ -1,0 +1,13 @@
+import { type CompletionKind, createCompletionSender } from "./completion.sender";
+import type { OutboxSenders, SenderContext } from "./outbox-entry";
+
+/** The payload and result of each kind of entry. A new kind needs a line here and a sender below. */
+export interface OutboxKinds {
+  completion: CompletionKind;
+}
+
+export function createOutboxSenders(context: SenderContext): OutboxSenders {
+  return {
+    completion: createCompletionSender(context),
+  };
+}

@@ -1,0 +1,44 @@
+import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
+import { type ReactElement, type ReactNode, useEffect, useState } from "react";
+
+import { createPersistOptions } from "@/shared/api/query-persistence";
+import type { Session } from "@/shared/api/types";
+import { startSynchronization } from "@/shared/services/start-synchronization";
+import { createUserServices } from "@/shared/services/user-services";
+
+import { useAppServices } from "./app-services.provider";
+import { useDevice } from "./device.provider";
+import { CurrentUserContext, UserServicesContext } from "./user-services.provider";
+
+interface SessionProviderProps {
+  session: Session;
+  children: ReactNode;
+}
+
+/** Runs one session's services. Set `key` to the token, so that a new session gets new ones. */
+export function SessionProvider({ session, children }: SessionProviderProps): ReactElement {
+  const device = useDevice();
+  const appServices = useAppServices();
+  const [services] = useState(() => createUserServices(session, appServices, device));
+  const [persistOptions] = useState(() => createPersistOptions(session.user.id));
+
+  useEffect(
+    () => startSynchronization(services, appServices, device.network),
+    [services, appServices, device.network],
+  );
+
+  return (
+    <UserServicesContext value={services}>
+      <CurrentUserContext value={session.user}>
+        <PersistQueryClientProvider
+          client={services.queryClient}
+          persistOptions={persistOptions}
+          // Restored data is shown at once, but it may have missed events, however recent it is.
+          onSuccess={() => services.queryClient.invalidateQueries({ refetchType: "none" })}
+        >
+          {children}
+        </PersistQueryClientProvider>
+      </CurrentUserContext>
+    </UserServicesContext>
+  );
+}

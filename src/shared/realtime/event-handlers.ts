@@ -1,0 +1,34 @@
+import type { QueryClient } from "@tanstack/react-query";
+
+import { refetchQueries } from "@/shared/api/cache-updates";
+import { huntKeys, invalidateHuntLists, storeHunt } from "@/shared/api/hunts.queries";
+import { applyProgressEvent, removeDeletedCompletions } from "@/shared/api/progress.queries";
+import { applyTaskChanges } from "@/shared/api/tasks.queries";
+import type { MessageOf, MessageType } from "@/shared/api/types";
+
+import type { RealtimeClient } from "./realtime-client";
+
+function refetchHunt(queryClient: QueryClient, { huntId }: { huntId: string }): void {
+  void refetchQueries(queryClient, huntKeys.scope(huntId));
+}
+
+/** Keeps the query cache current. Each handler lives in its resource's queries module. */
+export function registerEventHandlers(realtime: RealtimeClient, queryClient: QueryClient): void {
+  function register<Type extends MessageType>(
+    type: Type,
+    applyMessage: (queryClient: QueryClient, message: MessageOf<Type>) => void,
+  ): void {
+    realtime.onMessage(type, (message) => applyMessage(queryClient, message));
+  }
+
+  // Events may have been missed before the subscription began.
+  register("subscribed", refetchHunt);
+  // If the user's access has ended, the refetch is refused and the open screens say so.
+  register("unsubscribed", refetchHunt);
+  register("unsubscribed", invalidateHuntLists);
+
+  register("hunt", (_, { hunt }) => storeHunt(queryClient, hunt));
+  register("tasks", applyTaskChanges);
+  register("tasks", removeDeletedCompletions);
+  register("progress", applyProgressEvent);
+}

@@ -1,0 +1,55 @@
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import { AppState } from "react-native";
+
+import type { Network } from "@/shared/interfaces/network";
+
+import type { AppServices } from "./app-services";
+import type { UserServices } from "./user-services";
+
+/**
+ * Starts the WebSocket and the outbox, and resumes them and the queries when the app returns to
+ * the foreground or the connection returns. Returns a function that stops everything.
+ */
+export function startSynchronization(
+  { realtime, outbox }: UserServices,
+  { clock, connectionStore }: AppServices,
+  network: Network,
+): () => void {
+  function resume(): void {
+    realtime.checkConnection();
+    outbox.flush();
+  }
+
+  function setOffline(isOffline: boolean): void {
+    connectionStore.setState({ isOffline });
+  }
+
+  const appStateSubscription = AppState.addEventListener("change", (appState) => {
+    focusManager.setFocused(appState === "active");
+    if (appState === "active") resume();
+  });
+
+  const removeListeners = [
+    () => appStateSubscription.remove(),
+    network.onConnectivityChange((isConnected) => (isConnected ? resume() : setOffline(true))),
+    connectionStore.subscribe(({ isOffline }, previous) => {
+      onlineManager.setOnline(!isOffline);
+      if (previous.isOffline && !isOffline) resume();
+    }),
+    realtime.onMessage("authenticated", () => setOffline(false)),
+    realtime.onMessage("pong", ({ serverTime }) => {
+      clock.synchronize(serverTime);
+      setOffline(false);
+    }),
+  ];
+
+  onlineManager.setOnline(!connectionStore.getState().isOffline);
+  realtime.start();
+  outbox.start().catch((error: unknown) => console.error("Failed to restore the outbox", error));
+
+  return () => {
+    removeListeners.forEach((removeListener) => removeListener());
+    realtime.stop();
+    outbox.stop();
+  };
+}
