@@ -23,6 +23,8 @@ export async function createTestContext(): Promise<TestContext> {
 }
 
 interface RenderAppOptions {
+  /** The origin of a real server, in place of the `FakeServer`. */
+  apiUrl?: string;
   /** The stored session. Null starts signed out. */
   session?: Session | null;
   /** The link that opens the app, after `waypost://`. */
@@ -31,12 +33,12 @@ interface RenderAppOptions {
 
 /** Starts the whole app. To restart it, call `screen.unmount()` and then this again. */
 export async function renderApp(
-  { device }: TestContext,
-  { session = createSession(), path }: RenderAppOptions = {},
+  { device }: Pick<TestContext, "device">,
+  { apiUrl = FAKE_API_URL, session = createSession(), path }: RenderAppOptions = {},
 ): Promise<void> {
   if (session) await device.secureStore.setItem(SESSION_KEY, JSON.stringify(session));
   jest.spyOn(Linking, "getInitialURL").mockResolvedValue(path ? `waypost://${path}` : null);
-  render(<App apiUrl={FAKE_API_URL} device={device} />);
+  render(<App apiUrl={apiUrl} device={device} />);
   // Lets the app read its stored session and cache.
   await act(() => Promise.resolve());
 }
