@@ -2,7 +2,9 @@ import type { QueryClient } from "@tanstack/react-query";
 
 import { refetchQueries } from "@/shared/api/cache-updates";
 import { huntKeys, invalidateHuntLists, storeHunt } from "@/shared/api/hunts.queries";
+import { applyLeaderboardEvent } from "@/shared/api/leaderboard.queries";
 import { applyProgressEvent, removeDeletedCompletions } from "@/shared/api/progress.queries";
+import { applyGrants, applyRewardsEvent } from "@/shared/api/rewards.queries";
 import { applyTaskChanges } from "@/shared/api/tasks.queries";
 import type { MessageOf, MessageType } from "@/shared/api/types";
 
@@ -31,4 +33,7 @@ export function registerEventHandlers(realtime: RealtimeClient, queryClient: Que
   register("tasks", applyTaskChanges);
   register("tasks", removeDeletedCompletions);
   register("progress", applyProgressEvent);
+  register("progress", applyGrants);
+  register("rewards", applyRewardsEvent);
+  register("leaderboard", applyLeaderboardEvent);
 }
