@@ -8,4 +8,6 @@ export const LIMITS = {
   imageEdgePixels: 2048,
   accuracyAllowanceM: 50,
   liveLeaderboardRows: 50,
+  /** How long before a hunt's end its players are reminded. */
+  endReminderMinutes: 15,
 } as const;

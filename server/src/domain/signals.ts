@@ -14,4 +14,16 @@ export interface SessionsSignal {
   userId: string;
 }
 
-export type Signal = HuntSignal | SessionsSignal;
+/** A batch of new notifications is ready to push. */
+export interface NotificationsSignal {
+  topic: "notifications";
+  batchId: string;
+}
+
+/** Some of a user's notifications were read or removed. */
+export interface InboxSignal {
+  topic: "inbox";
+  userId: string;
+}
+
+export type Signal = HuntSignal | SessionsSignal | NotificationsSignal | InboxSignal;

@@ -4,6 +4,7 @@ import type { Completion, ProgressCompletion } from "../domain/completions.js";
 import type { Evidence } from "../domain/evidence.js";
 import type { CompetitorTotals, CompletionScore } from "../domain/scoring.js";
 import type { Queryable, Transaction } from "./database.js";
+import { GRANT_NOTIFICATION_INSERT } from "./notifications.js";
 
 const COMPLETION_COLUMNS = sql`
   completions.id, completions.task_id, completions.participant_id, completions.client_id,
@@ -23,8 +24,8 @@ export interface CompletionWrite {
 }
 
 /**
- * Writes a completion with its photo, totals and grants in one statement. Writes nothing and
- * returns false if the competitor's version is no longer `expectedVersion`.
+ * Writes a completion with its photo, totals, grants and their notifications in one statement.
+ * Writes nothing and returns false if the competitor's version is no longer `expectedVersion`.
  */
 export async function insertCompletion(
   database: Queryable,
@@ -51,7 +52,8 @@ export async function insertCompletion(
       SELECT reward_id, ${completion.participantId}, ${completion.receivedAt}
       FROM competitor CROSS JOIN unnest(${write.participantRewardIds}::uuid[]) AS reward_id
       ON CONFLICT DO NOTHING
-    )`;
+      RETURNING reward_id, participant_id, granted_at
+    ), grant_notifications AS (${GRANT_NOTIFICATION_INSERT})`;
   const hasGrants = write.competitorRewardIds.length + write.participantRewardIds.length > 0;
   const rowCount = await database.execute(sql`
     WITH competitor AS (

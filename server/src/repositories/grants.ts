@@ -2,6 +2,7 @@ import sql, { type Sql } from "sql-template-tag";
 
 import type { RewardGrant } from "../domain/rewards.js";
 import type { Queryable, Transaction } from "./database.js";
+import { GRANT_NOTIFICATION_INSERT } from "./notifications.js";
 
 /** A reward whose condition holds, or no longer holds, for a competitor. */
 export interface Award {
@@ -19,16 +20,20 @@ function joinAwardMembers(awards: Award[]): Sql {
     JOIN participants USING (competitor_id)`;
 }
 
+/** Inserts the missing grants, each with its notification. */
 export async function insertGrants(
   transaction: Transaction,
   awards: Award[],
   grantedAt: Date,
 ): Promise<void> {
   await transaction.execute(sql`
-    INSERT INTO reward_grants (reward_id, participant_id, granted_at)
-    SELECT award.reward_id, participants.id, ${grantedAt} FROM ${joinAwardMembers(awards)}
-    WHERE participants.status = 'active'
-    ON CONFLICT DO NOTHING`);
+    WITH grants AS (
+      INSERT INTO reward_grants (reward_id, participant_id, granted_at)
+      SELECT award.reward_id, participants.id, ${grantedAt} FROM ${joinAwardMembers(awards)}
+      WHERE participants.status = 'active'
+      ON CONFLICT DO NOTHING
+      RETURNING reward_id, participant_id, granted_at
+    ) ${GRANT_NOTIFICATION_INSERT}`);
 }
 
 export async function deleteUncollectedGrants(

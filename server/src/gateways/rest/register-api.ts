@@ -6,6 +6,7 @@ import { applyDeclaredStatus } from "./plugins/success-status.js";
 import { addHealthRoutes } from "./routes/health.js";
 import { addHuntRoutes } from "./routes/hunts.js";
 import { addMediaRoutes } from "./routes/media.js";
+import { addNotificationRoutes } from "./routes/notifications.js";
 import { addParticipantRoutes } from "./routes/participants.js";
 import { addRewardRoutes } from "./routes/rewards.js";
 import { addScoreRoutes } from "./routes/scores.js";
@@ -21,6 +22,7 @@ export function registerApi(api: Api, context: Context): void {
   addHealthRoutes(api, context);
   addHuntRoutes(api, context);
   addMediaRoutes(api, context);
+  addNotificationRoutes(api, context);
   addParticipantRoutes(api, context);
   addRewardRoutes(api, context);
   addScoreRoutes(api, context);

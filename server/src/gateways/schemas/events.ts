@@ -5,6 +5,7 @@ import { makeNullable } from "./common.js";
 import { ProgressCompletion } from "./completions.js";
 import { Hunt } from "./hunts.js";
 import { LeaderboardEntry, Standing } from "./leaderboard.js";
+import { Notification } from "./notifications.js";
 import { Team } from "./participants.js";
 import { Reward, RewardGrant } from "./rewards.js";
 import { Task } from "./tasks.js";
@@ -44,6 +45,14 @@ export const ServerMessage = Type.Union(
     createMessage("unsubscribed", "The client asked for it, or is not or no longer a member.", {
       huntId: Id,
     }),
+    createMessage("notification", "A new notification. It needs no subscription.", {
+      notification: Notification,
+    }),
+    createMessage(
+      "inbox",
+      "Notifications were read, removed or missed, so the client refetches.",
+      {},
+    ),
     createMessage("hunt", "The hunt changed.", { huntId: Id, hunt: Hunt }),
     createMessage("tasks", "Tasks were added, changed, moved or deleted.", {
       huntId: Id,

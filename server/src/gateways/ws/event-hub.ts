@@ -1,9 +1,11 @@
 import type { Signal } from "../../domain/signals.js";
 import { listValidSessionIds } from "../../repositories/sessions.js";
 import type { Context } from "../../usecases/context.js";
+import { publishNotifications } from "../../usecases/notifications/publish-notifications.js";
 import { CLOSE_CODES, type Connection } from "./connection.js";
 import { ConnectionRegistry } from "./connection-registry.js";
 import { HuntChannel } from "./hunt-channel.js";
+import { pushNotifications, sendInboxChanged } from "./push-notifications.js";
 
 /** Covers a signal that was lost because its process ended between the commit and the NOTIFY. */
 const POLL_INTERVAL_MS = 10_000;
@@ -16,13 +18,10 @@ export class EventHub {
   private readonly pollTimer = setInterval(() => this.pollChanges(), POLL_INTERVAL_MS).unref();
 
   constructor(private readonly context: Context) {
-    context.signals.on("signal", (signal: Signal) => {
-      if (signal.topic === "sessions")
-        this.checkSessions(this.connections.listOfUser(signal.userId));
-      else this.channels.get(signal.huntId)?.markChanged(signal);
-    });
+    context.signals.on("signal", (signal) => this.routeSignal(signal));
     context.signals.on("reconnect", () => {
       for (const channel of this.channels.values()) channel.resynchronize();
+      sendInboxChanged(this.connections.listAll());
     });
   }
 
@@ -61,6 +60,22 @@ export class EventHub {
     this.channels.clear();
   }
 
+  private routeSignal(signal: Signal): void {
+    switch (signal.topic) {
+      case "sessions":
+        this.checkSessions(this.connections.listOfUser(signal.userId));
+        break;
+      case "notifications":
+        void pushNotifications(this.context, this.connections, signal.batchId);
+        break;
+      case "inbox":
+        sendInboxChanged(this.connections.listOfUser(signal.userId));
+        break;
+      default:
+        this.channels.get(signal.huntId)?.markChanged(signal);
+    }
+  }
+
   /** Closes those of `connections` whose session is deleted or expired, with one query. */
   private checkSessions(connections: Connection[]): void {
     if (connections.length === 0) return;
@@ -78,6 +93,7 @@ export class EventHub {
   }
 
   private pollChanges(): void {
+    void publishNotifications(this.context);
     this.checkSessions(this.connections.listAll());
     for (const channel of this.channels.values()) channel.markChanged({ topic: "access" });
   }

@@ -11,6 +11,7 @@ import {
 import type { Queryable, Transaction } from "../../repositories/database.js";
 import type { Actor, Context } from "../context.js";
 import { assertAttachableToPhoto } from "../media/attach-media.js";
+import { publishNotifications } from "../notifications/publish-notifications.js";
 import { markWinnersOutdated, settleWinnersIfDue } from "../rewards/winners.js";
 import { recomputeScores } from "../scores/recompute-scores.js";
 import { planCompletion, type ValidSubmission } from "./plan-completion.js";
@@ -97,7 +98,7 @@ async function storeUnderLock(
     const scope = { taskIds: [taskId], competitorIds: [state.competitor.id] };
     await recomputeScores(transaction, huntId, scope, receivedAt);
   }
-  if (endedHunt) await markWinnersOutdated(transaction, endedHunt);
+  if (endedHunt) await markWinnersOutdated(transaction, endedHunt, receivedAt);
   return toResult(write);
 }
 
@@ -130,5 +131,8 @@ export async function submitCompletion(
   const { huntId } = state.task;
   signals.publish({ topic: "scores", huntId });
   if (isLate(state, submission)) signals.publish({ topic: "hunt", huntId });
+  if (isLate(state, submission) || result.earnedRewardIds.length > 0) {
+    void publishNotifications(context);
+  }
   return result;
 }

@@ -7,6 +7,8 @@ import { lockEditableHunt } from "../access.js";
 import type { Actor, Context } from "../context.js";
 import { assertAttachable } from "../media/attach-media.js";
 import { removeUnusedMedia } from "../media/remove-media.js";
+import { publishNotifications } from "../notifications/publish-notifications.js";
+import { scheduleReminderJobs, sendReminderIfDue } from "../notifications/reminders.js";
 import { scheduleWinnerJobs, settleWinners } from "../rewards/winners.js";
 import { getHunt } from "./read-hunts.js";
 
@@ -65,14 +67,17 @@ export async function changeHunt(
       await settleWinners(transaction, hunt, context.clock.getTime());
     }
     await updateHunt(transaction, hunt);
+    await sendReminderIfDue(transaction, hunt, context.clock.getTime());
     return [previousHunt, hunt];
   });
 
   context.signals.publish({ topic: "hunt", huntId });
+  void publishNotifications(context);
   if (hasEndChanged(previousHunt, hunt)) {
     context.signals.publish({ topic: "scores", huntId });
     await scheduleWinnerJobs(context, hunt);
   }
+  await scheduleReminderJobs(context, previousHunt, hunt);
   await removeUnusedMedia(context, [previousHunt.logoKey, previousHunt.backgroundKey]);
   return getHunt(context, actor, huntId);
 }

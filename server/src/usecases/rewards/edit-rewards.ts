@@ -21,6 +21,7 @@ import { lockEditableHunt, lockEditablePart } from "../access.js";
 import type { Actor, Context } from "../context.js";
 import { assertAttachable } from "../media/attach-media.js";
 import { removeUnusedMedia } from "../media/remove-media.js";
+import { publishNotifications } from "../notifications/publish-notifications.js";
 import { settleWinners } from "./winners.js";
 
 /** Makes a reward's grants match its new condition. */
@@ -42,10 +43,12 @@ async function applyCondition(
   await insertGrants(transaction, awards, now);
 }
 
-function publishRewardChange({ signals }: Context, { huntId }: Reward): void {
+function publishRewardChange(context: Context, { huntId }: Reward): void {
+  const { signals } = context;
   signals.publish({ topic: "rewards", huntId });
   signals.publish({ topic: "hunt", huntId });
   signals.publish({ topic: "scores", huntId });
+  void publishNotifications(context);
 }
 
 export async function createReward(

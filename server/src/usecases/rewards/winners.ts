@@ -15,9 +15,11 @@ import {
   updateWinnersStatus,
 } from "../../repositories/hunts.js";
 import { listRankedEntries } from "../../repositories/leaderboard.js";
+import { notifyAudience } from "../../repositories/notifications.js";
 import { listRewards } from "../../repositories/rewards.js";
 import { lockOrganizedHunt } from "../access.js";
 import type { Actor, Context } from "../context.js";
+import { publishNotifications } from "../notifications/publish-notifications.js";
 
 async function listRankRewards(
   transaction: Transaction,
@@ -71,15 +73,27 @@ export async function settleWinnersIfDue(
 }
 
 /** Records that a late completion may have changed the order behind the locked hunt's prizes. */
-export async function markWinnersOutdated(transaction: Transaction, hunt: Hunt): Promise<void> {
+export async function markWinnersOutdated(
+  transaction: Transaction,
+  hunt: Hunt,
+  now: Date,
+): Promise<void> {
   if (hunt.winnersStatus !== "provisional") return;
   const rankRewards = await listRankRewards(transaction, hunt.id);
-  if (rankRewards.length > 0) await updateWinnersStatus(transaction, hunt.id, "outdated");
+  if (rankRewards.length === 0) return;
+  await updateWinnersStatus(transaction, hunt.id, "outdated");
+  await notifyAudience(
+    transaction,
+    { type: "organizers" },
+    { kind: "winners_outdated", huntId: hunt.id, createdAt: now },
+  );
 }
 
-function publishWinners({ signals }: Context, huntId: string): void {
+function publishWinners(context: Context, huntId: string): void {
+  const { signals } = context;
   signals.publish({ topic: "hunt", huntId });
   signals.publish({ topic: "scores", huntId });
+  void publishNotifications(context);
 }
 
 export async function updateWinners(context: Context, actor: Actor, huntId: string): Promise<void> {

@@ -20,14 +20,17 @@ import {
 } from "../../repositories/tasks.js";
 import { lockEditableHunt, lockEditablePart } from "../access.js";
 import type { Actor, Context } from "../context.js";
+import { publishNotifications } from "../notifications/publish-notifications.js";
 import type { Page } from "../pagination.js";
 import { applyCorrection } from "../scores/recompute-scores.js";
 import { listHuntTasks } from "./read-tasks.js";
 
-export function publishTaskChanges({ signals }: Context, huntId: string, taskIds: string[]): void {
+export function publishTaskChanges(context: Context, huntId: string, taskIds: string[]): void {
+  const { signals } = context;
   for (const subjectId of taskIds) signals.publish({ topic: "task", huntId, subjectId });
   signals.publish({ topic: "hunt", huntId });
   signals.publish({ topic: "scores", huntId });
+  void publishNotifications(context);
 }
 
 async function listOtherTaskIds(
