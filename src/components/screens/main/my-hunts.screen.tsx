@@ -24,12 +24,18 @@ type Row = { key: string } & (
 
 /** A section pages on request, so that a long first section does not bury the second. */
 function getSectionRows(title: string, role: HuntRole, query: PagedQuery<Hunt>): Row[] {
-  if (!query.data?.length) return [];
+  if (query.data?.length === 0) return [];
   const rows: Row[] = [
     { type: "header", key: role, title },
-    ...query.data.map((hunt): Row => ({ type: "hunt", key: `${role}:${hunt.id}`, hunt, role })),
+    ...(query.data ?? []).map((hunt): Row => ({
+      type: "hunt",
+      key: `${role}:${hunt.id}`,
+      hunt,
+      role,
+    })),
   ];
-  if (query.hasNextPage) rows.push({ type: "showMore", key: `${role}:more`, title, query });
+  if (query.hasNextPage || !query.data)
+    rows.push({ type: "showMore", key: `${role}:more`, title, query });
   return rows;
 }
 
@@ -42,7 +48,7 @@ function renderRow({ item: row }: { item: Row }): ReactElement {
     case "showMore":
       return (
         <Button
-          label={row.query.isFetchNextPageError ? "That didn’t load. Try again" : "Show more"}
+          label={row.query.isError ? "That didn’t load. Try again" : "Show more"}
           accessibilityLabel={`Show more under ${row.title}`}
           variant="link"
           size="small"
@@ -87,10 +93,12 @@ function HuntSections(): ReactElement {
   const refetch = (): Promise<unknown> =>
     Promise.all([playingQuery.refetch(), organizingQuery.refetch()]);
 
-  if (!playingQuery.data || !organizingQuery.data) {
+  const isLoading = playingQuery.isPending || organizingQuery.isPending;
+  if (isLoading || (!playingQuery.data && !organizingQuery.data)) {
+    const error = isLoading ? null : playingQuery.error;
     return (
       <QueryFallback
-        query={{ data: undefined, error: playingQuery.error ?? organizingQuery.error, refetch }}
+        query={{ data: undefined, error, refetch }}
         skeleton={
           <SkeletonList
             rowCount={3}
