@@ -1,10 +1,20 @@
 /** What changed. A signal carries no data: each server process loads it once and pushes it. */
-export type SignalTopic = "hunt" | "participants" | "access" | "task" | "rewards" | "scores";
+export type SignalTopic =
+  | "hunt"
+  | "participants"
+  | "access"
+  | "task"
+  | "rewards"
+  | "scores"
+  | "photo"
+  | "photoCounts"
+  | "comment"
+  | "reports";
 
 export interface HuntSignal {
   topic: SignalTopic;
   huntId: string;
-  /** The id of the task or user that the topic refers to, where there is one. */
+  /** The id of the task, user, photo or comment that the topic refers to, where there is one. */
   subjectId?: string;
 }
 

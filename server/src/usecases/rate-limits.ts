@@ -13,6 +13,7 @@ export interface RateLimiters {
   failedLookupsByUser: RateLimiterAbstract;
   failedLookupsByAddress: RateLimiterAbstract;
   guessesByTask: RateLimiterAbstract;
+  commentsByUser: RateLimiterAbstract;
 }
 
 const LOOKUP_WINDOW_SECONDS = 600;
@@ -39,6 +40,7 @@ export function createRateLimiters(database: Database): RateLimiters {
     }),
     // Per process, so that a completion costs no further statement.
     guessesByTask: new RateLimiterMemory({ points: 15, duration: 15 }),
+    commentsByUser: new RateLimiterMemory({ points: 30, duration: 60 }),
   };
 }
 

@@ -7,6 +7,7 @@ import { Hunt } from "./hunts.js";
 import { LeaderboardEntry, Standing } from "./leaderboard.js";
 import { Notification } from "./notifications.js";
 import { Team } from "./participants.js";
+import { Comment, Photo } from "./photos.js";
 import { Reward, RewardGrant } from "./rewards.js";
 import { Task } from "./tasks.js";
 
@@ -18,6 +19,8 @@ function createMessage<const Name extends string, Properties extends TProperties
   return Type.Object({ type: Type.Literal(type), ...properties }, { description });
 }
 
+const PHOTO_WATCH = { isStreamOpen: Type.Boolean(), photoId: Type.Union([Id, Type.Null()]) };
+
 export const ClientMessage = Type.Union(
   [
     createMessage("authenticate", "The first message. An invalid token closes with code 4401.", {
@@ -25,6 +28,11 @@ export const ClientMessage = Type.Union(
     }),
     createMessage("subscribe", "Starts a hunt's events.", { huntId: Id }),
     createMessage("unsubscribe", "Stops a hunt's events.", { huntId: Id }),
+    createMessage(
+      "watchPhotos",
+      "Names what is on screen: the stream receives new photos, and the open photo its likes and comments. A new connection watches the stream.",
+      PHOTO_WATCH,
+    ),
     createMessage("ping", "The client's heartbeat.", {}),
   ],
   { title: "ClientMessage" },
@@ -58,6 +66,29 @@ export const ServerMessage = Type.Union(
       huntId: Id,
       items: Type.Array(Task),
       removedIds: Type.Array(Id),
+    }),
+    createMessage(
+      "watchingPhotos",
+      "Answers watchPhotos. Events of what is watched are complete from here on, so the client refetches it.",
+      PHOTO_WATCH,
+    ),
+    createMessage("photo", "Watched photos were added or changed, or any photos were removed.", {
+      huntId: Id,
+      items: Type.Array(Photo),
+      removedIds: Type.Array(Id),
+    }),
+    createMessage(
+      "comment",
+      "The open photo's comments were added or changed, or any comments were removed.",
+      {
+        huntId: Id,
+        items: Type.Array(Comment),
+        removedIds: Type.Array(Id),
+      },
+    ),
+    createMessage("reports", "The open reports changed. Sent to organizers.", {
+      huntId: Id,
+      openCount: Type.Integer(),
     }),
     createMessage("rewards", "Rewards changed. Lists all of them.", {
       huntId: Id,

@@ -12,9 +12,16 @@ export const CLOSE_CODES = {
   unauthenticated: 4401,
 } as const;
 
+/** The photos that a client has on screen. Only those are pushed to it in full. */
+export interface PhotoWatch {
+  isStreamOpen: boolean;
+  photoId: string | null;
+}
+
 /** An authenticated socket. */
 export class Connection {
   readonly huntIds = new Set<string>();
+  photoWatch: PhotoWatch = { isStreamOpen: true, photoId: null };
 
   constructor(
     readonly socket: WebSocket,

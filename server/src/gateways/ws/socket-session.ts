@@ -64,6 +64,9 @@ export function serveSocket(
       socket.close(CLOSE_CODES.policyViolation, "Invalid or unexpected message");
     } else if (message.type === "ping") {
       connection.send({ type: "pong", serverTime: context.clock.getTime().getTime() });
+    } else if (message.type === "watchPhotos") {
+      connection.photoWatch = { isStreamOpen: message.isStreamOpen, photoId: message.photoId };
+      connection.send({ type: "watchingPhotos", ...connection.photoWatch });
     } else if (message.type === "subscribe") {
       hub.subscribe(connection, message.huntId);
     } else {

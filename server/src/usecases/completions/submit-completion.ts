@@ -129,7 +129,9 @@ export async function submitCompletion(
     ));
 
   const { huntId } = state.task;
+  const { photoId } = result.completion;
   signals.publish({ topic: "scores", huntId });
+  if (photoId !== null) signals.publish({ topic: "photo", huntId, subjectId: photoId });
   if (isLate(state, submission)) signals.publish({ topic: "hunt", huntId });
   if (isLate(state, submission) || result.earnedRewardIds.length > 0) {
     void publishNotifications(context);

@@ -2,6 +2,12 @@ import type { SignalTopic } from "../../../domain/signals.js";
 import type { Context } from "../../../usecases/context.js";
 import type { Feed } from "../subscribers.js";
 import { createHuntFeed, createRewardFeed, createTaskFeed } from "./content-feeds.js";
+import {
+  createCommentFeed,
+  createPhotoCountFeed,
+  createPhotoFeed,
+  createReportFeed,
+} from "./photo-feeds.js";
 import { createScoreFeed } from "./score-feed.js";
 
 /** Returns one hunt's feeds, in the order in which a tick runs them. */
@@ -21,5 +27,9 @@ export function createFeeds(context: Context, huntId: string): [SignalTopic, Fee
     ],
     ["task", createTaskFeed(context, huntId)],
     ["rewards", createRewardFeed(context, huntId)],
+    ["photo", createPhotoFeed(context, huntId)],
+    ["comment", createCommentFeed(context, huntId)],
+    ["photoCounts", createPhotoCountFeed(context, huntId)],
+    ["reports", createReportFeed(context, huntId)],
   ];
 }

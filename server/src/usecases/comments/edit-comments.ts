@@ -1,0 +1,87 @@
+import { DomainError, requireFound } from "../../domain/errors.js";
+import { type Comment, isVisibleTo } from "../../domain/photos.js";
+import {
+  deleteComment,
+  findCommentByClientId,
+  insertComment,
+  updateCommentHidden,
+} from "../../repositories/comments.js";
+import { closeReports } from "../../repositories/reports.js";
+import type { Actor, Context } from "../context.js";
+import {
+  assertAuthor,
+  assertModerator,
+  assertOpenForReactions,
+  lockVisibleComment,
+  lockVisiblePhoto,
+} from "../photos/photo-access.js";
+import { consumeAttempt } from "../rate-limits.js";
+
+function publishCommentChange({ signals }: Context, huntId: string, comment: Comment): void {
+  signals.publish({ topic: "comment", huntId, subjectId: comment.id });
+  signals.publish({ topic: "photoCounts", huntId, subjectId: comment.photoId });
+}
+
+/** Adds a comment. Repeating a `clientId` returns the first comment, even after the hunt's end. */
+export async function createComment(
+  context: Context,
+  actor: Actor,
+  photoId: string,
+  { clientId, body }: { clientId: string; body: string },
+): Promise<Comment> {
+  const { userId } = actor;
+  const createdAt = context.clock.getTime();
+  const { photo, comment, isNew } = await context.database.runTransaction(async (transaction) => {
+    const { photo, viewer } = await lockVisiblePhoto(transaction, actor, photoId);
+    const existing = await findCommentByClientId(transaction, userId, clientId);
+    if (existing?.photoId === photoId) {
+      const visibleComment = isVisibleTo(viewer, existing) ? existing : undefined;
+      return { photo, comment: requireFound(visibleComment, "comment"), isNew: false };
+    }
+
+    await assertOpenForReactions(transaction, photo, createdAt);
+    await consumeAttempt(context.rateLimiters.commentsByUser, userId);
+    const fields = { photoId, userId, clientId, body: body.trim(), createdAt };
+    const inserted = await insertComment(transaction, fields);
+    if (!inserted) {
+      throw new DomainError("invalid_request", "clientId belongs to a comment on another photo");
+    }
+    return { photo, comment: inserted, isNew: true };
+  });
+  if (isNew) publishCommentChange(context, photo.huntId, comment);
+  return comment;
+}
+
+/** Hides or shows a comment. Hiding closes its reports. */
+export async function setCommentHidden(
+  context: Context,
+  actor: Actor,
+  commentId: string,
+  hidden: boolean,
+): Promise<Comment> {
+  const { photo, comment } = await context.database.runTransaction(async (transaction) => {
+    const access = await lockVisibleComment(transaction, actor, commentId);
+    assertModerator(access.viewer);
+    await updateCommentHidden(transaction, commentId, hidden);
+    if (hidden) await closeReports(transaction, commentId);
+    return access;
+  });
+  publishCommentChange(context, photo.huntId, comment);
+  context.signals.publish({ topic: "reports", huntId: photo.huntId });
+  return { ...comment, hidden };
+}
+
+export async function removeComment(
+  context: Context,
+  actor: Actor,
+  commentId: string,
+): Promise<void> {
+  const { photo, comment } = await context.database.runTransaction(async (transaction) => {
+    const access = await lockVisibleComment(transaction, actor, commentId);
+    assertAuthor(actor, access.comment);
+    await deleteComment(transaction, commentId);
+    return access;
+  });
+  publishCommentChange(context, photo.huntId, comment);
+  context.signals.publish({ topic: "reports", huntId: photo.huntId });
+}

@@ -1,0 +1,39 @@
+import { requireFound } from "../../domain/errors.js";
+import type { PhotoView } from "../../domain/photos.js";
+import { deletePhoto, findPhotoView, updatePhotoHidden } from "../../repositories/photos.js";
+import { closeReports } from "../../repositories/reports.js";
+import type { Actor, Context } from "../context.js";
+import { removeUnusedMedia } from "../media/remove-media.js";
+import { assertAuthor, assertModerator, lockVisiblePhoto } from "./photo-access.js";
+
+/** Hides or shows a photo. Hiding closes its reports and keeps its points. */
+export async function setPhotoHidden(
+  { database, signals }: Context,
+  actor: Actor,
+  photoId: string,
+  hidden: boolean,
+): Promise<PhotoView> {
+  const photo = await database.runTransaction(async (transaction) => {
+    const { viewer } = await lockVisiblePhoto(transaction, actor, photoId);
+    assertModerator(viewer);
+    await updatePhotoHidden(transaction, photoId, hidden);
+    if (hidden) await closeReports(transaction, photoId);
+    return requireFound(await findPhotoView(transaction, viewer, photoId), "photo");
+  });
+  signals.publish({ topic: "photo", huntId: photo.huntId, subjectId: photoId });
+  signals.publish({ topic: "reports", huntId: photo.huntId });
+  return photo;
+}
+
+/** Deletes the caller's photo with its file, likes and comments. Its points stay. */
+export async function removePhoto(context: Context, actor: Actor, photoId: string): Promise<void> {
+  const { huntId, storageKey } = await context.database.runTransaction(async (transaction) => {
+    const { photo } = await lockVisiblePhoto(transaction, actor, photoId);
+    assertAuthor(actor, photo);
+    await deletePhoto(transaction, photoId);
+    return photo;
+  });
+  context.signals.publish({ topic: "photo", huntId, subjectId: photoId });
+  context.signals.publish({ topic: "reports", huntId });
+  await removeUnusedMedia(context, [storageKey]);
+}

@@ -1,0 +1,33 @@
+import { requireFound } from "../../domain/errors.js";
+import type { PhotoScope, PhotoView } from "../../domain/photos.js";
+import { TimeAndIdKey } from "../../domain/value-schemas.js";
+import { findPhotoView, listPhotoViews } from "../../repositories/photos.js";
+import { requireMember } from "../access.js";
+import type { Actor, Context } from "../context.js";
+import { type Page, type PageRequest, readPage, toSinglePage } from "../pagination.js";
+import { requireVisiblePhoto } from "./photo-access.js";
+
+export async function listHuntPhotos(
+  { database }: Context,
+  actor: Actor,
+  huntId: string,
+  { scope = "all", ...pageRequest }: PageRequest & { scope?: PhotoScope },
+): Promise<Page<PhotoView>> {
+  const membership = await requireMember(database, actor, huntId);
+  if (scope === "own" && membership.participantId === null) return toSinglePage([]);
+  const participantId = scope === "own" ? membership.participantId : null;
+  return readPage(pageRequest, {
+    keySchema: TimeAndIdKey,
+    listRows: (range) => listPhotoViews(database, membership, { huntId, participantId, ...range }),
+    getKey: ({ createdAt, id }) => [createdAt, id],
+  });
+}
+
+export async function getPhoto(
+  { database }: Context,
+  actor: Actor,
+  photoId: string,
+): Promise<PhotoView> {
+  const { viewer } = await requireVisiblePhoto(database, actor, photoId);
+  return requireFound(await findPhotoView(database, viewer, photoId), "photo");
+}

@@ -1,0 +1,43 @@
+import { DomainError } from "../../domain/errors.js";
+import type { Comment, Photo, ReportReason } from "../../domain/photos.js";
+import type { Transaction } from "../../repositories/database.js";
+import { insertReport } from "../../repositories/reports.js";
+import type { Actor, Context } from "../context.js";
+import { lockVisibleComment, lockVisiblePhoto } from "../photos/photo-access.js";
+
+export type ReportSubject = { photoId: string } | { commentId: string };
+
+function lockSubject(
+  transaction: Transaction,
+  actor: Actor,
+  subject: ReportSubject,
+): Promise<{ photo: Photo; comment?: Comment }> {
+  return "commentId" in subject
+    ? lockVisibleComment(transaction, actor, subject.commentId)
+    : lockVisiblePhoto(transaction, actor, subject.photoId);
+}
+
+/** Reports a photo or comment to the organizers. A user's repeated report changes nothing. */
+export async function reportContent(
+  { clock, database, signals }: Context,
+  actor: Actor,
+  subject: ReportSubject,
+  reason: ReportReason,
+): Promise<void> {
+  const newReport = await database.runTransaction(async (transaction) => {
+    const { photo, comment } = await lockSubject(transaction, actor, subject);
+    if ((comment ?? photo).author.id === actor.userId) {
+      throw new DomainError("forbidden", "The author cannot report their own content");
+    }
+    const report = {
+      huntId: photo.huntId,
+      photoId: photo.id,
+      commentId: comment?.id ?? null,
+      reporterId: actor.userId,
+      reason,
+      createdAt: clock.getTime(),
+    };
+    return (await insertReport(transaction, report)) ? report : undefined;
+  });
+  if (newReport) signals.publish({ topic: "reports", huntId: newReport.huntId });
+}

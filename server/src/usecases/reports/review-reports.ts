@@ -1,0 +1,42 @@
+import { requireFound } from "../../domain/errors.js";
+import type { Report } from "../../domain/photos.js";
+import { TimeAndIdKey } from "../../domain/value-schemas.js";
+import {
+  closeReports,
+  countReportedContent,
+  findReportedContent,
+  listOpenReports,
+} from "../../repositories/reports.js";
+import { requireOrganizer } from "../access.js";
+import type { Actor, Context } from "../context.js";
+import { type Page, type PageRequest, readPage } from "../pagination.js";
+
+export async function listHuntReports(
+  { database }: Context,
+  actor: Actor,
+  huntId: string,
+  pageRequest: PageRequest,
+): Promise<Page<Report> & { openCount: number }> {
+  await requireOrganizer(database, actor, huntId);
+  const [page, openCount] = await Promise.all([
+    readPage(pageRequest, {
+      keySchema: TimeAndIdKey,
+      listRows: (range) => listOpenReports(database, huntId, range),
+      getKey: ({ createdAt, id }) => [createdAt, id],
+    }),
+    countReportedContent(database, huntId),
+  ]);
+  return { ...page, openCount };
+}
+
+/** Keeps the reported content, and closes all of its reports. */
+export async function dismissReport(
+  { database, signals }: Context,
+  actor: Actor,
+  reportId: string,
+): Promise<void> {
+  const report = requireFound(await findReportedContent(database, reportId), "report");
+  await requireOrganizer(database, actor, report.huntId);
+  await closeReports(database, report.contentId);
+  signals.publish({ topic: "reports", huntId: report.huntId });
+}
