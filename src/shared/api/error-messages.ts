@@ -53,6 +53,11 @@ const CODE_MESSAGES: Record<ErrorCode, string> = {
   media_not_found: "This image is no longer available. Add it again.",
 };
 
+/** For a rule that the app checks before the server does. */
+export function getErrorCodeMessage(code: ErrorCode): string {
+  return CODE_MESSAGES[code];
+}
+
 /** Returns the text to show the user for any thrown value. */
 export function getErrorMessage(error: unknown): string {
   if (error instanceof NetworkError) return NETWORK_MESSAGES[error.reason];

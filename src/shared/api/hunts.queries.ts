@@ -97,16 +97,18 @@ export function useCreateHunt(): UseMutationResult<Hunt, Error, Schemas["CreateH
   return useHuntMutation((api, body) => api.POST("/hunts", { body }));
 }
 
-export function useUpdateHunt(
-  huntId: string,
-): UseMutationResult<Hunt, Error, Schemas["UpdateHuntRequest"]> {
-  return useHuntMutation((api, body) =>
+export function useUpdateHunt(): UseMutationResult<
+  Hunt,
+  Error,
+  { huntId: string } & Schemas["UpdateHuntRequest"]
+> {
+  return useHuntMutation((api, { huntId, ...body }) =>
     api.PATCH("/hunts/{huntId}", { params: { path: { huntId } }, body }),
   );
 }
 
-export function useLaunchHunt(huntId: string): UseMutationResult<Hunt, Error, void> {
-  return useHuntMutation((api) =>
+export function useLaunchHunt(): UseMutationResult<Hunt, Error, string> {
+  return useHuntMutation((api, huntId) =>
     api.POST("/hunts/{huntId}/launch", { params: { path: { huntId } } }),
   );
 }

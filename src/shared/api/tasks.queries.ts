@@ -101,3 +101,9 @@ export function useDeleteTask(huntId: string): UseMutationResult<unknown, Error,
     onSuccess: (_, taskId) => storeTaskMutation(queryClient, { huntId, removedIds: [taskId] }),
   });
 }
+
+/** Returns a function that counts the players whose scores depend on a task. It is never cached. */
+export function useFetchTaskImpact(): (taskId: string) => Promise<Schemas["TaskImpact"]> {
+  const { api } = useUserServices();
+  return (taskId) => getData(api.GET("/tasks/{taskId}/impact", { params: { path: { taskId } } }));
+}

@@ -1,4 +1,11 @@
 export type EditorParams = {
   /** Without `huntId`, the editor creates a hunt. */
   HuntEditor: { huntId?: string } | undefined;
+  Invitation: { huntId: string };
+  TaskList: { huntId: string };
+  /** Without `taskId`, the editor creates a task. */
+  TaskEditor: { huntId: string; taskId?: string };
+  RewardList: { huntId: string };
+  /** Without `rewardId`, the editor creates a reward. */
+  RewardEditor: { huntId: string; rewardId?: string };
 };
