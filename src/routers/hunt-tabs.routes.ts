@@ -1,5 +1,9 @@
+import Gift from "lucide-react-native/icons/gift";
+import Trophy from "lucide-react-native/icons/trophy";
 import type { ComponentType } from "react";
 
+import { LeaderboardScreen } from "@/components/screens/hunt/leaderboard.screen";
+import { RewardsScreen } from "@/components/screens/hunt/rewards.screen";
 import type { IconComponent } from "@/components/ui/icon";
 import type { Hunt } from "@/shared/api/types";
 import type { HuntTabParams } from "@/shared/interfaces/routes";
@@ -14,4 +18,7 @@ export interface HuntTab {
 }
 
 /** In display order. A hunt opens on its first visible tab. */
-export const huntTabs: HuntTab[] = [];
+export const huntTabs: HuntTab[] = [
+  { name: "Leaderboard", icon: Trophy, component: LeaderboardScreen },
+  { name: "Rewards", icon: Gift, component: RewardsScreen },
+];

@@ -1,3 +1,13 @@
-import type { StackRoute } from "./root-stack";
+import { JoinHuntScreen } from "@/components/screens/play/join-hunt.screen";
+import { JoinTeamScreen } from "@/components/screens/play/join-team.screen";
+import { SwitchTeamScreen } from "@/components/screens/play/switch-team.screen";
+import { TeamScreen } from "@/components/screens/play/team.screen";
 
-export const playRoutes: StackRoute[] = [];
+import { defineRoute, OVERLAY_OPTIONS, type StackRoute } from "./root-stack";
+
+export const playRoutes: StackRoute[] = [
+  defineRoute("JoinHunt", "join/:code?", JoinHuntScreen, OVERLAY_OPTIONS),
+  defineRoute("JoinTeam", "join/:joinCode/team", JoinTeamScreen),
+  defineRoute("Team", "hunts/:huntId/team", TeamScreen),
+  defineRoute("SwitchTeam", "hunts/:huntId/team/switch", SwitchTeamScreen),
+];

@@ -19,7 +19,8 @@ export interface MediaClient {
     onProgress?: (fraction: number) => void,
   ) => Promise<string>;
   getImageUrl: (mediaKey: string, size: MediaSize) => string;
-  getImageSource: (mediaKey: string, size: MediaSize) => ImageSource;
+  /** `joinCode` authorizes a hunt's branding for someone who is not yet a member. */
+  getImageSource: (mediaKey: string, size: MediaSize, joinCode?: string) => ImageSource;
   /** Downloads images to the disk cache for offline use. Resolves with false if any fails. */
   prefetchImages: (mediaKeys: string[], size: MediaSize) => Promise<boolean>;
 }
@@ -36,7 +37,10 @@ export function createMediaClient(options: Required<ApiClientOptions>, files: Fi
   return {
     getImageUrl,
 
-    getImageSource: (mediaKey, size) => ({ uri: getImageUrl(mediaKey, size), headers }),
+    getImageSource(mediaKey, size, joinCode) {
+      const joinCodeQuery = joinCode ? `&joinCode=${encodeURIComponent(joinCode)}` : "";
+      return { uri: `${getImageUrl(mediaKey, size)}${joinCodeQuery}`, headers };
+    },
 
     async prefetchImages(mediaKeys, size) {
       if (mediaKeys.length === 0) return true;

@@ -8,10 +8,11 @@ import { useUserServices } from "@/shared/providers/user-services.provider";
 export function useMediaSource(
   mediaKey: string | null | undefined,
   size: MediaSize,
+  joinCode?: string,
 ): ImageSource | undefined {
   const { media } = useUserServices();
   return useMemo(
-    () => (mediaKey ? media.getImageSource(mediaKey, size) : undefined),
-    [media, mediaKey, size],
+    () => (mediaKey ? media.getImageSource(mediaKey, size, joinCode) : undefined),
+    [media, mediaKey, size, joinCode],
   );
 }

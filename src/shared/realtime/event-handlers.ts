@@ -6,6 +6,7 @@ import { applyLeaderboardEvent } from "@/shared/api/leaderboard.queries";
 import { applyProgressEvent, removeDeletedCompletions } from "@/shared/api/progress.queries";
 import { applyGrants, applyRewardsEvent } from "@/shared/api/rewards.queries";
 import { applyTaskChanges } from "@/shared/api/tasks.queries";
+import { refetchChangedTeamMembers } from "@/shared/api/teams.queries";
 import type { MessageOf, MessageType } from "@/shared/api/types";
 
 import type { RealtimeClient } from "./realtime-client";
@@ -32,6 +33,7 @@ export function registerEventHandlers(realtime: RealtimeClient, queryClient: Que
   register("hunt", (_, { hunt }) => storeHunt(queryClient, hunt));
   register("tasks", applyTaskChanges);
   register("tasks", removeDeletedCompletions);
+  register("progress", refetchChangedTeamMembers);
   register("progress", applyProgressEvent);
   register("progress", applyGrants);
   register("rewards", applyRewardsEvent);

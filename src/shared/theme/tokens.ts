@@ -26,6 +26,9 @@ export const colors = {
   taskQuestion: "#B18AFF",
   taskQr: "#7DC4FF",
   taskGps: "#FFC566",
+  gold: "#FFC566",
+  silver: "#CDD3DC",
+  bronze: "#E0925A",
 } as const;
 
 export type ColorName = keyof typeof colors;

@@ -8,15 +8,22 @@ import { TRANSITION_DURATION_MS } from "@/shared/theme/tokens";
 interface MediaImageProps extends Omit<ImageProps, "source" | "placeholder" | "className"> {
   mediaKey: string;
   size: MediaSize;
+  joinCode?: string;
   /** A blurred preview that shows until the image has loaded. */
   thumbhash?: string | null;
 }
 
 /** An uploaded image, cached on disk. `style` gives its dimensions. */
-export function MediaImage({ mediaKey, size, thumbhash, ...props }: MediaImageProps): ReactElement {
+export function MediaImage({
+  mediaKey,
+  size,
+  joinCode,
+  thumbhash,
+  ...props
+}: MediaImageProps): ReactElement {
   return (
     <Image
-      source={useMediaSource(mediaKey, size)}
+      source={useMediaSource(mediaKey, size, joinCode)}
       placeholder={thumbhash ? { thumbhash } : undefined}
       placeholderContentFit={props.contentFit ?? "cover"}
       recyclingKey={mediaKey}

@@ -1,3 +1,6 @@
 export type PlayParams = {
-  JoinHunt: { joinCode?: string } | undefined;
+  JoinHunt: { code?: string } | undefined;
+  JoinTeam: { joinCode: string };
+  Team: { huntId: string };
+  SwitchTeam: { huntId: string };
 };

@@ -1,0 +1,69 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useMutation } from "@tanstack/react-query";
+import { type ReactElement, useState } from "react";
+
+import { Sheet } from "@/components/ui/sheet";
+import { HuntPreviewCard } from "@/components/widgets/join/hunt-preview-card";
+import { JoinCodeForm } from "@/components/widgets/join/join-code-form";
+import { JoinDetailsForm } from "@/components/widgets/join/join-details-form";
+import { useEnterHunt } from "@/components/widgets/join/use-enter-hunt";
+import { usePreviewHunt } from "@/shared/api/join.queries";
+import type { RootScreenProps } from "@/shared/interfaces/routes";
+
+export function JoinHuntScreen({ route }: RootScreenProps<"JoinHunt">): ReactElement {
+  const linkedCode = route.params?.code ?? "";
+  // The key restarts the flow when another link opens over it.
+  return <JoinHuntSheet key={linkedCode} linkedCode={linkedCode} />;
+}
+
+function JoinHuntSheet({ linkedCode }: { linkedCode: string }): ReactElement {
+  const navigation = useNavigation();
+  const [initialCode, setInitialCode] = useState(linkedCode);
+  const enterHunt = useEnterHunt();
+  const preview = usePreviewHunt();
+  const reentry = useMutation({ mutationFn: enterHunt });
+  // A sheet covers the whole app, so it closes while the team picker is open above this screen.
+  const sheetProps = { isOpen: useIsFocused(), onClose: () => navigation.goBack() };
+
+  function lookUpCode(joinCode: string): void {
+    preview.mutate(joinCode, {
+      onSuccess({ hasJoined }) {
+        if (hasJoined) reentry.mutate({ joinCode });
+      },
+    });
+  }
+
+  function resetLookup(): void {
+    setInitialCode("");
+    preview.reset();
+    reentry.reset();
+  }
+
+  if (!preview.isSuccess || preview.data.hasJoined) {
+    return (
+      <Sheet {...sheetProps} title="Join Hunt" message="Enter the code from your organizer">
+        <JoinCodeForm
+          initialCode={initialCode}
+          isPending={preview.isPending || reentry.isPending}
+          error={preview.error ?? reentry.error}
+          onSubmit={lookUpCode}
+          onEdit={resetLookup}
+        />
+      </Sheet>
+    );
+  }
+
+  const { data: hunt, variables: joinCode } = preview;
+  return (
+    <Sheet {...sheetProps} title={hunt.title}>
+      <HuntPreviewCard hunt={hunt} joinCode={joinCode} />
+      <JoinDetailsForm
+        submitLabel={hunt.teamMode ? "Choose a team" : "Join this hunt"}
+        onSubmit={() =>
+          hunt.teamMode ? navigation.navigate("JoinTeam", { joinCode }) : enterHunt({ joinCode })
+        }
+        onChangeCode={resetLookup}
+      />
+    </Sheet>
+  );
+}

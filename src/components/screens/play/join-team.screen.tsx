@@ -1,0 +1,17 @@
+import type { ReactElement } from "react";
+
+import { useEnterHunt } from "@/components/widgets/join/use-enter-hunt";
+import { TeamPicker } from "@/components/widgets/team/team-picker";
+import type { RootScreenProps } from "@/shared/interfaces/routes";
+
+export function JoinTeamScreen({ route }: RootScreenProps<"JoinTeam">): ReactElement {
+  const { joinCode } = route.params;
+  const enterHunt = useEnterHunt();
+  return (
+    <TeamPicker
+      title="Choose a team"
+      source={{ joinCode }}
+      onSubmit={(teamName) => enterHunt({ joinCode, teamName })}
+    />
+  );
+}

@@ -1,0 +1,98 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { EmptyState } from "@/components/ui/empty-state";
+import { ListGroup, ListRow } from "@/components/ui/list";
+import { PagedList } from "@/components/ui/paged-list";
+import { Screen } from "@/components/ui/screen";
+import { SectionHeader } from "@/components/ui/section-header";
+import { SkeletonList } from "@/components/ui/skeleton";
+import { getQueryData, QueryFallback } from "@/components/widgets/query/query-content";
+import { QueryOfflineBanner } from "@/components/widgets/query/query-offline-banner";
+import { TeamSummary } from "@/components/widgets/team/team-summary";
+import { UserAvatar } from "@/components/widgets/user/user-avatar";
+import { useHunt } from "@/shared/api/hunts.queries";
+import { getPagingProps } from "@/shared/api/paging";
+import { useProgress } from "@/shared/api/progress.queries";
+import { type TeamMember, useTeamMembers } from "@/shared/api/teams.queries";
+import type { Progress } from "@/shared/api/types";
+import { formatCount } from "@/shared/domain/format-number";
+import { useBackButton } from "@/shared/hooks/use-header-buttons";
+import type { RootScreenProps } from "@/shared/interfaces/routes";
+import { useHuntSubscription } from "@/shared/realtime/use-hunt-subscription";
+
+export function TeamScreen({ route }: RootScreenProps<"Team">): ReactElement {
+  const { huntId } = route.params;
+  useHuntSubscription(huntId);
+  return (
+    <Screen title="Your team" left={useBackButton()} layout="fill">
+      <TeamContent huntId={huntId} />
+    </Screen>
+  );
+}
+
+function TeamContent({ huntId }: { huntId: string }): ReactElement {
+  const huntQuery = useHunt(huntId);
+  const progressQuery = useProgress(huntId);
+  const membersQuery = useTeamMembers(huntId);
+  const hunt = getQueryData(huntQuery);
+  const progress = getQueryData(progressQuery);
+  const refetch = (): Promise<unknown> =>
+    Promise.all([huntQuery.refetch(), progressQuery.refetch(), membersQuery.refetch()]);
+
+  if (!hunt || !progress) {
+    return (
+      <QueryFallback
+        query={{ data: undefined, error: huntQuery.error ?? progressQuery.error, refetch }}
+        skeleton={<SkeletonList className="shrink overflow-hidden px-gutter" />}
+      />
+    );
+  }
+  const { team } = progress;
+  if (!team) {
+    return (
+      <EmptyState illustration="people" title="No teams" message="This hunt is played solo." />
+    );
+  }
+
+  return (
+    <>
+      <QueryOfflineBanner query={progressQuery} className="mx-gutter mb-3" />
+      <PagedList
+        {...getPagingProps(membersQuery)}
+        onRefresh={refetch}
+        data={membersQuery.data}
+        keyExtractor={({ participantId }) => participantId}
+        renderItem={({ item }) => <MemberRow member={item} progress={progress} />}
+        ListHeaderComponent={
+          <View className="gap-6 pb-3">
+            <TeamSummary hunt={hunt} team={team} progress={progress} />
+            <SectionHeader title={formatCount(team.memberCount, "member")} />
+          </View>
+        }
+        ListEmptyComponent={
+          <QueryFallback query={membersQuery} skeleton={<SkeletonList rowCount={2} />} />
+        }
+      />
+    </>
+  );
+}
+
+function MemberRow({ member, progress }: { member: TeamMember; progress: Progress }): ReactElement {
+  const scoringCompletions = progress.completions.filter(
+    ({ participantId, isScoring }) => isScoring && participantId === member.participantId,
+  );
+  const points = scoringCompletions.reduce((sum, { pointsAwarded }) => sum + pointsAwarded, 0);
+  const isOwn = member.participantId === progress.participantId;
+  const taskCount = formatCount(scoringCompletions.length, "task");
+  return (
+    <ListGroup>
+      <ListRow
+        left={<UserAvatar user={{ ...member, id: member.participantId }} />}
+        label={member.displayName}
+        description={isOwn ? `You · ${taskCount}` : taskCount}
+        value={formatCount(points, "point")}
+      />
+    </ListGroup>
+  );
+}

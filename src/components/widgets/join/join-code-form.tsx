@@ -1,0 +1,63 @@
+import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
+
+import { Button } from "@/components/ui/button";
+import { CodeField } from "@/components/ui/code-field";
+import { Notice } from "@/components/ui/notice";
+import { NetworkError } from "@/shared/api/api-error";
+import { getErrorMessage } from "@/shared/api/error-messages";
+import { JOIN_CODE_LENGTH, normalizeJoinCode } from "@/shared/domain/join-code";
+import { useIsOffline } from "@/shared/hooks/use-is-offline";
+
+interface JoinCodeFormProps {
+  initialCode: string;
+  isPending: boolean;
+  error: Error | null;
+  /** Called as soon as the code is complete, and again for each press of Join. */
+  onSubmit: (joinCode: string) => void;
+  onEdit: () => void;
+}
+
+export function JoinCodeForm({
+  initialCode,
+  isPending,
+  error,
+  onSubmit,
+  onEdit,
+}: JoinCodeFormProps): ReactElement {
+  const isOffline = useIsOffline();
+  const [joinCode, setJoinCode] = useState(() => normalizeJoinCode(initialCode));
+  const isComplete = joinCode.length >= JOIN_CODE_LENGTH;
+
+  function submitCode(): void {
+    if (isComplete) onSubmit(joinCode);
+  }
+
+  const submitChangedCode = useEffectEvent(submitCode);
+  useEffect(() => submitChangedCode(), [joinCode]);
+
+  function changeCode(text: string): void {
+    const newCode = normalizeJoinCode(text);
+    if (newCode === joinCode) return;
+    onEdit();
+    setJoinCode(newCode);
+  }
+
+  const isNetworkError = error instanceof NetworkError;
+  return (
+    <>
+      <CodeField
+        label="Hunt code"
+        length={JOIN_CODE_LENGTH}
+        value={joinCode}
+        onChangeText={changeCode}
+        onSubmit={submitCode}
+        error={error && !isNetworkError ? getErrorMessage(error) : undefined}
+        autoFocus={initialCode === ""}
+      />
+      {(isNetworkError || isOffline) && (
+        <Notice tone="warning" message="Joining needs a connection. Check yours and try again." />
+      )}
+      <Button label="Join" isDisabled={!isComplete} isLoading={isPending} onPress={submitCode} />
+    </>
+  );
+}
