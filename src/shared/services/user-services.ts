@@ -16,6 +16,10 @@ import { createOutboxSenders } from "@/shared/outbox/outbox-kinds";
 import { OutboxStorage } from "@/shared/outbox/outbox-storage";
 import { registerEventHandlers } from "@/shared/realtime/event-handlers";
 import { RealtimeClient } from "@/shared/realtime/realtime-client";
+import {
+  createNotificationStore,
+  type NotificationStore,
+} from "@/shared/stores/notification.store";
 
 import type { AppServices } from "./app-services";
 
@@ -26,6 +30,7 @@ export interface UserServices {
   queryClient: QueryClient;
   realtime: RealtimeClient;
   outbox: Outbox;
+  notificationStore: NotificationStore;
 }
 
 export function createUserServices(
@@ -68,5 +73,12 @@ export function createUserServices(
     isInForeground: () => AppState.currentState !== "background",
   });
 
-  return { api, media, queryClient, realtime, outbox };
+  return {
+    api,
+    media,
+    queryClient,
+    realtime,
+    outbox,
+    notificationStore: createNotificationStore(user.id),
+  };
 }
