@@ -50,8 +50,8 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
           isCurrent={route?.name === "MyHunts"}
           onPress={() => navigation.navigate("MyHunts")}
         />
-        <ActiveHunts title="Playing now" huntRole="playing" {...huntListProps} />
-        <ActiveHunts title="Organizing now" huntRole="organizing" {...huntListProps} />
+        <ActiveHunts title="You play" huntRole="playing" {...huntListProps} />
+        <ActiveHunts title="You organize" huntRole="organizing" {...huntListProps} />
       </View>
     </ScrollView>
   );
