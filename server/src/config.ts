@@ -2,8 +2,12 @@ import { config as loadEnvironmentFile } from "dotenv";
 import { Type } from "typebox";
 import { Value } from "typebox/value";
 
+import type { OperatorLinks } from "./domain/operator-links.js";
+
 /** A failure at start-up that one line explains to the operator. */
 export class StartupError extends Error {}
+
+const HttpsUrl = Type.String({ format: "uri", pattern: "^https://." });
 
 const Environment = Type.Object({
   DATABASE_URL: Type.String({ pattern: "^postgres(ql)?://" }),
@@ -14,6 +18,9 @@ const Environment = Type.Object({
   CORS_ORIGINS: Type.String({ default: "" }),
   TRUSTED_PROXIES: Type.String({ default: "" }),
   LOG_LEVEL: Type.Enum(["silent", "error", "warn", "info", "debug"], { default: "info" }),
+  TERMS_URL: Type.Optional(HttpsUrl),
+  PRIVACY_URL: Type.Optional(HttpsUrl),
+  CONTACT_URL: Type.Optional(Type.String({ format: "uri", pattern: "^(https://|mailto:)." })),
 });
 
 export interface Config {
@@ -25,6 +32,7 @@ export interface Config {
   corsOrigins: string[];
   trustedProxies: string[];
   logLevel: string;
+  operatorLinks: OperatorLinks;
 }
 
 function splitList(text: string): string[] {
@@ -54,6 +62,11 @@ export function parseConfig(variables: NodeJS.ProcessEnv): Config {
     corsOrigins: splitList(environment.CORS_ORIGINS),
     trustedProxies: splitList(environment.TRUSTED_PROXIES),
     logLevel: environment.LOG_LEVEL,
+    operatorLinks: {
+      termsUrl: environment.TERMS_URL ?? null,
+      privacyUrl: environment.PRIVACY_URL ?? null,
+      contactUrl: environment.CONTACT_URL ?? null,
+    },
   };
 }
 

@@ -26,6 +26,7 @@ export function createContext(
     jobs: new JobQueue(database, (error) => logger.error({ err: error }, "The job queue failed")),
     logger,
     mediaStorage: createDiskStorage(config.mediaDirectory),
+    operatorLinks: config.operatorLinks,
     rateLimiters: createRateLimiters(database),
     signals: new SignalBus(database, config.databaseUrl, (error) => {
       logger.warn({ err: error }, "The signal bus failed");

@@ -9,6 +9,10 @@ export const ERROR_STATUSES = {
   internal_error: 500,
   service_unavailable: 503,
 
+  device_revoked: 403,
+  account_not_found: 404,
+  unknown_recovery_code: 404,
+
   no_tasks: 409,
   invalid_time_window: 422,
   hunt_not_launched: 409,

@@ -4,8 +4,12 @@ export interface User {
   id: string;
   displayName: string;
   avatarKey: string | null;
+  hasRecoveryCode: boolean;
   createdAt: Date;
 }
+
+/** 24 characters of Crockford base32 hold 120 bits. */
+export const RECOVERY_CODE_LENGTH = 24;
 
 const ADJECTIVES =
   "Bold Brave Bright Clever Curious Daring Eager Jolly Keen Lucky Merry Nimble Plucky Quick Sunny Swift";

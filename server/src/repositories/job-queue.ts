@@ -3,7 +3,12 @@ import PgBoss from "pg-boss";
 import type { Database } from "./database.js";
 
 /** Each job looks up the work that is due, so a repeated or outdated job is harmless. */
-export const JOB_NAMES = ["settle-winners", "send-reminders", "remove-unused-media"] as const;
+export const JOB_NAMES = [
+  "settle-winners",
+  "send-reminders",
+  "remove-unused-media",
+  "remove-expired-sessions",
+] as const;
 export type JobName = (typeof JOB_NAMES)[number];
 
 /** Durable jobs, shared by all server processes. */

@@ -1,43 +1,12 @@
 import sql from "sql-template-tag";
 
-import type { Queryable, Transaction } from "./database.js";
-
-export interface Device {
-  id: string;
-  userId: string;
-}
+import type { Queryable } from "./database.js";
 
 export interface Session {
   id: string;
   deviceId: string;
   userId: string;
   expiresAt: Date;
-}
-
-/** Serializes sign-ins with one credential, which may have no row to lock yet. */
-export async function lockCredential(
-  transaction: Transaction,
-  credentialHash: Buffer,
-): Promise<void> {
-  await transaction.execute(sql`SELECT pg_advisory_xact_lock(${credentialHash.readBigInt64BE()})`);
-}
-
-export function findDevice(
-  database: Queryable,
-  credentialHash: Buffer,
-): Promise<Device | undefined> {
-  return database.queryOptional(sql`
-    SELECT id, user_id FROM devices WHERE credential_hash = ${credentialHash}`);
-}
-
-export function insertDevice(
-  database: Queryable,
-  device: { userId: string; credentialHash: Buffer; createdAt: Date },
-): Promise<Device> {
-  return database.queryOne(sql`
-    INSERT INTO devices (user_id, credential_hash, created_at)
-    VALUES (${device.userId}, ${device.credentialHash}, ${device.createdAt})
-    RETURNING id, user_id`);
 }
 
 export async function insertSession(
@@ -75,4 +44,12 @@ export async function listValidSessionIds(
   const rows = await database.queryRows<{ id: string }>(sql`
     SELECT id FROM sessions WHERE id = ANY (${sessionIds}) AND expires_at > ${now}`);
   return new Set(rows.map(({ id }) => id));
+}
+
+export async function deleteSessionsOfDevice(database: Queryable, deviceId: string): Promise<void> {
+  await database.execute(sql`DELETE FROM sessions WHERE device_id = ${deviceId}`);
+}
+
+export async function deleteSessionsExpiredAt(database: Queryable, now: Date): Promise<void> {
+  await database.execute(sql`DELETE FROM sessions WHERE expires_at <= ${now}`);
 }

@@ -1,5 +1,6 @@
 import type { Logger } from "pino";
 
+import type { OperatorLinks } from "../domain/operator-links.js";
 import type { Database } from "../repositories/database.js";
 import type { JobQueue } from "../repositories/job-queue.js";
 import type { SignalBus } from "../repositories/signal-bus.js";
@@ -17,6 +18,7 @@ export interface Context {
   jobs: JobQueue;
   logger: Logger;
   mediaStorage: MediaStorage;
+  operatorLinks: OperatorLinks;
   rateLimiters: RateLimiters;
   signals: SignalBus;
 }

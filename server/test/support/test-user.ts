@@ -53,8 +53,12 @@ export class TestUser {
   }
 }
 
+export function generateCredential(): string {
+  return randomBytes(32).toString("hex");
+}
+
 export async function createUser(server: TestServer, displayName?: string): Promise<TestUser> {
-  const deviceCredential = randomBytes(32).toString("hex");
+  const deviceCredential = generateCredential();
   const response = await server.app.inject({
     method: "POST",
     url: "/api/v1/sessions",

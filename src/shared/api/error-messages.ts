@@ -21,6 +21,10 @@ const CODE_MESSAGES: Record<ErrorCode, string> = {
   internal_error: "Something went wrong on our side. Please try again.",
   service_unavailable: "Waypost is very busy right now. Try again in a moment.",
 
+  device_revoked: "This phone was removed from the account.",
+  account_not_found: "The account on this phone no longer exists.",
+  unknown_recovery_code: "No account has this recovery code. Check it and try again.",
+
   no_tasks: "Add at least one task",
   invalid_time_window: "The end must be after the start.",
   hunt_not_launched: "This hunt hasn’t been launched yet. Check with your organizer.",

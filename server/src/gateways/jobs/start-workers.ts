@@ -2,6 +2,7 @@ import type { Context } from "../../usecases/context.js";
 import { removeExpiredUploads } from "../../usecases/media/remove-media.js";
 import { sendDueReminders } from "../../usecases/notifications/reminders.js";
 import { settleDueWinners } from "../../usecases/rewards/winners.js";
+import { removeExpiredSessions } from "../../usecases/sessions/sign-out.js";
 
 const EVERY_MINUTE = "* * * * *";
 const EVERY_HOUR = "0 * * * *";
@@ -12,5 +13,8 @@ export async function startWorkers(context: Context): Promise<void> {
   await context.jobs.addWorker("send-reminders", EVERY_MINUTE, () => sendDueReminders(context));
   await context.jobs.addWorker("remove-unused-media", EVERY_HOUR, () =>
     removeExpiredUploads(context),
+  );
+  await context.jobs.addWorker("remove-expired-sessions", EVERY_HOUR, () =>
+    removeExpiredSessions(context),
   );
 }

@@ -9,11 +9,13 @@ import { addHealthRoutes } from "./routes/health.js";
 import { addHuntRoutes } from "./routes/hunts.js";
 import { addMediaRoutes } from "./routes/media.js";
 import { addNotificationRoutes } from "./routes/notifications.js";
+import { addOperatorLinkRoutes } from "./routes/operator-links.js";
 import { addParticipantRoutes } from "./routes/participants.js";
 import { addPhotoRoutes } from "./routes/photos.js";
 import { addReportRoutes } from "./routes/reports.js";
 import { addRewardRoutes } from "./routes/rewards.js";
 import { addScoreRoutes } from "./routes/scores.js";
+import { addSessionRoutes } from "./routes/sessions.js";
 import { addTaskRoutes } from "./routes/tasks.js";
 import { addUserRoutes } from "./routes/users.js";
 
@@ -29,11 +31,13 @@ export function registerApi(api: Api, context: Context): void {
   addHuntRoutes(api, context);
   addMediaRoutes(api, context);
   addNotificationRoutes(api, context);
+  addOperatorLinkRoutes(api, context);
   addParticipantRoutes(api, context);
   addPhotoRoutes(api, context);
   addReportRoutes(api, context);
   addRewardRoutes(api, context);
   addScoreRoutes(api, context);
+  addSessionRoutes(api, context);
   addTaskRoutes(api, context);
   addUserRoutes(api, context);
 }

@@ -1,10 +1,22 @@
 import { DomainError } from "../../domain/errors.js";
 import { lockCompetitors } from "../../repositories/competitors.js";
+import type { Transaction } from "../../repositories/database.js";
 import { deleteHunt } from "../../repositories/hunts.js";
 import { listMediaKeysOfHunt } from "../../repositories/media.js";
 import { lockOrganizedHunt } from "../access.js";
 import type { Actor, Context } from "../context.js";
 import { removeUnusedMedia } from "../media/remove-media.js";
+
+/** Deletes the rows of a hunt that `transaction` has locked, and returns its media keys. */
+export async function deleteLockedHunt(
+  transaction: Transaction,
+  huntId: string,
+): Promise<string[]> {
+  await lockCompetitors(transaction, huntId);
+  const mediaKeys = await listMediaKeysOfHunt(transaction, huntId);
+  await deleteHunt(transaction, huntId);
+  return mediaKeys;
+}
 
 /** Deletes a hunt with all of its rows and files. */
 export async function removeHunt(context: Context, actor: Actor, huntId: string): Promise<void> {
@@ -13,10 +25,7 @@ export async function removeHunt(context: Context, actor: Actor, huntId: string)
     if (hunt.ownerId !== actor.userId) {
       throw new DomainError("forbidden", "Only the owner may delete a hunt");
     }
-    await lockCompetitors(transaction, huntId);
-    const mediaKeys = await listMediaKeysOfHunt(transaction, huntId);
-    await deleteHunt(transaction, huntId);
-    return mediaKeys;
+    return deleteLockedHunt(transaction, huntId);
   });
   context.signals.publish({ topic: "access", huntId });
   await removeUnusedMedia(context, mediaKeys);

@@ -1,6 +1,7 @@
 import { hashSecret } from "../../domain/codes.js";
-import { addMilliseconds, DAY_MS } from "../../domain/durations.js";
+import { addMilliseconds, DAY_MS, HOUR_MS } from "../../domain/durations.js";
 import { DomainError } from "../../domain/errors.js";
+import { updateDeviceLastUse } from "../../repositories/devices.js";
 import { findSession, updateSessionExpiry } from "../../repositories/sessions.js";
 import type { Actor, Context } from "../context.js";
 
@@ -10,7 +11,7 @@ export function getSessionExpiry(now: Date): Date {
   return addMilliseconds(now, SESSION_LIFETIME_MS);
 }
 
-/** Resolves a session token to its actor, and extends the session at most once a day. */
+/** Resolves a session token to its actor, and records its use at most once an hour. */
 export async function authenticateToken(
   { database, clock }: Context,
   token: string,
@@ -22,8 +23,9 @@ export async function authenticateToken(
     throw new DomainError("unauthenticated", "The session token is unknown or expired");
   }
   const expiresAt = getSessionExpiry(now);
-  if (addMilliseconds(session.expiresAt, DAY_MS) < expiresAt) {
+  if (addMilliseconds(session.expiresAt, HOUR_MS) < expiresAt) {
     await updateSessionExpiry(database, session.id, expiresAt);
+    await updateDeviceLastUse(database, session.deviceId, now);
   }
   return { userId: session.userId, deviceId: session.deviceId, sessionId: session.id, ipAddress };
 }

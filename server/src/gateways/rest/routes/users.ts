@@ -1,23 +1,11 @@
 import type { Context } from "../../../usecases/context.js";
-import { signIn } from "../../../usecases/sessions/sign-in.js";
+import { deleteAccount, listHuntOutcomes } from "../../../usecases/users/delete-account.js";
 import { editProfile, getProfile } from "../../../usecases/users/profile.js";
-import { CreateSessionRequest, Session, UpdateUserRequest, User } from "../../schemas/users.js";
+import { createPage, NoContent, PageQuery } from "../../schemas/common.js";
+import { OwnedHunt, UpdateUserRequest, User } from "../../schemas/users.js";
 import type { Api } from "../api.js";
 
 export function addUserRoutes(api: Api, context: Context): void {
-  api.post(
-    "/sessions",
-    {
-      schema: {
-        operationId: "createSession",
-        security: [],
-        body: CreateSessionRequest,
-        response: { 200: Session },
-      },
-    },
-    ({ body }) => signIn(context, body.deviceCredential),
-  );
-
   api.get("/me", { schema: { operationId: "getMe", response: { 200: User } } }, ({ actor }) =>
     getProfile(context, actor),
   );
@@ -26,5 +14,23 @@ export function addUserRoutes(api: Api, context: Context): void {
     "/me",
     { schema: { operationId: "updateMe", body: UpdateUserRequest, response: { 200: User } } },
     ({ actor, body }) => editProfile(context, actor, body),
+  );
+
+  api.delete(
+    "/me",
+    { schema: { operationId: "deleteMe", response: { 204: NoContent } } },
+    ({ actor }) => deleteAccount(context, actor),
+  );
+
+  api.get(
+    "/me/owned-hunts",
+    {
+      schema: {
+        operationId: "listOwnedHunts",
+        querystring: PageQuery,
+        response: { 200: createPage(OwnedHunt) },
+      },
+    },
+    ({ actor, query }) => listHuntOutcomes(context, actor, query),
   );
 }
