@@ -1,7 +1,9 @@
 import Gift from "lucide-react-native/icons/gift";
+import ListChecks from "lucide-react-native/icons/list-checks";
 import Trophy from "lucide-react-native/icons/trophy";
 import type { ComponentType } from "react";
 
+import { HuntHomeScreen } from "@/components/screens/hunt/hunt-home.screen";
 import { LeaderboardScreen } from "@/components/screens/hunt/leaderboard.screen";
 import { RewardsScreen } from "@/components/screens/hunt/rewards.screen";
 import type { IconComponent } from "@/components/ui/icon";
@@ -19,6 +21,7 @@ export interface HuntTab {
 
 /** In display order. A hunt opens on its first visible tab. */
 export const huntTabs: HuntTab[] = [
+  { name: "Tasks", icon: ListChecks, component: HuntHomeScreen },
   { name: "Leaderboard", icon: Trophy, component: LeaderboardScreen },
   { name: "Rewards", icon: Gift, component: RewardsScreen },
 ];

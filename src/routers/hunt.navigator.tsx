@@ -4,7 +4,9 @@ import type { ReactElement } from "react";
 
 import { Screen } from "@/components/ui/screen";
 import { TabBar } from "@/components/ui/tab-bar";
+import { HuntUnavailable } from "@/components/widgets/hunt/hunt-unavailable";
 import { getQueryData, QueryFallback } from "@/components/widgets/query/query-content";
+import { isRefusal } from "@/shared/api/api-error";
 import { useHunt } from "@/shared/api/hunts.queries";
 import type { Hunt } from "@/shared/api/types";
 import { useMenuButton } from "@/shared/hooks/use-header-buttons";
@@ -28,7 +30,7 @@ export function HuntNavigator({
   if (hunt) return <HuntTabs hunt={hunt} />;
   return (
     <Screen left={menuButton}>
-      <QueryFallback query={huntQuery} />
+      {isRefusal(huntQuery.error) ? <HuntUnavailable /> : <QueryFallback query={huntQuery} />}
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 
 import { MyHuntsScreen } from "@/components/screens/main/my-hunts.screen";
 import { DrawerContent } from "@/components/widgets/navigation/drawer-content";
+import { useTaskPhotoRecovery } from "@/shared/hooks/use-task-gallery";
 import type { MainDrawerParams } from "@/shared/interfaces/routes";
 import { applyOpacity, colors, radii } from "@/shared/theme/tokens";
 
@@ -11,6 +12,7 @@ import { HuntNavigator } from "./hunt.navigator";
 const Drawer = createDrawerNavigator<MainDrawerParams>();
 
 export function MainNavigator(): ReactElement {
+  useTaskPhotoRecovery();
   return (
     <Drawer.Navigator
       drawerContent={(props) => <DrawerContent {...props} />}

@@ -1,3 +1,6 @@
+import { TaskResultOverlay } from "@/components/overlays/task-result.overlay";
+import { TaskDetailScreen } from "@/components/screens/hunt/task-detail.screen";
+import { UploadsScreen } from "@/components/screens/hunt/uploads.screen";
 import { JoinHuntScreen } from "@/components/screens/play/join-hunt.screen";
 import { JoinTeamScreen } from "@/components/screens/play/join-team.screen";
 import { SwitchTeamScreen } from "@/components/screens/play/switch-team.screen";
@@ -10,4 +13,9 @@ export const playRoutes: StackRoute[] = [
   defineRoute("JoinTeam", "join/:joinCode/team", JoinTeamScreen),
   defineRoute("Team", "hunts/:huntId/team", TeamScreen),
   defineRoute("SwitchTeam", "hunts/:huntId/team/switch", SwitchTeamScreen),
+  defineRoute("TaskDetail", "hunts/:huntId/play/:taskId", TaskDetailScreen),
+  defineRoute("TaskResult", "hunts/:huntId/play/:taskId/result", TaskResultOverlay, {
+    animation: "fade",
+  }),
+  defineRoute("Uploads", "uploads", UploadsScreen),
 ];

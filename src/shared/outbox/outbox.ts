@@ -220,9 +220,13 @@ export class Outbox {
   private async handleRefusal({ clientId, ...entry }: OutboxEntry, error: ApiError): Promise<void> {
     const { inlineErrorCodes = [] } = this.options.senders[entry.kind];
     const submission = [...this.submissions].find((other) => other.entry.clientId === clientId);
+    if (submission && hasErrorCode(error, ...inlineErrorCodes)) {
+      await this.discard(clientId);
+    } else {
+      const changes = { attempts: entry.attempts + 1, lastError: toOutboxError(error) };
+      await this.storage.update(clientId, { ...changes, status: "refused" });
+    }
+    // Resolved last, so that the submitting screen never sees the refused entry as pending.
     submission?.resolve({ status: "refused", error });
-    if (submission && hasErrorCode(error, ...inlineErrorCodes)) return this.discard(clientId);
-    const changes = { attempts: entry.attempts + 1, lastError: toOutboxError(error) };
-    await this.storage.update(clientId, { ...changes, status: "refused" });
   }
 }

@@ -1,0 +1,80 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { Button } from "@/components/ui/button";
+import { Confetti } from "@/components/ui/confetti";
+import { Glow } from "@/components/ui/glow";
+import { Screen } from "@/components/ui/screen";
+import { CompletedResult } from "@/components/widgets/play/completed-result";
+import { QueuedResult } from "@/components/widgets/play/queued-result";
+import { type LoadedTask, TaskLoader } from "@/components/widgets/play/task-loader";
+import { canSubmitTask, findNextTask } from "@/shared/domain/task-state";
+import { useOpenHuntTab } from "@/shared/hooks/use-open-hunt-tab";
+import type { RootScreenProps } from "@/shared/interfaces/routes";
+
+/** Follows the task's state, so a queued completion becomes a celebration once it is accepted. */
+export function TaskResultOverlay({ route }: RootScreenProps<"TaskResult">): ReactElement {
+  const { huntId, taskId, previousRank, earnedRewardIds } = route.params;
+  return (
+    <TaskLoader huntId={huntId} taskId={taskId}>
+      {(loadedTask) => {
+        const { task, state, play } = loadedTask;
+        const isDone = state.status === "done";
+        return (
+          <Screen
+            background={
+              isDone && (
+                <>
+                  <Glow />
+                  <Confetti />
+                </>
+              )
+            }
+            footer={<ResultActions {...loadedTask} />}
+            contentClassName="justify-center pb-9"
+          >
+            {isDone ? (
+              <CompletedResult
+                task={task}
+                state={state}
+                progress={play.progress}
+                previousRank={previousRank}
+                earnedRewardIds={earnedRewardIds}
+              />
+            ) : (
+              <QueuedResult task={task} state={state} />
+            )}
+          </Screen>
+        );
+      }}
+    </TaskLoader>
+  );
+}
+
+function ResultActions({ hunt, play, task, state }: LoadedTask): ReactElement {
+  const navigation = useNavigation();
+  const openHuntTab = useOpenHuntTab(hunt.id);
+  const nextTask = findNextTask(play.items, task.id);
+
+  function openTask(taskId: string): void {
+    navigation.dispatch(StackActions.replace("TaskDetail", { huntId: hunt.id, taskId }));
+  }
+
+  return (
+    <>
+      {nextTask && <Button label="Next task" onPress={() => openTask(nextTask.id)} />}
+      {canSubmitTask(task.type, state, play.phase) && (
+        <Button
+          label={state.status === "waiting" ? "Add another guess" : "Try again"}
+          variant="secondary"
+          onPress={() => openTask(task.id)}
+        />
+      )}
+      <Button
+        label="Back to tasks"
+        variant={nextTask ? "plain" : "primary"}
+        onPress={() => openHuntTab("Tasks")}
+      />
+    </>
+  );
+}

@@ -1,0 +1,146 @@
+import { useNavigation } from "@react-navigation/native";
+import Pencil from "lucide-react-native/icons/pencil";
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { ChipRow } from "@/components/ui/chip";
+import { EmptyState } from "@/components/ui/empty-state";
+import { IconButton } from "@/components/ui/icon-button";
+import { PagedList } from "@/components/ui/paged-list";
+import { Screen } from "@/components/ui/screen";
+import { Skeleton, SkeletonList } from "@/components/ui/skeleton";
+import { Countdown } from "@/components/widgets/hunt/countdown";
+import { HuntCover } from "@/components/widgets/hunt/hunt-cover";
+import { HuntDescription, HuntHeading } from "@/components/widgets/play/hunt-heading";
+import { HuntOverview } from "@/components/widgets/play/hunt-overview";
+import { TaskRow } from "@/components/widgets/play/task-row";
+import { QueryFallback } from "@/components/widgets/query/query-content";
+import { QueryOfflineBanner } from "@/components/widgets/query/query-offline-banner";
+import { refetchQueries } from "@/shared/api/cache-updates";
+import { huntKeys } from "@/shared/api/hunts.queries";
+import type { Hunt } from "@/shared/api/types";
+import {
+  filterTasks,
+  type ProgressSummary,
+  summarizeProgress,
+  type TaskFilter,
+} from "@/shared/domain/task-state";
+import { useMenuButton } from "@/shared/hooks/use-header-buttons";
+import { useHuntPlay } from "@/shared/hooks/use-hunt-play";
+import { useHuntPrefetch } from "@/shared/hooks/use-hunt-prefetch";
+import { useCurrentHunt } from "@/shared/providers/current-hunt.provider";
+import { useUserServices } from "@/shared/providers/user-services.provider";
+
+const COVER_HEIGHT = 250;
+
+const emptyStates = {
+  all: { illustration: "memo", title: "No tasks yet", message: "New tasks will appear here." },
+  todo: { illustration: "trophy", title: "All done!", message: "You’ve finished every task." },
+  done: { illustration: "map", title: "Nothing done yet", message: "Finished tasks go here." },
+} as const;
+
+const skeleton = (
+  <View className="gap-6">
+    <Skeleton className="h-[84px] rounded-card" />
+    <SkeletonList />
+  </View>
+);
+
+export function HuntHomeScreen(): ReactElement {
+  const navigation = useNavigation();
+  const hunt = useCurrentHunt();
+  useHuntPrefetch(hunt);
+  return (
+    <Screen
+      layout="fill"
+      isFrosted
+      background={<HeaderCover hunt={hunt} />}
+      left={useMenuButton()}
+      title={<Countdown hunt={hunt} />}
+      right={
+        hunt.isOrganizer && (
+          <IconButton
+            icon={Pencil}
+            label="Edit hunt"
+            variant="frosted"
+            onPress={() => navigation.navigate("HuntEditor", { huntId: hunt.id })}
+          />
+        )
+      }
+    >
+      <TaskList hunt={hunt} />
+    </Screen>
+  );
+}
+
+function HeaderCover({ hunt }: { hunt: Hunt }): ReactElement {
+  const height = useSafeAreaInsets().top + COVER_HEIGHT;
+  return (
+    <View pointerEvents="none" className="absolute inset-x-0 top-0" style={{ height }}>
+      <HuntCover hunt={hunt} hasFade />
+      {/* Keeps the title readable over a light image. */}
+      {hunt.backgroundKey ? <View className="flex-1 bg-background/40" /> : null}
+    </View>
+  );
+}
+
+function TaskList({ hunt }: { hunt: Hunt }): ReactElement {
+  const { queryClient } = useUserServices();
+  const playQuery = useHuntPlay(hunt);
+  const [filter, setFilter] = useState<TaskFilter>("all");
+
+  const isPaused = hunt.status === "draft" && !hunt.isOrganizer;
+  const play = isPaused ? undefined : playQuery.data;
+  const items = play?.items ?? [];
+  const summary = summarizeProgress(items);
+
+  function renderEmptyList(): ReactElement {
+    if (isPaused) {
+      return (
+        <EmptyState
+          illustration="hourglass"
+          title="Back on the drawing board"
+          message="The organizer is still working on this hunt. You’re in as soon as it launches."
+        />
+      );
+    }
+    if (!play) return <QueryFallback query={playQuery} skeleton={skeleton} />;
+    return <EmptyState {...emptyStates[filter]} />;
+  }
+
+  return (
+    <PagedList
+      hasTabBar
+      data={filterTasks(items, filter)}
+      keyExtractor={({ task }) => task.id}
+      renderItem={({ item }) => <TaskRow item={item} />}
+      onRefresh={() => refetchQueries(queryClient, huntKeys.scope(hunt.id))}
+      ListEmptyComponent={renderEmptyList()}
+      ListHeaderComponent={
+        <View className="gap-3 pb-3">
+          <HuntHeading hunt={hunt} team={play?.progress?.team} />
+          {play && <HuntOverview hunt={hunt} play={play} summary={summary} />}
+          {play && <QueryOfflineBanner query={playQuery} />}
+          {play && hunt.description ? <HuntDescription description={hunt.description} /> : null}
+          {play?.progress && (
+            <View className="-my-1.5">
+              <ChipRow options={getFilterOptions(summary)} value={filter} onChange={setFilter} />
+            </View>
+          )}
+        </View>
+      }
+    />
+  );
+}
+
+function getFilterOptions({
+  totalCount,
+  doneCount,
+}: ProgressSummary): { value: TaskFilter; label: string }[] {
+  return [
+    { value: "all", label: `All ${totalCount}` },
+    { value: "todo", label: `To do ${totalCount - doneCount}` },
+    { value: "done", label: `Done ${doneCount}` },
+  ];
+}

@@ -1,0 +1,42 @@
+import type { ComponentType, ReactElement } from "react";
+
+import { GpsTask } from "@/components/widgets/play/gps-task";
+import { PhotoTask } from "@/components/widgets/play/photo-task";
+import { QrTask } from "@/components/widgets/play/qr-task";
+import { QuestionTask } from "@/components/widgets/play/question-task";
+import { ReadOnlyTask } from "@/components/widgets/play/read-only-task";
+import type { TaskInputProps } from "@/components/widgets/play/task-input";
+import { type LoadedTask, TaskLoader } from "@/components/widgets/play/task-loader";
+import { useTaskSubmission } from "@/components/widgets/play/use-task-submission";
+import type { TaskType } from "@/shared/api/types";
+import { canSubmitTask, findNextTask, type TaskState } from "@/shared/domain/task-state";
+import type { RootScreenProps } from "@/shared/interfaces/routes";
+
+const taskInputs: Record<TaskType, ComponentType<TaskInputProps>> = {
+  question: QuestionTask,
+  photo: PhotoTask,
+  qr: QrTask,
+  gps: GpsTask,
+};
+
+export function TaskDetailScreen({ route }: RootScreenProps<"TaskDetail">): ReactElement {
+  const { huntId, taskId } = route.params;
+  return (
+    <TaskLoader huntId={huntId} taskId={taskId}>
+      {(loadedTask) => <TaskDetail key={taskId} {...loadedTask} />}
+    </TaskLoader>
+  );
+}
+
+function TaskDetail({ hunt, play, task, state: storedState }: LoadedTask): ReactElement {
+  const submission = useTaskSubmission(task);
+  // A submission passes through `waiting` and `done`, and its input must stay on screen meanwhile.
+  const state: TaskState = submission.isSubmitting ? { status: "open" } : storedState;
+
+  if (hunt.isParticipant && canSubmitTask(task.type, state, play.phase)) {
+    const TaskInput = taskInputs[task.type];
+    return <TaskInput hunt={hunt} task={task} state={state} submission={submission} />;
+  }
+  const nextTask = findNextTask(play.items, task.id);
+  return <ReadOnlyTask hunt={hunt} task={task} state={state} nextTask={nextTask} />;
+}

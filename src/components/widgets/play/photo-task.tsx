@@ -1,0 +1,116 @@
+import { useMutation } from "@tanstack/react-query";
+import CameraIcon from "lucide-react-native/icons/camera";
+import Images from "lucide-react-native/icons/images";
+import { type ReactElement, useEffect, useState } from "react";
+
+import { Button } from "@/components/ui/button";
+import { usePermission } from "@/shared/hooks/use-permission";
+import { takeRecoveredPhoto, usePickTaskPhoto } from "@/shared/hooks/use-task-gallery";
+import { useDevice } from "@/shared/providers/device.provider";
+
+import { AttemptNotice } from "./attempt-notice";
+import { PermissionNotice } from "./permission-notice";
+import { PhotoCamera } from "./photo-camera";
+import { PhotoPreview } from "./photo-preview";
+import { TaskArtwork } from "./task-artwork";
+import type { TaskInputProps } from "./task-input";
+import { TaskPanel } from "./task-panel";
+
+const UNREADABLE_PHOTO_MESSAGE = "We couldn’t read that photo. Try another one.";
+const CAMERA_FAILURE_MESSAGE = "The camera didn’t work. Try again, or choose from your gallery.";
+
+/** Three steps on one route: the instructions, the camera, and the preview with its caption. */
+export function PhotoTask({ hunt, task, state, submission }: TaskInputProps): ReactElement {
+  const { camera, imageProcessor } = useDevice();
+  const cameraAccess = usePermission(camera);
+  const pickPhoto = usePickTaskPhoto(task);
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
+  const [photoUri, setPhotoUri] = useState<string | null>(null);
+  const [caption, setCaption] = useState("");
+  const isCameraDenied = cameraAccess.permission?.status === "denied";
+
+  const { mutate: loadPhoto, isPending: isLoadingPhoto } = useMutation({
+    async mutationFn(getSourceUri: () => Promise<string | null> | string) {
+      const sourceUri = await getSourceUri();
+      return sourceUri ? imageProcessor.preparePhoto(sourceUri) : null;
+    },
+    onMutate: submission.clearError,
+    onSuccess: (photo) => photo && setPhotoUri(photo.uri),
+    onError: () => submission.showError(UNREADABLE_PHOTO_MESSAGE),
+    onSettled: () => setIsCameraOpen(false),
+  });
+
+  useEffect(() => {
+    const recoveredUri = takeRecoveredPhoto(task.id);
+    if (recoveredUri) loadPhoto(() => recoveredUri);
+  }, [task.id, loadPhoto]);
+
+  async function openCamera(): Promise<void> {
+    const { status } = await cameraAccess.requestPermission();
+    setIsCameraOpen(status === "granted");
+  }
+
+  function handleCameraError(): void {
+    setIsCameraOpen(false);
+    submission.showError(CAMERA_FAILURE_MESSAGE);
+  }
+
+  const openGallery = (): void => loadPhoto(pickPhoto);
+
+  if (isCameraOpen) {
+    return (
+      <PhotoCamera
+        title={task.title}
+        isBusy={isLoadingPhoto}
+        onCapture={loadPhoto}
+        onOpenGallery={openGallery}
+        onError={handleCameraError}
+        onClose={() => setIsCameraOpen(false)}
+      />
+    );
+  }
+
+  if (photoUri) {
+    return (
+      <PhotoPreview
+        task={task}
+        photoUri={photoUri}
+        caption={caption}
+        submission={submission}
+        onChangeCaption={setCaption}
+        onRetake={isCameraDenied ? undefined : openCamera}
+        onOpenGallery={openGallery}
+      />
+    );
+  }
+
+  return (
+    <TaskPanel
+      task={task}
+      media={<TaskArtwork hunt={hunt} illustration="camera" />}
+      footer={
+        <>
+          {!isCameraDenied && <Button label="Open camera" icon={CameraIcon} onPress={openCamera} />}
+          <Button
+            label="Choose from gallery"
+            icon={Images}
+            variant={isCameraDenied ? "primary" : "secondary"}
+            isLoading={isLoadingPhoto}
+            onPress={openGallery}
+          />
+        </>
+      }
+    >
+      {isCameraDenied && (
+        <PermissionNotice
+          {...cameraAccess}
+          icon={CameraIcon}
+          title="The camera isn’t allowed"
+          message="A photo from your gallery counts just the same."
+          allowLabel="Allow camera"
+        />
+      )}
+      <AttemptNotice state={state} errorMessage={submission.errorMessage} />
+    </TaskPanel>
+  );
+}

@@ -1,0 +1,41 @@
+import CloudUpload from "lucide-react-native/icons/cloud-upload";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { EmptyState } from "@/components/ui/empty-state";
+import { StatusPill } from "@/components/ui/status-pill";
+import { UploadProgress } from "@/components/widgets/outbox/upload-progress";
+import type { TaskType } from "@/shared/api/types";
+import { formatCount } from "@/shared/domain/format-number";
+import type { TaskWithState } from "@/shared/domain/task-state";
+import { describeRefusal } from "@/shared/outbox/describe-refusal";
+
+const headlines: Record<TaskType, string> = {
+  question: "Answer saved",
+  photo: "Photo saved",
+  qr: "Code saved",
+  gps: "Check-in saved",
+};
+
+/** A completion that the server has not accepted: still in the outbox, or refused since. */
+export function QueuedResult({ task, state }: TaskWithState): ReactElement {
+  if (state.status !== "waiting") {
+    const message = state.status === "refused" ? describeRefusal(state.entry) : undefined;
+    return <EmptyState illustration="thinkingFace" title="That didn’t count" message={message} />;
+  }
+  const points = formatCount(task.points, "point");
+  const outcome =
+    task.type === "question" ? `If it’s right, you get ${points}.` : `It’s worth ${points}.`;
+  return (
+    <EmptyState
+      illustration="satellite"
+      title={headlines[task.type]}
+      message={`Keep playing: we’ll send it as soon as we can. ${outcome}`}
+    >
+      <View className="items-center gap-4">
+        <StatusPill variant="tinted" tone="warning" icon={CloudUpload} label="Waiting to upload" />
+        <UploadProgress clientId={state.entries[0]?.clientId} />
+      </View>
+    </EmptyState>
+  );
+}

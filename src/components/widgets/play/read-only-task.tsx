@@ -1,0 +1,110 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import Eye from "lucide-react-native/icons/eye";
+import Flag from "lucide-react-native/icons/flag";
+import Lock from "lucide-react-native/icons/lock";
+import type { ReactElement } from "react";
+
+import { Button } from "@/components/ui/button";
+import type { IllustrationName } from "@/components/ui/illustrations";
+import { Notice } from "@/components/ui/notice";
+import { Text } from "@/components/ui/text";
+import { UploadProgress } from "@/components/widgets/outbox/upload-progress";
+import type { Hunt, Task } from "@/shared/api/types";
+import { formatCount } from "@/shared/domain/format-number";
+import { formatDateTime } from "@/shared/domain/format-time";
+import type { TaskState, TaskWithState } from "@/shared/domain/task-state";
+
+import { AttemptNotice } from "./attempt-notice";
+import { TaskArtwork } from "./task-artwork";
+import { TaskMap } from "./task-map";
+import { TaskPanel } from "./task-panel";
+
+const statusIllustrations: Record<TaskState["status"], IllustrationName> = {
+  open: "map",
+  refused: "map",
+  locked: "lock",
+  closed: "flag",
+  waiting: "satellite",
+  done: "medal",
+};
+
+interface ReadOnlyTaskProps extends TaskWithState {
+  hunt: Hunt;
+  nextTask?: Task;
+}
+
+/** A task that takes no submission: done, waiting, locked, ended, or viewed by an organizer. */
+export function ReadOnlyTask({ hunt, task, state, nextTask }: ReadOnlyTaskProps): ReactElement {
+  const navigation = useNavigation();
+  // The question and the target stay hidden until the start, so that nobody gets a head start.
+  const isRevealed = state.status !== "locked" || !hunt.isParticipant;
+  const media =
+    task.type === "gps" && isRevealed ? (
+      <TaskMap hunt={hunt} task={task} isDone={state.status === "done"} />
+    ) : (
+      <TaskArtwork hunt={hunt} illustration={statusIllustrations[state.status]} />
+    );
+
+  return (
+    <TaskPanel
+      task={task}
+      media={media}
+      footer={
+        nextTask ? (
+          <Button
+            label="Next task"
+            onPress={() =>
+              navigation.dispatch(
+                StackActions.replace("TaskDetail", { huntId: hunt.id, taskId: nextTask.id }),
+              )
+            }
+          />
+        ) : (
+          <Button label="Back to tasks" variant="secondary" onPress={() => navigation.goBack()} />
+        )
+      }
+    >
+      {task.question && isRevealed ? <Text variant="bodyStrong">{task.question}</Text> : null}
+      <StatusNotice hunt={hunt} state={state} />
+    </TaskPanel>
+  );
+}
+
+function StatusNotice({ hunt, state }: { hunt: Hunt; state: TaskState }): ReactElement {
+  switch (state.status) {
+    case "done":
+      return (
+        <Notice
+          tone="success"
+          title={state.teammateName ? `Done by ${state.teammateName}` : "Done"}
+          message={`${hunt.teamMode ? "Your team" : "You"} earned ${formatCount(state.pointsAwarded, "point")}.`}
+        />
+      );
+    case "waiting":
+      return (
+        <>
+          <AttemptNotice state={state} />
+          <UploadProgress clientId={state.entries[0]?.clientId} />
+        </>
+      );
+    case "locked":
+      return (
+        <Notice
+          icon={Lock}
+          title="Locked"
+          message={
+            hunt.status === "draft"
+              ? "This hunt hasn’t been launched yet."
+              : `This task unlocks on ${formatDateTime(hunt.startsAt)}.`
+          }
+        />
+      );
+    case "closed":
+      return (
+        <Notice icon={Flag} title="This hunt has ended" message="Tasks can’t be completed now." />
+      );
+    case "open":
+    case "refused":
+      return <Notice icon={Eye} message="Join this hunt with its code to play this task." />;
+  }
+}

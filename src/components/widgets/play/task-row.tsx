@@ -1,0 +1,84 @@
+import { useNavigation } from "@react-navigation/native";
+import Check from "lucide-react-native/icons/check";
+import CloudUpload from "lucide-react-native/icons/cloud-upload";
+import Lock from "lucide-react-native/icons/lock";
+import RotateCw from "lucide-react-native/icons/rotate-cw";
+import { memo, type ReactElement } from "react";
+import { Pressable, View } from "react-native";
+
+import { Icon } from "@/components/ui/icon";
+import type { Tone } from "@/components/ui/surface";
+import { Text } from "@/components/ui/text";
+import { TaskTypeIcon } from "@/components/widgets/task/task-type-icon";
+import { taskTypeAppearances } from "@/components/widgets/task/task-types";
+import { formatCount, formatNumber } from "@/shared/domain/format-number";
+import type { TaskWithState } from "@/shared/domain/task-state";
+import { colors } from "@/shared/theme/tokens";
+
+function describeTask({ task, state }: TaskWithState): { text: string; tone: Tone } {
+  switch (state.status) {
+    case "done": {
+      const label = state.teammateName ? `Done by ${state.teammateName}` : "Done";
+      return { text: `${label} · +${formatNumber(state.pointsAwarded)}`, tone: "secondary" };
+    }
+    case "waiting":
+      return { text: "Waiting to upload", tone: "warning" };
+    case "refused":
+      return { text: "Try again", tone: "danger" };
+    case "locked":
+      return { text: `Locked · ${formatCount(task.points, "point")}`, tone: "secondary" };
+    case "open":
+    case "closed":
+      return { text: taskTypeAppearances[task.type].actionLabel, tone: "secondary" };
+  }
+}
+
+function TaskMark({ task, state }: TaskWithState): ReactElement {
+  switch (state.status) {
+    case "done":
+      return (
+        <View className="size-7 items-center justify-center rounded-full bg-success">
+          <Icon icon={Check} size={17} color={colors.background} />
+        </View>
+      );
+    case "waiting":
+      return <Icon icon={CloudUpload} tone="warning" />;
+    case "refused":
+      return <Icon icon={RotateCw} tone="danger" size={20} />;
+    case "locked":
+      return <Icon icon={Lock} tone="secondary" size={20} />;
+    case "open":
+    case "closed":
+      return (
+        <Text variant="label" tone={state.status === "open" ? "primary" : "secondary"} isTabular>
+          +{formatNumber(task.points)}
+        </Text>
+      );
+  }
+}
+
+export const TaskRow = memo(function TaskRow({ item }: { item: TaskWithState }): ReactElement {
+  const navigation = useNavigation();
+  const { task } = item;
+  const { text, tone } = describeTask(item);
+  return (
+    <Pressable
+      role="button"
+      aria-label={task.title}
+      accessibilityHint={`${text}. ${formatCount(task.points, "point")}`}
+      onPress={() => navigation.navigate("TaskDetail", { huntId: task.huntId, taskId: task.id })}
+      className="min-h-[72px] flex-row items-center gap-3.5 rounded-row bg-surface p-3 pr-4 active:opacity-80"
+    >
+      <TaskTypeIcon type={task.type} />
+      <View className="flex-1">
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {task.title}
+        </Text>
+        <Text variant="detail" tone={tone}>
+          {text}
+        </Text>
+      </View>
+      <TaskMark {...item} />
+    </Pressable>
+  );
+});

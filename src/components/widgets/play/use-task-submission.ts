@@ -1,0 +1,65 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { useRef, useState } from "react";
+
+import { getErrorMessage } from "@/shared/api/error-messages";
+import { useOwnStanding } from "@/shared/api/leaderboard.queries";
+import type { Task } from "@/shared/api/types";
+import type { RootStackParams } from "@/shared/interfaces/routes";
+import type { OutboxPayload } from "@/shared/outbox/outbox-entry";
+import { useDevice } from "@/shared/providers/device.provider";
+import { useUserServices } from "@/shared/providers/user-services.provider";
+
+export interface TaskSubmission {
+  /** Stays true after a success, while the result overlay replaces the screen. */
+  isSubmitting: boolean;
+  /** Why the last attempt on this screen failed, in the user's words. */
+  errorMessage: string | null;
+  submit: (payload: OutboxPayload<"completion">, photoUri?: string) => Promise<void>;
+  /** Shows an error that the phone detected, with the error haptic. */
+  showError: (message: string) => void;
+  clearError: () => void;
+}
+
+/** Submits a task through the outbox, and opens the result overlay unless it is refused. */
+export function useTaskSubmission({ id: taskId, huntId }: Task): TaskSubmission {
+  const navigation = useNavigation();
+  const { haptics } = useDevice();
+  const { outbox } = useUserServices();
+  const previousRank = useOwnStanding(huntId)?.rank ?? undefined;
+  const [isSubmitting, setIsSubmitting] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  // The ref also blocks a second scan or key press that arrives before the next render.
+  const isSubmittingRef = useRef(false);
+
+  function updateIsSubmitting(value: boolean): void {
+    isSubmittingRef.current = value;
+    setIsSubmitting(value);
+  }
+
+  function showError(message: string): void {
+    haptics.playError();
+    setErrorMessage(message);
+  }
+
+  function openResult(earnedRewardIds: string[]): void {
+    if (!navigation.isFocused()) return updateIsSubmitting(false);
+    const params: RootStackParams["TaskResult"] = { huntId, taskId, previousRank, earnedRewardIds };
+    navigation.dispatch(StackActions.replace("TaskResult", params));
+  }
+
+  async function submit(payload: OutboxPayload<"completion">, photoUri?: string): Promise<void> {
+    if (isSubmittingRef.current) return;
+    updateIsSubmitting(true);
+    setErrorMessage(null);
+    const outcome = await outbox
+      .submit({ kind: "completion", huntId, subjectId: taskId, payload, photoUri })
+      .catch((error: unknown) => ({ status: "failed" as const, error }));
+
+    if (outcome.status === "applied") return openResult(outcome.result.earnedRewardIds);
+    if (outcome.status === "queued") return openResult([]);
+    updateIsSubmitting(false);
+    showError(getErrorMessage(outcome.error));
+  }
+
+  return { isSubmitting, errorMessage, submit, showError, clearError: () => setErrorMessage(null) };
+}

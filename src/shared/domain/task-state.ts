@@ -1,0 +1,99 @@
+import type { Progress, Task, TaskType } from "@/shared/api/types";
+import type { OutboxEntry } from "@/shared/outbox/outbox-entry";
+
+import type { HuntPhase } from "./hunt-phase";
+
+type CompletionEntry = OutboxEntry<"completion">;
+
+export type TaskState =
+  | { status: "open" | "locked" | "closed" }
+  | { status: "waiting"; entries: CompletionEntry[] }
+  | { status: "refused"; entry: CompletionEntry }
+  | {
+      status: "done";
+      pointsAwarded: number;
+      /** Null if the user's own completion scored. */
+      teammateName: string | null;
+      photoId: string | null;
+    };
+
+export interface TaskWithState {
+  task: Task;
+  state: TaskState;
+}
+
+export interface PlayContext {
+  phase: HuntPhase;
+  /** Null for an organizer who has not joined. */
+  progress: Progress | null;
+  /** The hunt's completions in the outbox, oldest first. */
+  entries: CompletionEntry[];
+}
+
+export interface ProgressSummary {
+  totalCount: number;
+  doneCount: number;
+  waitingCount: number;
+  refusedCount: number;
+  /** What the waiting tasks add to the score if the server accepts them. */
+  pendingPoints: number;
+}
+
+export type TaskFilter = "all" | "todo" | "done";
+
+export function getTaskState(task: Task, { phase, progress, entries }: PlayContext): TaskState {
+  const completion = progress?.completions.find(
+    ({ taskId, isScoring }) => taskId === task.id && isScoring,
+  );
+  if (completion) {
+    const { pointsAwarded, photoId, participantId, displayName } = completion;
+    const teammateName = participantId === progress?.participantId ? null : displayName;
+    return { status: "done", pointsAwarded, teammateName, photoId };
+  }
+
+  const taskEntries = entries.filter((entry) => entry.subjectId === task.id);
+  const pendingEntries = taskEntries.filter((entry) => entry.status === "pending");
+  if (pendingEntries.length > 0) return { status: "waiting", entries: pendingEntries };
+
+  if (phase === "draft" || phase === "upcoming") return { status: "locked" };
+  if (phase !== "live") return { status: "closed" };
+
+  const refusedEntry = taskEntries.at(-1);
+  return refusedEntry ? { status: "refused", entry: refusedEntry } : { status: "open" };
+}
+
+function isPlayable({ status }: TaskState): boolean {
+  return status === "open" || status === "refused";
+}
+
+/** Only the server can check an answer, so a question takes more guesses while some are waiting. */
+export function canSubmitTask(type: TaskType, state: TaskState, phase: HuntPhase): boolean {
+  const acceptsGuess = type === "question" && state.status === "waiting" && phase === "live";
+  return isPlayable(state) || acceptsGuess;
+}
+
+export function summarizeProgress(items: TaskWithState[]): ProgressSummary {
+  const getItems = (status: TaskState["status"]): TaskWithState[] =>
+    items.filter(({ state }) => state.status === status);
+  const waitingItems = getItems("waiting");
+  return {
+    totalCount: items.length,
+    doneCount: getItems("done").length,
+    waitingCount: waitingItems.length,
+    refusedCount: getItems("refused").length,
+    pendingPoints: waitingItems.reduce((sum, { task }) => sum + task.points, 0),
+  };
+}
+
+export function filterTasks(items: TaskWithState[], filter: TaskFilter): TaskWithState[] {
+  if (filter === "all") return items;
+  return items.filter(({ state }) => (state.status === "done") === (filter === "done"));
+}
+
+/** Returns the first playable task after `taskId`, wrapping around to the start of the list. */
+export function findNextTask(items: TaskWithState[], taskId: string): Task | undefined {
+  const index = items.findIndex(({ task }) => task.id === taskId);
+  return [...items.slice(index + 1), ...items.slice(0, index)].find(({ state }) =>
+    isPlayable(state),
+  )?.task;
+}

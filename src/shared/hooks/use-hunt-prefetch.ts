@@ -1,0 +1,16 @@
+import { useEffect } from "react";
+
+import { prefetchHunt } from "@/shared/api/prefetch-hunt";
+import type { Hunt } from "@/shared/api/types";
+import { useUserServices } from "@/shared/providers/user-services.provider";
+
+import { useIsOffline } from "./use-is-offline";
+
+/** Stores the hunt for offline play, again after its images change or the connection returns. */
+export function useHuntPrefetch({ id, logoKey, backgroundKey, rewardCount }: Hunt): void {
+  const services = useUserServices();
+  const isOffline = useIsOffline();
+  useEffect(() => {
+    if (!isOffline) void prefetchHunt(services, id);
+  }, [services, isOffline, id, logoKey, backgroundKey, rewardCount]);
+}
