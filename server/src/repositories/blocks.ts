@@ -14,8 +14,8 @@ export interface BlockedUser {
   blockedAt: Date;
 }
 
-/** Returns the condition that `viewerId` has not blocked the user in `authorColumn`. */
-export function buildNotBlockedCondition(viewerId: string, authorColumn: Sql): Sql {
+/** Returns the condition that `viewerId`, a value or a column, has not blocked the user in `authorColumn`. */
+export function buildNotBlockedCondition(viewerId: string | Sql, authorColumn: Sql): Sql {
   return sql`NOT EXISTS (
     SELECT FROM blocks WHERE blocker_id = ${viewerId} AND blocked_id = ${authorColumn}
   )`;

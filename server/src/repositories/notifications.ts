@@ -1,6 +1,7 @@
 import sql, { empty, type Sql } from "sql-template-tag";
 
 import type { Audience, NewNotification, Notification } from "../domain/notifications.js";
+import { buildNotBlockedCondition } from "./blocks.js";
 import type { Queryable } from "./database.js";
 
 const NOTIFICATION_COLUMNS = sql`
@@ -16,7 +17,8 @@ const VISIBLE_NOTIFICATIONS = sql`
   LEFT JOIN users AS senders ON senders.id = sender_id
   LEFT JOIN comments ON comments.id = comment_id
   LEFT JOIN photos ON photos.id = comments.photo_id
-  WHERE comments.hidden IS NOT TRUE AND photos.hidden IS NOT TRUE`;
+  WHERE comments.hidden IS NOT TRUE AND photos.hidden IS NOT TRUE
+    AND ${buildNotBlockedCondition(sql`notifications.user_id`, sql`sender_id`)}`;
 
 function selectRecipients(huntId: string, audience: Audience): Sql {
   const players = sql`

@@ -8,14 +8,12 @@ import {
 } from "../../repositories/blocks.js";
 import { shareAnyHunt } from "../../repositories/memberships.js";
 import type { Actor, Context } from "../context.js";
+import { publishInboxChange } from "../notifications/publish-notifications.js";
 import { type Page, type PageRequest, readPage } from "../pagination.js";
 
-/** Removes a user's photos and comments from the caller's lists and events, in every hunt. */
-export async function blockUser(
-  { clock, database }: Context,
-  actor: Actor,
-  userId: string,
-): Promise<void> {
+/** Removes a user's photos and comments from the caller's lists, inbox and events, in every hunt. */
+export async function blockUser(context: Context, actor: Actor, userId: string): Promise<void> {
+  const { clock, database } = context;
   if (userId === actor.userId) {
     throw new DomainError("invalid_request", "userId must not be the caller's own id");
   }
@@ -27,6 +25,7 @@ export async function blockUser(
     blockedId: userId,
     createdAt: clock.getTime(),
   });
+  publishInboxChange(context, actor.userId);
 }
 
 export function unblockUser({ database }: Context, actor: Actor, userId: string): Promise<void> {

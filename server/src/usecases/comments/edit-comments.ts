@@ -6,8 +6,13 @@ import {
   insertComment,
   updateCommentHidden,
 } from "../../repositories/comments.js";
+import { notifyAudience } from "../../repositories/notifications.js";
 import { closeReports } from "../../repositories/reports.js";
 import type { Actor, Context } from "../context.js";
+import {
+  publishInboxChange,
+  publishNotifications,
+} from "../notifications/publish-notifications.js";
 import {
   assertAuthor,
   assertModerator,
@@ -46,9 +51,23 @@ export async function createComment(
     if (!inserted) {
       throw new DomainError("invalid_request", "clientId belongs to a comment on another photo");
     }
+    await notifyAudience(
+      transaction,
+      { type: "participant", participantId: photo.participantId },
+      {
+        kind: "photo_commented",
+        huntId: photo.huntId,
+        senderId: userId,
+        commentId: inserted.id,
+        createdAt,
+      },
+    );
     return { photo, comment: inserted, isNew: true };
   });
-  if (isNew) publishCommentChange(context, photo.huntId, comment);
+  if (isNew) {
+    publishCommentChange(context, photo.huntId, comment);
+    void publishNotifications(context);
+  }
   return comment;
 }
 
@@ -68,6 +87,7 @@ export async function setCommentHidden(
   });
   publishCommentChange(context, photo.huntId, comment);
   context.signals.publish({ topic: "reports", huntId: photo.huntId });
+  publishInboxChange(context, photo.author.id);
   return { ...comment, hidden };
 }
 
@@ -84,4 +104,5 @@ export async function removeComment(
   });
   publishCommentChange(context, photo.huntId, comment);
   context.signals.publish({ topic: "reports", huntId: photo.huntId });
+  publishInboxChange(context, photo.author.id);
 }

@@ -7,6 +7,7 @@ import {
 } from "../../repositories/notifications.js";
 import type { Actor, Context } from "../context.js";
 import { type Page, type PageRequest, readPage } from "../pagination.js";
+import { publishInboxChange } from "./publish-notifications.js";
 
 export async function readInbox(
   { database }: Context,
@@ -26,11 +27,15 @@ export async function readInbox(
 
 /** Marks one notification read, or all without `notificationId`. An unknown id changes nothing. */
 export async function markNotificationsRead(
-  { database, clock, signals }: Context,
+  context: Context,
   { userId }: Actor,
   notificationId?: string,
 ): Promise<void> {
-  const readAt = clock.getTime();
-  const rowCount = await updateNotificationsRead(database, { userId, notificationId, readAt });
-  if (rowCount > 0) signals.publish({ topic: "inbox", userId });
+  const readAt = context.clock.getTime();
+  const rowCount = await updateNotificationsRead(context.database, {
+    userId,
+    notificationId,
+    readAt,
+  });
+  if (rowCount > 0) publishInboxChange(context, userId);
 }

@@ -16,3 +16,8 @@ export async function publishNotifications({ database, logger, signals }: Contex
     logger.warn({ err: error }, "Publishing notifications failed");
   }
 }
+
+/** Makes a user's phones refetch their inbox. `userId` is null for a deleted account. */
+export function publishInboxChange({ signals }: Context, userId: string | null): void {
+  if (userId !== null) signals.publish({ topic: "inbox", userId });
+}

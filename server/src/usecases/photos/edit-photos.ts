@@ -4,15 +4,17 @@ import { deletePhoto, findPhotoView, updatePhotoHidden } from "../../repositorie
 import { closeReports } from "../../repositories/reports.js";
 import type { Actor, Context } from "../context.js";
 import { removeUnusedMedia } from "../media/remove-media.js";
+import { publishInboxChange } from "../notifications/publish-notifications.js";
 import { assertAuthor, assertModerator, lockVisiblePhoto } from "./photo-access.js";
 
 /** Hides or shows a photo. Hiding closes its reports and keeps its points. */
 export async function setPhotoHidden(
-  { database, signals }: Context,
+  context: Context,
   actor: Actor,
   photoId: string,
   hidden: boolean,
 ): Promise<PhotoView> {
+  const { database, signals } = context;
   const photo = await database.runTransaction(async (transaction) => {
     const { viewer } = await lockVisiblePhoto(transaction, actor, photoId);
     assertModerator(viewer);
@@ -22,6 +24,7 @@ export async function setPhotoHidden(
   });
   signals.publish({ topic: "photo", huntId: photo.huntId, subjectId: photoId });
   signals.publish({ topic: "reports", huntId: photo.huntId });
+  publishInboxChange(context, photo.author.id);
   return photo;
 }
 
@@ -35,5 +38,6 @@ export async function removePhoto(context: Context, actor: Actor, photoId: strin
   });
   context.signals.publish({ topic: "photo", huntId, subjectId: photoId });
   context.signals.publish({ topic: "reports", huntId });
+  publishInboxChange(context, actor.userId);
   await removeUnusedMedia(context, [storageKey]);
 }

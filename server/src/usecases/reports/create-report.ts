@@ -1,8 +1,10 @@
 import { DomainError } from "../../domain/errors.js";
 import type { Comment, Photo, ReportReason } from "../../domain/photos.js";
 import type { Transaction } from "../../repositories/database.js";
+import { notifyAudience } from "../../repositories/notifications.js";
 import { insertReport } from "../../repositories/reports.js";
 import type { Actor, Context } from "../context.js";
+import { publishNotifications } from "../notifications/publish-notifications.js";
 import { lockVisibleComment, lockVisiblePhoto } from "../photos/photo-access.js";
 
 export type ReportSubject = { photoId: string } | { commentId: string };
@@ -19,11 +21,12 @@ function lockSubject(
 
 /** Reports a photo or comment to the organizers. A user's repeated report changes nothing. */
 export async function reportContent(
-  { clock, database, signals }: Context,
+  context: Context,
   actor: Actor,
   subject: ReportSubject,
   reason: ReportReason,
 ): Promise<void> {
+  const { clock, database, signals } = context;
   const newReport = await database.runTransaction(async (transaction) => {
     const { photo, comment } = await lockSubject(transaction, actor, subject);
     if ((comment ?? photo).author.id === actor.userId) {
@@ -37,7 +40,15 @@ export async function reportContent(
       reason,
       createdAt: clock.getTime(),
     };
-    return (await insertReport(transaction, report)) ? report : undefined;
+    if (!(await insertReport(transaction, report))) return undefined;
+    await notifyAudience(
+      transaction,
+      { type: "organizers" },
+      { kind: "content_reported", huntId: report.huntId, createdAt: report.createdAt },
+    );
+    return report;
   });
-  if (newReport) signals.publish({ topic: "reports", huntId: newReport.huntId });
+  if (!newReport) return;
+  signals.publish({ topic: "reports", huntId: newReport.huntId });
+  void publishNotifications(context);
 }
