@@ -15,7 +15,7 @@ import type { Schemas, User } from "./types";
 
 const PROFILE_KEY = ["profile"] as const;
 
-export const DISPLAY_NAME_LIMITS = REQUEST_LIMITS.UpdateUserRequest.displayName;
+export const DISPLAY_NAME_LIMITS = REQUEST_LIMITS.updateMe.displayName;
 
 export const displayNameSchema = createRequiredTextSchema(DISPLAY_NAME_LIMITS, "Enter a name");
 
