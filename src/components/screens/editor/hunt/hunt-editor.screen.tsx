@@ -1,0 +1,111 @@
+import Gift from "lucide-react-native/icons/gift";
+import ListChecks from "lucide-react-native/icons/list-checks";
+import type { ReactElement } from "react";
+
+import { ListGroup, ListRow } from "@/components/ui/list";
+import { Notice } from "@/components/ui/notice";
+import { Screen } from "@/components/ui/screen";
+import { useDiscardGuard } from "@/components/widgets/form/use-discard-guard";
+import { HuntStatusPill } from "@/components/widgets/hunt/hunt-status-pill";
+import { useImageField } from "@/components/widgets/media/use-image-field";
+import { getErrorCodeMessage } from "@/shared/api/error-messages";
+import type { Hunt } from "@/shared/api/types";
+import { formatCount } from "@/shared/domain/format-number";
+import { useBackButton } from "@/shared/hooks/use-header-buttons";
+import type { RootScreenProps } from "@/shared/interfaces/routes";
+
+import { EditorGate } from "../common/editor-gate";
+import { BrandingSection } from "./branding-section";
+import { DetailsSection } from "./details-section";
+import { HuntEditorFooter } from "./hunt-editor-footer";
+import { HuntMenu } from "./hunt-menu";
+import { LaunchedSection } from "./launched-section";
+import { ScheduleSection } from "./schedule-section";
+import { TeamModeRow } from "./team-mode-row";
+import { useHuntForm } from "./use-hunt-form";
+import { WinnersNotice } from "./winners-notice";
+
+export function HuntEditorScreen({ route }: RootScreenProps<"HuntEditor">): ReactElement {
+  const huntId = route.params?.huntId;
+  if (!huntId) return <HuntEditor />;
+  return (
+    <EditorGate key={huntId} huntId={huntId} title="Edit hunt">
+      {(hunt) => <HuntEditor hunt={hunt} />}
+    </EditorGate>
+  );
+}
+
+function formatTaskSummary(hunt?: Hunt): string {
+  if (!hunt?.taskCount) return "None yet";
+  return `${hunt.taskCount} · ${formatCount(hunt.totalPoints, "point")}`;
+}
+
+function HuntEditor({ hunt }: { hunt?: Hunt }): ReactElement {
+  const backButton = useBackButton();
+  const { form, action, saveHunt, launchHunt, openList } = useHuntForm(hunt);
+  const { control } = form;
+  const logo = useImageField({ control, name: "logoKey", label: "logo", format: "logo" });
+  const background = useImageField({
+    control,
+    name: "backgroundKey",
+    label: "background",
+    format: "photo",
+  });
+  const { isDirty } = form.formState;
+  const isUploading = logo.progress !== null || background.progress !== null;
+  const { leaveScreen } = useDiscardGuard(isDirty || isUploading);
+
+  const isLaunched = hunt !== undefined && hunt.status !== "draft";
+  const isArchived = hunt?.status === "archived";
+  // Creating the draft during an upload would leave the image out of it.
+  const areListsDisabled = !hunt && (isUploading || action.isRunning);
+
+  return (
+    <Screen
+      title={hunt ? "Edit hunt" : "New hunt"}
+      subtitle={isLaunched && <HuntStatusPill hunt={hunt} variant="plain" />}
+      left={backButton}
+      right={hunt && <HuntMenu hunt={hunt} action={action} leaveScreen={leaveScreen} />}
+      contentClassName="gap-3"
+      footer={
+        <HuntEditorFooter
+          hunt={hunt}
+          errorMessage={action.errorMessage}
+          isDirty={isDirty}
+          isUploading={isUploading}
+          onSave={saveHunt}
+          onLaunch={launchHunt}
+        />
+      }
+    >
+      {isArchived && <Notice message={getErrorCodeMessage("hunt_archived")} />}
+      {hunt?.winnersStatus === "outdated" && <WinnersNotice huntId={hunt.id} action={action} />}
+      <BrandingSection
+        huntId={hunt?.id}
+        logo={logo}
+        background={background}
+        isDisabled={isArchived}
+      />
+      {isLaunched && <LaunchedSection hunt={hunt} />}
+      <DetailsSection control={control} isDisabled={isArchived} />
+      <ScheduleSection form={form} isDisabled={isArchived} />
+      <ListGroup className="mt-1">
+        <TeamModeRow control={control} hunt={hunt} />
+        <ListRow
+          label="Tasks"
+          icon={ListChecks}
+          value={formatTaskSummary(hunt)}
+          isDisabled={areListsDisabled}
+          onPress={() => void openList("TaskList")}
+        />
+        <ListRow
+          label="Rewards"
+          icon={Gift}
+          value={hunt?.rewardCount ? String(hunt.rewardCount) : "None yet"}
+          isDisabled={areListsDisabled}
+          onPress={() => void openList("RewardList")}
+        />
+      </ListGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,98 @@
+import { useNavigation } from "@react-navigation/native";
+import Archive from "lucide-react-native/icons/archive";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import Trash from "lucide-react-native/icons/trash";
+import { type ReactElement, useState } from "react";
+
+import { ActionSheet, type SheetAction } from "@/components/ui/action-sheet";
+import { useConfirm } from "@/components/ui/confirm.provider";
+import { IconButton } from "@/components/ui/icon-button";
+import { useToast } from "@/components/ui/toast.provider";
+import { useArchiveHunt, useDeleteHunt } from "@/shared/api/hunts.queries";
+import type { Hunt } from "@/shared/api/types";
+import { formatCount } from "@/shared/domain/format-number";
+import { useHuntPhase } from "@/shared/hooks/use-now";
+
+import type { EditorAction } from "../common/use-editor-action";
+
+interface HuntMenuProps {
+  hunt: Hunt;
+  action: EditorAction;
+  leaveScreen: (navigate: () => void) => void;
+}
+
+function getDeletionMessage({ title, participantCount }: Hunt): string {
+  const playerData =
+    participantCount > 0
+      ? `, and the scores and photos of ${formatCount(participantCount, "player")}`
+      : "";
+  return `“${title}” will be deleted with its tasks and rewards${playerData}. This can’t be undone.`;
+}
+
+export function HuntMenu({ hunt, action, leaveScreen }: HuntMenuProps): ReactElement {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const phase = useHuntPhase(hunt);
+  const archiveMutation = useArchiveHunt(hunt.id);
+  const deleteMutation = useDeleteHunt(hunt.id);
+  const [isOpen, setIsOpen] = useState(false);
+
+  function returnToMyHunts(message: string): void {
+    showToast({ tone: "success", message });
+    leaveScreen(() => navigation.navigate("Main", { screen: "MyHunts" }, { pop: true }));
+  }
+
+  async function archiveHunt(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: "Archive this hunt?",
+      message: "Its results and photos stay visible, but it can’t be edited again.",
+      illustration: "parcel",
+      confirmLabel: "Archive",
+    });
+    if (!isConfirmed) return;
+    await archiveMutation.mutateAsync();
+    returnToMyHunts("Hunt archived");
+  }
+
+  async function deleteHunt(): Promise<void> {
+    // A hunt that returned to draft keeps its join code and its players.
+    const wasLaunched = hunt.joinCode !== null;
+    const isConfirmed = await confirm({
+      title: "Delete this hunt?",
+      message: getDeletionMessage(hunt),
+      confirmLabel: "Delete",
+      isDestructive: true,
+      typedConfirmation: wasLaunched ? "delete" : undefined,
+    });
+    if (!isConfirmed) return;
+    await deleteMutation.mutateAsync();
+    returnToMyHunts("Hunt deleted");
+  }
+
+  const archiveAction: SheetAction = {
+    label: "Archive hunt",
+    description: phase === "ended" ? undefined : "Available once the hunt has ended",
+    icon: Archive,
+    isDisabled: phase !== "ended",
+    onPress: () => action.runAction(archiveHunt),
+  };
+  const deleteAction: SheetAction = {
+    label: "Delete hunt",
+    icon: Trash,
+    isDestructive: true,
+    onPress: () => action.runAction(deleteHunt),
+  };
+
+  return (
+    <>
+      <IconButton icon={Ellipsis} label="Hunt options" onPress={() => setIsOpen(true)} />
+      <ActionSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title="Hunt options"
+        actions={hunt.status === "launched" ? [archiveAction, deleteAction] : [deleteAction]}
+      />
+    </>
+  );
+}

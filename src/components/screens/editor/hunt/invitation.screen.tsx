@@ -1,0 +1,139 @@
+import { useNavigation } from "@react-navigation/native";
+import Undo from "lucide-react-native/icons/undo-2";
+import Users from "lucide-react-native/icons/users";
+import type { ReactElement } from "react";
+
+import { Button } from "@/components/ui/button";
+import { useConfirm } from "@/components/ui/confirm.provider";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ListGroup, ListRow } from "@/components/ui/list";
+import { Notice } from "@/components/ui/notice";
+import { QrCard } from "@/components/ui/qr-card";
+import { Screen } from "@/components/ui/screen";
+import { useToast } from "@/components/ui/toast.provider";
+import { useReturnHuntToDraft } from "@/shared/api/hunts.queries";
+import type { Hunt } from "@/shared/api/types";
+import { MINUTE_MS } from "@/shared/domain/duration";
+import { formatNumber } from "@/shared/domain/format-number";
+import { formatDateTime, formatTimeWindow } from "@/shared/domain/format-time";
+import { useBackButton } from "@/shared/hooks/use-header-buttons";
+import { useHuntPhase, useNow } from "@/shared/hooks/use-now";
+import type { RootScreenProps } from "@/shared/interfaces/routes";
+import { useDevice } from "@/shared/providers/device.provider";
+
+import { EditorGate } from "../common/editor-gate";
+import { useEditorAction } from "../common/use-editor-action";
+
+const TITLE = "Invite players";
+
+function getInvitationLink(joinCode: string): string {
+  return `waypost://join/${joinCode}`;
+}
+
+function formatInvitation({ title, startsAt }: Hunt, joinCode: string): string {
+  return [
+    `Join “${title}” on Waypost, from ${formatDateTime(startsAt)}.`,
+    `Enter the code ${joinCode} in the app, or open ${getInvitationLink(joinCode)}`,
+  ].join("\n");
+}
+
+export function InvitationScreen({ route }: RootScreenProps<"Invitation">): ReactElement {
+  return (
+    <EditorGate huntId={route.params.huntId} title={TITLE}>
+      {(hunt) => <InvitationContent hunt={hunt} />}
+    </EditorGate>
+  );
+}
+
+function InvitationContent({ hunt }: { hunt: Hunt }): ReactElement {
+  const closeButton = useBackButton("close");
+  const phase = useHuntPhase(hunt);
+  if (hunt.joinCode && (phase === "upcoming" || phase === "live")) {
+    return <Invitation hunt={hunt} joinCode={hunt.joinCode} />;
+  }
+  return (
+    <Screen title={TITLE} left={closeButton}>
+      {phase === "draft" ? (
+        <EmptyState
+          illustration="rocket"
+          title="Still a draft"
+          message="Launch the hunt to invite players."
+        />
+      ) : (
+        <EmptyState
+          illustration="flag"
+          title="This hunt has ended"
+          message="Players can no longer join it."
+        />
+      )}
+    </Screen>
+  );
+}
+
+function Invitation({ hunt, joinCode }: { hunt: Hunt; joinCode: string }): ReactElement {
+  const navigation = useNavigation();
+  const closeButton = useBackButton("close");
+  const { clipboard, sharing } = useDevice();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const now = useNow(MINUTE_MS);
+  const { errorMessage, runAction } = useEditorAction();
+  const returnMutation = useReturnHuntToDraft(hunt.id);
+
+  async function copyCode(): Promise<void> {
+    await clipboard.setText(joinCode);
+    showToast({ tone: "success", message: "Code copied" });
+  }
+
+  async function returnToDraft(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: "Return to draft?",
+      message: "Nobody can join or play until you launch again. The code stays the same.",
+      confirmLabel: "Return to draft",
+    });
+    if (!isConfirmed) return;
+    await returnMutation.mutateAsync();
+    navigation.navigate("HuntEditor", { huntId: hunt.id }, { pop: true });
+  }
+
+  return (
+    <Screen
+      title={TITLE}
+      left={closeButton}
+      contentClassName="gap-3"
+      footer={
+        <>
+          {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
+          <Button
+            label="Share invitation"
+            onPress={() => runAction(() => sharing.shareText(formatInvitation(hunt, joinCode)))}
+          />
+        </>
+      }
+    >
+      <QrCard
+        value={getInvitationLink(joinCode)}
+        title={hunt.title}
+        subtitle={formatTimeWindow(hunt, now)}
+        code={joinCode}
+        onCopyCode={() => void runAction(copyCode)}
+      />
+      <ListGroup>
+        <ListRow
+          label="Players"
+          icon={Users}
+          value={`${formatNumber(hunt.participantCount)} joined`}
+        />
+        {!hunt.hasCompletions && (
+          <ListRow
+            label="Return to draft"
+            description="Possible until the first task is completed"
+            icon={Undo}
+            hasChevron={false}
+            onPress={() => void runAction(returnToDraft)}
+          />
+        )}
+      </ListGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,80 @@
+import { type ReactElement, useState } from "react";
+import { useFormState, type UseFormReturn, useWatch } from "react-hook-form";
+import { Keyboard, View } from "react-native";
+
+import { PressableField } from "@/components/ui/pressable-field";
+import { formatDateTime } from "@/shared/domain/format-time";
+import { moveTimeWindow } from "@/shared/domain/time-window";
+import { useDevice } from "@/shared/providers/device.provider";
+
+import type { HuntFormValues } from "./hunt-form.schema";
+
+type TimeFieldName = "startsAt" | "endsAt";
+
+const SET_VALUE_OPTIONS = { shouldDirty: true, shouldValidate: true };
+
+interface ScheduleSectionProps {
+  form: UseFormReturn<HuntFormValues>;
+  isDisabled: boolean;
+}
+
+export function ScheduleSection({ form, isDisabled }: ScheduleSectionProps): ReactElement {
+  const { DateTimePicker } = useDevice();
+  const { control, setValue } = form;
+  const [startsAt, endsAt] = useWatch({ control, name: ["startsAt", "endsAt"] });
+  const { errors } = useFormState({ control });
+  const [openFieldName, setOpenFieldName] = useState<TimeFieldName | null>(null);
+
+  function openPicker(fieldName: TimeFieldName): void {
+    Keyboard.dismiss();
+    setOpenFieldName(fieldName);
+  }
+
+  function setStart(date: Date): void {
+    const timeWindow = moveTimeWindow({ startsAt, endsAt }, date.getTime());
+    setValue("startsAt", timeWindow.startsAt, SET_VALUE_OPTIONS);
+    setEnd(new Date(timeWindow.endsAt));
+  }
+
+  function setEnd(date: Date): void {
+    setValue("endsAt", date.toISOString(), SET_VALUE_OPTIONS);
+    setOpenFieldName(null);
+  }
+
+  return (
+    <View className="flex-row gap-2">
+      <PressableField
+        label="Starts"
+        value={formatDateTime(startsAt)}
+        className="flex-1"
+        isDisabled={isDisabled}
+        onPress={() => openPicker("startsAt")}
+      />
+      <PressableField
+        label="Ends"
+        value={formatDateTime(endsAt)}
+        error={errors.endsAt?.message}
+        className="flex-1"
+        isDisabled={isDisabled}
+        onPress={() => openPicker("endsAt")}
+      />
+      {openFieldName === "startsAt" && (
+        <DateTimePicker
+          title="Starts"
+          initialValue={new Date(startsAt)}
+          onConfirm={setStart}
+          onCancel={() => setOpenFieldName(null)}
+        />
+      )}
+      {openFieldName === "endsAt" && (
+        <DateTimePicker
+          title="Ends"
+          initialValue={new Date(endsAt)}
+          minimumDate={new Date(startsAt)}
+          onConfirm={setEnd}
+          onCancel={() => setOpenFieldName(null)}
+        />
+      )}
+    </View>
+  );
+}

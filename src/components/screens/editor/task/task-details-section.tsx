@@ -1,0 +1,42 @@
+import type { ReactElement } from "react";
+
+import { FormNumberField, FormTextField } from "@/components/widgets/form/form-fields";
+
+import { TASK_LIMITS, type TaskFormControl } from "./task-form.schema";
+
+const POINTS_STEP = 10;
+
+export function TaskTitleField({ control }: { control: TaskFormControl }): ReactElement {
+  return (
+    <FormTextField
+      control={control}
+      name="title"
+      label="Title"
+      placeholder="What players see in the task list"
+      characterLimit={TASK_LIMITS.title.maxLength}
+    />
+  );
+}
+
+export function TaskDetailsSection({ control }: { control: TaskFormControl }): ReactElement {
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="instructions"
+        label="Instructions"
+        placeholder="Optional: a clue, a story or directions"
+        characterLimit={TASK_LIMITS.instructions.maxLength}
+        multiline
+      />
+      <FormNumberField
+        control={control}
+        name="points"
+        label="Points"
+        min={TASK_LIMITS.points.minimum}
+        max={TASK_LIMITS.points.maximum}
+        step={POINTS_STEP}
+      />
+    </>
+  );
+}

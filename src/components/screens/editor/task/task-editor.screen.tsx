@@ -1,0 +1,111 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useNavigation } from "@react-navigation/native";
+import Trash from "lucide-react-native/icons/trash";
+import type { ReactElement } from "react";
+import { useForm, useWatch } from "react-hook-form";
+
+import { Button } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/icon-button";
+import { Screen } from "@/components/ui/screen";
+import { useDiscardGuard } from "@/components/widgets/form/use-discard-guard";
+import { getQueryData } from "@/components/widgets/query/query-content";
+import { taskTypeAppearances } from "@/components/widgets/task/task-types";
+import { getErrorCodeMessage } from "@/shared/api/error-messages";
+import { useTasks } from "@/shared/api/tasks.queries";
+import type { Hunt, Task } from "@/shared/api/types";
+import { useBackButton } from "@/shared/hooks/use-header-buttons";
+import type { RootScreenProps } from "@/shared/interfaces/routes";
+
+import { EditorGate, MissingItemScreen } from "../common/editor-gate";
+import { EditorNotice } from "../common/editor-notice";
+import { useEditorAction } from "../common/use-editor-action";
+import { GpsSection } from "./gps-section";
+import { QrSection } from "./qr-section";
+import { QuestionSection } from "./question-section";
+import { TaskDetailsSection, TaskTitleField } from "./task-details-section";
+import { getTaskValues, taskFormSchema, type TaskRequest } from "./task-form.schema";
+import { TaskTypeSection } from "./task-type-section";
+import { useTaskActions } from "./use-task-actions";
+
+export function TaskEditorScreen({ route }: RootScreenProps<"TaskEditor">): ReactElement {
+  const { huntId, taskId } = route.params;
+  const tasksQuery = useTasks(huntId);
+  const task = getQueryData(tasksQuery)?.find(({ id }) => id === taskId);
+
+  if (taskId && !task) return <MissingItemScreen title="Edit task" query={tasksQuery} />;
+  return (
+    <EditorGate huntId={huntId} title={task ? "Edit task" : "New task"}>
+      {(hunt) => <TaskEditor key={taskId} hunt={hunt} task={task} />}
+    </EditorGate>
+  );
+}
+
+function TaskEditor({ hunt, task }: { hunt: Hunt; task?: Task }): ReactElement {
+  const navigation = useNavigation<RootScreenProps<"TaskEditor">["navigation"]>();
+  const backButton = useBackButton();
+  const { errorMessage, setErrorMessage, runAction } = useEditorAction();
+  const { createTask, updateTask, deleteTask } = useTaskActions(hunt.id);
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(taskFormSchema),
+    mode: "onTouched",
+    defaultValues: getTaskValues(task),
+  });
+  const type = useWatch({ control, name: "type" });
+  const { isDirty } = formState;
+  const { leaveScreen } = useDiscardGuard(isDirty);
+
+  async function saveTask(request: TaskRequest): Promise<void> {
+    if (task) {
+      if (!isDirty || (await updateTask(task, request))) leaveScreen();
+      return;
+    }
+    const createdTask = await createTask(request);
+    // The payload holds the task's id, so the code can be shown only now.
+    if (createdTask.type === "qr") navigation.setParams({ taskId: createdTask.id });
+    else leaveScreen();
+  }
+
+  async function removeTask(savedTask: Task): Promise<void> {
+    if (hunt.status !== "draft" && hunt.taskCount === 1) {
+      return setErrorMessage(getErrorCodeMessage("last_task_required"));
+    }
+    if (await deleteTask(savedTask)) leaveScreen();
+  }
+
+  function getSaveLabel(): string {
+    if (task) return isDirty ? "Save changes" : "Done";
+    return type === "qr" ? "Save and show code" : "Save task";
+  }
+
+  return (
+    <Screen
+      title={task ? "Edit task" : "New task"}
+      subtitle={task && taskTypeAppearances[type].label}
+      left={backButton}
+      right={
+        task && (
+          <IconButton
+            icon={Trash}
+            label="Delete task"
+            onPress={() => void runAction(() => removeTask(task))}
+          />
+        )
+      }
+      footer={
+        <>
+          <EditorNotice errorMessage={errorMessage} />
+          <Button label={getSaveLabel()} onPress={() => runAction(handleSubmit(saveTask))} />
+        </>
+      }
+    >
+      {!task && <TaskTypeSection control={control} />}
+      {task?.qrPayload !== undefined && (
+        <QrSection qrPayload={task.qrPayload} taskTitle={task.title} huntTitle={hunt.title} />
+      )}
+      <TaskTitleField control={control} />
+      {type === "question" && <QuestionSection control={control} />}
+      {type === "gps" && <GpsSection control={control} />}
+      <TaskDetailsSection control={control} />
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { EmptyState } from "@/components/ui/empty-state";
+import { PagedList } from "@/components/ui/paged-list";
+import { Screen } from "@/components/ui/screen";
+import { SkeletonList } from "@/components/ui/skeleton";
+import { QueryContent } from "@/components/widgets/query/query-content";
+import { getErrorCodeMessage } from "@/shared/api/error-messages";
+import { API_LIMITS } from "@/shared/api/limits.generated";
+import { useTasks } from "@/shared/api/tasks.queries";
+import type { Hunt } from "@/shared/api/types";
+import { formatCount } from "@/shared/domain/format-number";
+import { useBackButton } from "@/shared/hooks/use-header-buttons";
+import type { RootScreenProps } from "@/shared/interfaces/routes";
+
+import { AddItemFooter } from "../common/add-item-footer";
+import { EditorGate } from "../common/editor-gate";
+import { TaskListRow } from "./task-list-row";
+import { useTaskOrder } from "./use-task-order";
+
+export function TaskListScreen({ route }: RootScreenProps<"TaskList">): ReactElement {
+  return (
+    <EditorGate huntId={route.params.huntId} title="Tasks">
+      {(hunt) => <TaskList hunt={hunt} />}
+    </EditorGate>
+  );
+}
+
+function TaskList({ hunt }: { hunt: Hunt }): ReactElement {
+  const navigation = useNavigation();
+  const backButton = useBackButton();
+  const huntId = hunt.id;
+  const tasksQuery = useTasks(huntId);
+  const { tasks, moveTask } = useTaskOrder(huntId, tasksQuery.data ?? []);
+  const isFull = tasks.length >= API_LIMITS.tasksPerHunt;
+
+  return (
+    <Screen
+      title="Tasks"
+      subtitle={
+        hunt.taskCount > 0 &&
+        `${formatCount(hunt.taskCount, "task")} · ${formatCount(hunt.totalPoints, "point")}`
+      }
+      left={backButton}
+      layout="fill"
+      footer={
+        <AddItemFooter
+          hunt={hunt}
+          label="Add task"
+          limitMessage={isFull ? getErrorCodeMessage("task_limit_reached") : undefined}
+          onPress={() => navigation.navigate("TaskEditor", { huntId })}
+        />
+      }
+    >
+      <QueryContent query={tasksQuery} skeleton={<SkeletonList className="px-gutter" />}>
+        {() => (
+          <PagedList
+            data={tasks}
+            keyExtractor={({ id }) => id}
+            onRefresh={tasksQuery.refetch}
+            renderItem={({ item: task, index }) => (
+              <TaskListRow
+                task={task}
+                isFirst={index === 0}
+                isLast={index === tasks.length - 1}
+                isReadOnly={hunt.status === "archived"}
+                onPress={() => navigation.navigate("TaskEditor", { huntId, taskId: task.id })}
+                onMove={(offset) => moveTask({ taskId: task.id, order: index + offset })}
+              />
+            )}
+            ListEmptyComponent={
+              <EmptyState
+                illustration="map"
+                title="No tasks yet"
+                message="Add a photo to take, a question to answer, a code to scan or a place to reach."
+                className="px-0 pt-[35%]"
+              />
+            }
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from "react";
+import { useController } from "react-hook-form";
+
+import { Field } from "@/components/ui/field";
+import { taskTypeAppearances } from "@/components/widgets/task/task-types";
+import type { TaskType } from "@/shared/api/types";
+
+import { TilePicker } from "../common/tile-picker";
+import type { TaskFormControl } from "./task-form.schema";
+
+const TASK_TYPES: TaskType[] = ["photo", "question", "qr", "gps"];
+const typeOptions = TASK_TYPES.map((type) => ({ value: type, ...taskTypeAppearances[type] }));
+
+const typeHints: Record<TaskType, string> = {
+  photo: "Players take a photo or pick one from their gallery.",
+  question: "Players type an answer, with as many tries as they need.",
+  qr: "Players find and scan a code that you print.",
+  gps: "Players check in when they reach a place.",
+};
+
+export function TaskTypeSection({ control }: { control: TaskFormControl }): ReactElement {
+  const { field } = useController({ control, name: "type" });
+  return (
+    <Field label="Type" hint={typeHints[field.value]} isLabelHidden>
+      <TilePicker
+        label="Type"
+        options={typeOptions}
+        value={field.value}
+        onChange={field.onChange}
+      />
+    </Field>
+  );
+}
