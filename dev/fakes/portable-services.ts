@@ -13,6 +13,7 @@ import { createFakeNotifications } from "./notifications";
 
 type PortableServices = Pick<
   DeviceServices,
+  | "appInfo"
   | "clipboard"
   | "documentPicker"
   | "haptics"
@@ -41,6 +42,7 @@ export function createPortableServices(store: DeviceStore, files: Files): Portab
   }
 
   return {
+    appInfo: { deviceName: "Preview phone", version: "1.0.0" },
     clipboard: {
       getText: async () => getState().clipboardText,
       setText: async (text) => setState({ clipboardText: text }),

@@ -1,5 +1,6 @@
 import type { DeviceServices } from "@/shared/interfaces/device-services";
 
+import { appInfo } from "./app-info";
 import { camera } from "./camera";
 import { clipboard } from "./clipboard";
 import { DateTimePicker } from "./date-time-picker";
@@ -21,6 +22,7 @@ import { viewCapture } from "./view-capture";
 
 export function createDeviceServices(apiUrl: string): DeviceServices {
   return {
+    appInfo,
     camera,
     clipboard,
     DateTimePicker,

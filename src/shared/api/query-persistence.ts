@@ -12,7 +12,7 @@ type PersistedQuery = PersistedClient["clientState"]["queries"][number];
 const CACHE_FORMAT_VERSION = 1;
 
 /** All accounts share one entry, so the size limit holds for the whole phone. */
-const CACHE_STORAGE_KEY = "queryCache";
+export const CACHE_STORAGE_KEY = "queryCache";
 
 /** Android limits AsyncStorage to 2 MB per entry and 6 MB in total. The rest is the outbox's. */
 const MAX_CACHE_BYTES = 1_500_000;

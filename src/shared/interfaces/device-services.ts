@@ -1,5 +1,6 @@
 import type { ComponentType } from "react";
 
+import type { AppInfo } from "./app-info";
 import type { Camera } from "./camera";
 import type { Clipboard } from "./clipboard";
 import type { DateTimePickerProps } from "./date-time-picker";
@@ -21,6 +22,7 @@ import type { ViewCapture } from "./view-capture";
 
 /** Everything that needs a phone. An entry point creates the services and passes them to `<App>`. */
 export interface DeviceServices {
+  appInfo: AppInfo;
   camera: Camera;
   clipboard: Clipboard;
   DateTimePicker: ComponentType<DateTimePickerProps>;

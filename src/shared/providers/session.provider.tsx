@@ -5,6 +5,7 @@ import { createPersistOptions } from "@/shared/api/query-persistence";
 import type { Session } from "@/shared/api/types";
 import { startSynchronization } from "@/shared/services/start-synchronization";
 import { createUserServices } from "@/shared/services/user-services";
+import { selectAccountUser } from "@/shared/stores/session.store";
 
 import { useAppServices } from "./app-services.provider";
 import { useDevice } from "./device.provider";
@@ -25,6 +26,16 @@ export function SessionProvider({ session, children }: SessionProviderProps): Re
   useEffect(
     () => startSynchronization(services, appServices, device.network),
     [services, appServices, device.network],
+  );
+
+  // When the account leaves the phone, the persister's pending write must not store its cache again.
+  const userId = session.user.id;
+  useEffect(
+    () =>
+      appServices.sessionStore.subscribe((state) => {
+        if (selectAccountUser(state)?.id !== userId) services.queryClient.clear();
+      }),
+    [appServices, services, userId],
   );
 
   return (

@@ -8,23 +8,38 @@ import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { getErrorMessage } from "@/shared/api/error-messages";
 import { useSession } from "@/shared/hooks/use-session";
+import type { RootScreenProps } from "@/shared/interfaces/routes";
 import { gradients } from "@/shared/theme/tokens";
 
+import { LostAccess } from "./lost-access";
 import { SignInArtwork } from "./sign-in-artwork";
 
 const EXPIRED_MESSAGE = "You’ve been signed out. Sign in again to pick up where you left off.";
 
-export function SignInScreen(): ReactElement {
+export function SignInScreen({ navigation }: RootScreenProps<"SignIn">): ReactElement {
   const signIn = useSession((state) => state.signIn);
-  const hasExpired = useSession((state) => state.hasExpired);
-  const [errorMessage, setErrorMessage] = useState(hasExpired ? EXPIRED_MESSAGE : null);
+  const forgetAccount = useSession((state) => state.forgetAccount);
+  const rememberedUser = useSession((state) => state.rememberedUser);
+  const signOutReason = useSession((state) => state.signOutReason);
+  const [requestError, setRequestError] = useState<string | null>(null);
+  const errorMessage = requestError ?? (signOutReason === "expired" ? EXPIRED_MESSAGE : null);
+  const signInLabel = rememberedUser ? `Continue as ${rememberedUser.displayName}` : "Sign in";
 
   async function handleSignIn(): Promise<void> {
     try {
       await signIn();
     } catch (error) {
-      setErrorMessage(getErrorMessage(error));
+      setRequestError(getErrorMessage(error));
     }
+  }
+
+  async function startNewAccount(): Promise<void> {
+    await forgetAccount();
+    await handleSignIn();
+  }
+
+  if (signOutReason === "deviceRevoked" || signOutReason === "accountNotFound") {
+    return <LostAccess reason={signOutReason} onStartNewAccount={startNewAccount} />;
   }
 
   return (
@@ -43,12 +58,20 @@ export function SignInScreen(): ReactElement {
               One tap. No password to remember.
             </Text>
           )}
-          <Button label={errorMessage ? "Try again" : "Sign in"} onPress={handleSignIn} />
+          <View className="gap-1">
+            <Button label={errorMessage ? "Try again" : signInLabel} onPress={handleSignIn} />
+            <Button
+              label="Restore an account"
+              variant="link"
+              size="small"
+              onPress={() => navigation.navigate("RestoreAccount")}
+            />
+          </View>
         </View>
       }
     >
       <SignInArtwork />
-      <View className="gap-2 pb-[12%] pt-[8%]">
+      <View className="gap-2 pb-[6%] pt-[8%]">
         <Text role="heading" variant="display" className="text-center text-[42px] leading-[54px]">
           Waypost
         </Text>

@@ -1,5 +1,13 @@
 export type AuthParams = {
   SignIn: undefined;
+  /** Also opens from Settings. */
+  RestoreAccount: undefined;
 };
 
-export type AccountParams = Record<never, never>;
+export type AccountParams = {
+  Settings: undefined;
+  EditProfile: undefined;
+  RecoveryCode: undefined;
+  SignedInPhones: undefined;
+  DeleteAccount: undefined;
+};

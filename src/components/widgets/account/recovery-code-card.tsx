@@ -1,0 +1,67 @@
+import Copy from "lucide-react-native/icons/copy";
+import Share from "lucide-react-native/icons/share";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { InverseSurface } from "@/components/ui/surface";
+import { Text } from "@/components/ui/text";
+import { useToast } from "@/components/ui/toast.provider";
+import { formatRecoveryCode, splitRecoveryCode } from "@/shared/domain/recovery-code";
+import { useDevice } from "@/shared/providers/device.provider";
+import { COMPACT_FONT_SCALE_LIMIT } from "@/shared/theme/tokens";
+
+export function RecoveryCodeCard({ recoveryCode }: { recoveryCode: string }): ReactElement {
+  const { clipboard, sharing } = useDevice();
+  const showToast = useToast();
+  const formattedCode = formatRecoveryCode(recoveryCode);
+
+  async function copyCode(): Promise<void> {
+    await clipboard.setText(formattedCode);
+    showToast({ tone: "success", message: "Recovery code copied" });
+  }
+
+  return (
+    <InverseSurface className="gap-4 rounded-card p-4">
+      <View
+        accessible
+        role="img"
+        aria-label={`Recovery code: ${Array.from(recoveryCode).join(" ")}`}
+        className="flex-row flex-wrap gap-2"
+      >
+        {splitRecoveryCode(recoveryCode).map((group, index) => (
+          <View
+            key={index}
+            className="grow basis-[40%] items-center rounded-tile bg-surfaceInverseRaised py-3.5"
+          >
+            <Text
+              variant="heading"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+              className="tracking-[2px]"
+            >
+              {group}
+            </Text>
+          </View>
+        ))}
+      </View>
+      <View className="flex-row gap-2">
+        <Button
+          label="Copy"
+          icon={Copy}
+          variant="secondary"
+          size="small"
+          className="flex-1"
+          onPress={copyCode}
+        />
+        <Button
+          label="Share"
+          icon={Share}
+          variant="secondary"
+          size="small"
+          className="flex-1"
+          onPress={() => sharing.shareText(formattedCode)}
+        />
+      </View>
+    </InverseSurface>
+  );
+}

@@ -1,0 +1,34 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { Image } from "expo-image";
+
+import { CACHE_STORAGE_KEY } from "@/shared/api/query-persistence";
+import type { DeviceServices } from "@/shared/interfaces/device-services";
+import { type OutboxFiles, OutboxStorage } from "@/shared/outbox/outbox-storage";
+
+/** Counts a user's outbox entries, whether or not the user is signed in. */
+export async function countStoredOutboxEntries(
+  userId: string,
+  files: OutboxFiles,
+): Promise<number> {
+  const storage = new OutboxStorage(userId, files);
+  await storage.restore();
+  return storage.getEntries().length;
+}
+
+/** Clears the query cache, and every entry that has `userId` in its key. */
+async function clearStorage(userId: string): Promise<void> {
+  const userKeys = (await AsyncStorage.getAllKeys()).filter((key) => key.includes(userId));
+  await AsyncStorage.multiRemove([CACHE_STORAGE_KEY, ...userKeys]);
+}
+
+/** Removes a user's outbox with its photos, their caches and their reminders from the phone. */
+export async function clearAccountData(
+  userId: string,
+  { files, notifications }: Pick<DeviceServices, "files" | "notifications">,
+): Promise<void> {
+  await new OutboxStorage(userId, files).remove(() => true);
+  await clearStorage(userId);
+  const reminderIds = await notifications.listScheduledIds();
+  await Promise.all(reminderIds.map((reminderId) => notifications.cancel(reminderId)));
+  await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
+}
