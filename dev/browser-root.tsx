@@ -11,6 +11,7 @@ import { createFakeDevice } from "./fakes/browser/create-fake-device";
 import { installOfflineMode } from "./fakes/browser/offline-mode";
 import { createDeviceControls } from "./fakes/device-controls";
 import type { DeviceStore } from "./fakes/device-store";
+import { sendSampleNotification } from "./fakes/push-service";
 import { CONTROLS_READY_MESSAGE, DesktopPreview } from "./panel/desktop-preview";
 import { Panel } from "./panel/panel";
 import { PanelDrawer } from "./panel/panel-drawer";
@@ -36,6 +37,7 @@ function createDevControls(store: DeviceStore, appProps: AppProps): DevControls 
     },
     signIn: (deviceCredential, displayName) => signIn(appProps, deviceCredential, displayName),
     restartApp,
+    sendSampleNotification,
     readFileAsBase64: readBase64,
   };
 }

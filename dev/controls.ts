@@ -9,6 +9,8 @@ export interface DevControls extends DeviceControls {
   signIn: (deviceCredential: string, displayName?: string) => Promise<void>;
   /** Remounts the app, which keeps only what it has stored. */
   restartApp: () => void;
+  /** Emits a reward notification about the user's latest hunt through the fake `PushService`. */
+  sendSampleNotification: () => Promise<void>;
   /** Reads a file, such as a shared item's `uri`. */
   readFileAsBase64: (uri: string) => Promise<string>;
 }

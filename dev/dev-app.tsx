@@ -3,6 +3,8 @@ import { create } from "zustand";
 
 import { App, type AppProps } from "@/app";
 
+import { createFakePushService } from "./fakes/push-service";
+
 const useLaunchCount = create(() => 0);
 
 export function restartApp(): void {
@@ -11,7 +13,7 @@ export function restartApp(): void {
 
 /** The app, which `restartApp` remounts. */
 export function DevApp(props: AppProps): ReactElement {
-  return <App key={useLaunchCount()} {...props} />;
+  return <App key={useLaunchCount()} {...props} createPushService={createFakePushService} />;
 }
 
 async function sendJson(

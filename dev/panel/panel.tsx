@@ -6,6 +6,7 @@ import { DEFAULT_POSITION } from "../fakes/device-store";
 import { LocationForm } from "./location-form";
 import { OutputSection } from "./output-section";
 import { PanelButton, PanelInput, PanelOptions, PanelSection } from "./panel-fields";
+import { PushSection } from "./push-section";
 import { UserSection } from "./user-section";
 
 const ON_OFF_OPTIONS = { On: true, Off: false };
@@ -93,6 +94,7 @@ export function Panel({ controls }: { controls: DevControls }): ReactElement {
           onChange={(setting) => controls.setPermission("notifications", setting)}
         />
       </PanelSection>
+      <PushSection onSend={controls.sendSampleNotification} />
       <OutputSection state={state} onNotificationPress={controls.pressNotification} />
     </>
   );

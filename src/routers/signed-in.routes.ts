@@ -1,5 +1,6 @@
 import { accountRoutes } from "./account.routes";
 import { editorRoutes } from "./editor.routes";
+import { notificationsRoutes } from "./notifications.routes";
 import { organizerRoutes } from "./organizer.routes";
 import { photosRoutes } from "./photos.routes";
 import { playRoutes } from "./play.routes";
@@ -9,6 +10,7 @@ import type { StackRoute } from "./root-stack";
 export const signedInRoutes: StackRoute[] = [
   ...accountRoutes,
   ...editorRoutes,
+  ...notificationsRoutes,
   ...organizerRoutes,
   ...photosRoutes,
   ...playRoutes,

@@ -8,6 +8,7 @@ export type CompletionResult = Schemas["CompletionResult"];
 export type ErrorCode = Schemas["ErrorCode"];
 export type Hunt = Schemas["Hunt"];
 export type HuntRole = Schemas["HuntRole"];
+export type Notification = Schemas["Notification"];
 export type Progress = Schemas["Progress"];
 export type ProgressCompletion = Schemas["ProgressCompletion"];
 export type ServerMessage = Schemas["ServerMessage"];

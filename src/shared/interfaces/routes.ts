@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { AccountParams, AuthParams } from "./route-params/account.params";
 import type { EditorParams } from "./route-params/editor.params";
+import type { NotificationsParams } from "./route-params/notifications.params";
 import type { OrganizerParams } from "./route-params/organizer.params";
 import type { PhotosParams } from "./route-params/photos.params";
 import type { PlayParams } from "./route-params/play.params";
@@ -25,6 +26,7 @@ export type RootStackParams = {
 } & AuthParams &
   AccountParams &
   EditorParams &
+  NotificationsParams &
   OrganizerParams &
   PhotosParams &
   PlayParams;

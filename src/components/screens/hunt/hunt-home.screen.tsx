@@ -12,6 +12,7 @@ import { Screen } from "@/components/ui/screen";
 import { Skeleton, SkeletonList } from "@/components/ui/skeleton";
 import { Countdown } from "@/components/widgets/hunt/countdown";
 import { HuntCover } from "@/components/widgets/hunt/hunt-cover";
+import { NotificationPermissionCard } from "@/components/widgets/notification/notification-permission-card";
 import { HuntDescription, HuntHeading } from "@/components/widgets/play/hunt-heading";
 import { HuntOverview } from "@/components/widgets/play/hunt-overview";
 import { TaskRow } from "@/components/widgets/play/task-row";
@@ -20,6 +21,7 @@ import { QueryOfflineBanner } from "@/components/widgets/query/query-offline-ban
 import { refetchQueries } from "@/shared/api/cache-updates";
 import { huntKeys } from "@/shared/api/hunts.queries";
 import type { Hunt } from "@/shared/api/types";
+import { MINUTE_MS } from "@/shared/domain/duration";
 import {
   filterTasks,
   type ProgressSummary,
@@ -29,6 +31,7 @@ import {
 import { useMenuButton } from "@/shared/hooks/use-header-buttons";
 import { useHuntPlay } from "@/shared/hooks/use-hunt-play";
 import { useHuntPrefetch } from "@/shared/hooks/use-hunt-prefetch";
+import { useNow } from "@/shared/hooks/use-now";
 import { useCurrentHunt } from "@/shared/providers/current-hunt.provider";
 import { useUserServices } from "@/shared/providers/user-services.provider";
 
@@ -88,6 +91,7 @@ function HeaderCover({ hunt }: { hunt: Hunt }): ReactElement {
 function TaskList({ hunt }: { hunt: Hunt }): ReactElement {
   const { queryClient } = useUserServices();
   const playQuery = useHuntPlay(hunt);
+  const now = useNow(MINUTE_MS);
   const [filter, setFilter] = useState<TaskFilter>("all");
 
   const isPaused = hunt.status === "draft" && !hunt.isOrganizer;
@@ -122,6 +126,7 @@ function TaskList({ hunt }: { hunt: Hunt }): ReactElement {
           <HuntHeading hunt={hunt} team={play?.progress?.team} />
           {play && <HuntOverview hunt={hunt} play={play} summary={summary} />}
           {play && <QueryOfflineBanner query={playQuery} />}
+          {play?.progress && Date.parse(hunt.endsAt) > now && <NotificationPermissionCard />}
           {play && hunt.description ? <HuntDescription description={hunt.description} /> : null}
           {play?.progress && (
             <View className="-my-1.5">

@@ -9,6 +9,7 @@ import { Screen } from "@/components/ui/screen";
 import { SectionHeader } from "@/components/ui/section-header";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { HuntCard } from "@/components/widgets/hunt/hunt-card";
+import { InboxButton } from "@/components/widgets/notification/inbox-button";
 import { QueryFallback } from "@/components/widgets/query/query-content";
 import { QueryOfflineBanner } from "@/components/widgets/query/query-offline-banner";
 import { useMyHunts } from "@/shared/api/hunts.queries";
@@ -65,6 +66,7 @@ export function MyHuntsScreen(): ReactElement {
     <Screen
       title="My Hunts"
       left={menuButton}
+      right={<InboxButton />}
       layout="fill"
       footer={
         <View className="flex-row gap-2">

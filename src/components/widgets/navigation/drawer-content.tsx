@@ -10,6 +10,7 @@ import { SectionHeader } from "@/components/ui/section-header";
 import { Text } from "@/components/ui/text";
 import { HuntLogo } from "@/components/widgets/hunt/hunt-logo";
 import { HuntStatusPill } from "@/components/widgets/hunt/hunt-status-pill";
+import { InboxDrawerItem } from "@/components/widgets/notification/inbox-drawer-item";
 import { UploadsDrawerItem } from "@/components/widgets/outbox/uploads-link";
 import { UserAvatar } from "@/components/widgets/user/user-avatar";
 import { useMyHunts } from "@/shared/api/hunts.queries";
@@ -51,11 +52,10 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
           isCurrent={route?.name === "MyHunts"}
           onPress={() => navigation.navigate("MyHunts")}
         />
+        <InboxDrawerItem onOpen={() => navigation.closeDrawer()} />
         <ActiveHunts title="You play" huntRole="playing" {...huntListProps} />
         <ActiveHunts title="You organize" huntRole="organizing" {...huntListProps} />
         <UploadsDrawerItem onOpen={() => navigation.closeDrawer()} />
-        <ActiveHunts title="Playing now" huntRole="playing" {...huntListProps} />
-        <ActiveHunts title="Organizing now" huntRole="organizing" {...huntListProps} />
       </View>
     </ScrollView>
   );

@@ -1,0 +1,41 @@
+import type { Notification } from "@/shared/api/types";
+
+import { formatCount } from "./format-number";
+import { formatTime } from "./format-time";
+
+export interface NotificationText {
+  title: string;
+  body: string;
+}
+
+type TextValues = Pick<Notification, "kind" | "huntTitle" | "huntEndsAt"> &
+  Partial<Pick<Notification, "senderName" | "text">>;
+
+export function describeNotification(values: TextValues): NotificationText {
+  const { huntTitle, senderName, text } = values;
+  switch (values.kind) {
+    case "hunt_started":
+      return { title: "The hunt is on", body: `${huntTitle} has started. Good luck!` };
+    case "hunt_ending":
+      return {
+        title: "Ending soon",
+        body: `${huntTitle} ends at ${formatTime(values.huntEndsAt)}.`,
+      };
+    case "reward_earned":
+      return { title: "You earned a reward", body: `${text} is yours in ${huntTitle}.` };
+    case "photo_commented":
+      return { title: `${senderName} commented on your photo`, body: `“${text}”` };
+    case "content_reported":
+      return { title: "New report", body: `A photo or comment in ${huntTitle} needs your review.` };
+    case "winners_outdated":
+      return { title: "Check the winners", body: `Late results may change who wins ${huntTitle}.` };
+  }
+}
+
+/** Stands for several notifications that arrive together. */
+export function summarizeNotifications(notificationCount: number): NotificationText {
+  return {
+    title: formatCount(notificationCount, "new notification"),
+    body: "Tap to see what’s happened.",
+  };
+}

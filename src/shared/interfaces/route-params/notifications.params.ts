@@ -1,0 +1,3 @@
+export type NotificationsParams = {
+  Inbox: undefined;
+};
