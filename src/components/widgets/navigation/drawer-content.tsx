@@ -1,5 +1,6 @@
 import { type DrawerContentComponentProps, useDrawerStatus } from "@react-navigation/drawer";
 import Compass from "lucide-react-native/icons/compass";
+import Settings from "lucide-react-native/icons/settings";
 import type { ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -53,6 +54,14 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
           onPress={() => navigation.navigate("MyHunts")}
         />
         <InboxDrawerItem onOpen={() => navigation.closeDrawer()} />
+        <DrawerItem
+          label="Settings"
+          left={<IconTile icon={Settings} size={DRAWER_TILE_SIZE} />}
+          onPress={() => {
+            navigation.closeDrawer();
+            navigation.navigate("Settings");
+          }}
+        />
         <ActiveHunts title="You play" huntRole="playing" {...huntListProps} />
         <ActiveHunts title="You organize" huntRole="organizing" {...huntListProps} />
         <UploadsDrawerItem onOpen={() => navigation.closeDrawer()} />

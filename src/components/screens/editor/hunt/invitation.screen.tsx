@@ -11,6 +11,7 @@ import { Notice } from "@/components/ui/notice";
 import { QrCard } from "@/components/ui/qr-card";
 import { Screen } from "@/components/ui/screen";
 import { useToast } from "@/components/ui/toast.provider";
+import { RecoveryCodeSuggestion } from "@/components/widgets/account/recovery-code-suggestion";
 import { useReturnHuntToDraft } from "@/shared/api/hunts.queries";
 import type { Hunt } from "@/shared/api/types";
 import { MINUTE_MS } from "@/shared/domain/duration";
@@ -134,6 +135,7 @@ function Invitation({ hunt, joinCode }: { hunt: Hunt; joinCode: string }): React
           />
         )}
       </ListGroup>
+      <RecoveryCodeSuggestion />
     </Screen>
   );
 }
