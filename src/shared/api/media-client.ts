@@ -9,6 +9,7 @@ import type { Schemas } from "./types";
 
 /** An upload has no total time limit. It fails when it makes no progress for this long. */
 const UPLOAD_IDLE_TIMEOUT_MS = 30_000;
+const DOWNLOAD_TIMEOUT_MS = 60_000;
 
 export type MediaSize = Schemas["MediaSize"];
 
@@ -21,6 +22,8 @@ export interface MediaClient {
   getImageUrl: (mediaKey: string, size: MediaSize) => string;
   /** `joinCode` authorizes a hunt's branding for someone who is not yet a member. */
   getImageSource: (mediaKey: string, size: MediaSize, joinCode?: string) => ImageSource;
+  /** Resolves with the URI of a full-size copy in the cache directory, for sharing. */
+  downloadImage: (mediaKey: string, fileName: string) => Promise<string>;
   /** Downloads images to the disk cache for offline use. Resolves with false if any fails. */
   prefetchImages: (mediaKeys: string[], size: MediaSize) => Promise<boolean>;
 }
@@ -40,6 +43,18 @@ export function createMediaClient(options: Required<ApiClientOptions>, files: Fi
     getImageSource(mediaKey, size, joinCode) {
       const joinCodeQuery = joinCode ? `&joinCode=${encodeURIComponent(joinCode)}` : "";
       return { uri: `${getImageUrl(mediaKey, size)}${joinCodeQuery}`, headers };
+    },
+
+    async downloadImage(mediaKey, fileName) {
+      const controller = new AbortController();
+      const timeout = setTimeout(() => controller.abort(), DOWNLOAD_TIMEOUT_MS);
+      const { signal } = controller;
+      return files
+        .downloadFile({ url: getImageUrl(mediaKey, "full"), token, fileName, signal })
+        .catch((cause: unknown) => {
+          throw new NetworkError(signal.aborted ? "timeout" : "unreachable", cause);
+        })
+        .finally(() => clearTimeout(timeout));
     },
 
     async prefetchImages(mediaKeys, size) {

@@ -1,4 +1,5 @@
 import { getData } from "@/shared/api/client";
+import { photoKeys } from "@/shared/api/photo-cache";
 import { storeOwnCompletion } from "@/shared/api/progress.queries";
 import type { CompletionResult, Schemas } from "@/shared/api/types";
 
@@ -28,6 +29,7 @@ export function createCompletionSender({
         }),
       );
       storeOwnCompletion(queryClient, huntId, result, user.displayName);
+      if (photo) void queryClient.invalidateQueries({ queryKey: photoKeys.lists(huntId) });
       return result;
     },
   };

@@ -19,7 +19,7 @@ import { OutboxWorker } from "./outbox-worker";
 /** How long `submit` waits for the server before it reports `queued`. */
 export const SUBMIT_TIMEOUT_MS = 5_000;
 
-export interface Submission<Kind extends OutboxKind> {
+interface SubmissionFields<Kind extends OutboxKind> {
   kind: Kind;
   huntId: string;
   subjectId: string;
@@ -27,6 +27,11 @@ export interface Submission<Kind extends OutboxKind> {
   /** A JPEG from `ImageProcessor.preparePhoto`. */
   photoUri?: string;
 }
+
+/** A union over the kinds, so that `payload` must match `kind`. */
+export type Submission<Kind extends OutboxKind = OutboxKind> = {
+  [EachKind in Kind]: SubmissionFields<EachKind>;
+}[Kind];
 
 export type SubmitOutcome<Kind extends OutboxKind = OutboxKind> =
   | { status: "applied"; result: OutboxResult<Kind> }
@@ -96,7 +101,7 @@ export class Outbox {
 
   /** Rejects only if the entry could not be persisted, in which case nothing was sent. */
   async submit<Kind extends OutboxKind>(
-    submission: Submission<Kind>,
+    submission: Submission & { kind: Kind },
   ): Promise<SubmitOutcome<Kind>> {
     const entry = this.createEntry(submission);
     const { subjectPolicy } = this.options.senders[entry.kind];
@@ -123,7 +128,7 @@ export class Outbox {
     return this.storage.remove(() => true);
   }
 
-  private createEntry({ photoUri, ...fields }: Submission<OutboxKind>): OutboxEntry {
+  private createEntry({ photoUri, ...fields }: Submission): OutboxEntry {
     const clientId = this.options.createUuid();
     const fileName = this.storage.getPhotoFileName(clientId);
     return {

@@ -3,6 +3,8 @@ import type { QueryClient } from "@tanstack/react-query";
 import { refetchQueries } from "@/shared/api/cache-updates";
 import { huntKeys, invalidateHuntLists, storeHunt } from "@/shared/api/hunts.queries";
 import { applyLeaderboardEvent } from "@/shared/api/leaderboard.queries";
+import { applyReportsEvent } from "@/shared/api/moderation.queries";
+import { applyCommentChanges, applyPhotoChanges } from "@/shared/api/photo-cache";
 import { applyProgressEvent, removeDeletedCompletions } from "@/shared/api/progress.queries";
 import { applyGrants, applyRewardsEvent } from "@/shared/api/rewards.queries";
 import { applyTaskChanges } from "@/shared/api/tasks.queries";
@@ -38,4 +40,7 @@ export function registerEventHandlers(realtime: RealtimeClient, queryClient: Que
   register("progress", applyGrants);
   register("rewards", applyRewardsEvent);
   register("leaderboard", applyLeaderboardEvent);
+  register("photo", applyPhotoChanges);
+  register("comment", applyCommentChanges);
+  register("reports", applyReportsEvent);
 }

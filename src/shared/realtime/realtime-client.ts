@@ -15,6 +15,8 @@ export interface Socket {
   close(): void;
 }
 
+type PhotoWatch = { isStreamOpen: true } | { photoId: string };
+
 export interface RealtimeClientOptions {
   token: string;
   createSocket(): Socket;
@@ -32,6 +34,7 @@ export class RealtimeClient {
   /** The one scheduled step: the next ping, the response timeout or the next connection attempt. */
   private timer: ReturnType<typeof setTimeout> | undefined;
   private readonly subscriberCounts = new Map<string, number>();
+  private readonly photoWatches = new Set<PhotoWatch>();
   private readonly listeners = new Set<(message: ServerMessage) => void>();
 
   constructor(private readonly options: RealtimeClientOptions) {}
@@ -80,6 +83,23 @@ export class RealtimeClient {
     };
   }
 
+  /** Receives new photos, or one photo's likes and comments, until the result is called. */
+  watchPhotos(watch: PhotoWatch): () => void {
+    this.photoWatches.add(watch);
+    this.sendPhotoWatch();
+    return () => {
+      this.photoWatches.delete(watch);
+      this.sendPhotoWatch();
+    };
+  }
+
+  /** The server follows one photo per connection: the one watched last. */
+  private sendPhotoWatch(): void {
+    const message: ClientMessage = { type: "watchPhotos", isStreamOpen: false, photoId: null };
+    this.photoWatches.forEach((watch) => Object.assign(message, watch));
+    this.send(message);
+  }
+
   private connect(): void {
     const socket = this.options.createSocket();
     const authentication: ClientMessage = { type: "authenticate", token: this.options.token };
@@ -104,6 +124,7 @@ export class RealtimeClient {
     if (message.type === "authenticated") {
       this.isAuthenticated = true;
       this.failureCount = 0;
+      this.sendPhotoWatch();
       for (const huntId of this.subscriberCounts.keys()) this.send({ type: "subscribe", huntId });
     }
     if (message.type === "authenticated" || message.type === "pong") {

@@ -1,5 +1,7 @@
 import { Image } from "expo-image";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
+import Heart from "lucide-react-native/icons/heart";
+import MessageCircle from "lucide-react-native/icons/message-circle";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
@@ -22,6 +24,23 @@ export function UploadSubject({ entry }: { entry: OutboxEntry }): ReactElement {
   switch (entry.kind) {
     case "completion":
       return <CompletionSubject entry={entry} />;
+    case "like":
+      return (
+        <SubjectRow
+          entry={entry}
+          tile={<IconTile icon={Heart} />}
+          title={entry.payload.isLiked ? "Like a photo" : "Remove a like"}
+        />
+      );
+    case "comment":
+      return (
+        <SubjectRow
+          entry={entry}
+          tile={<IconTile icon={MessageCircle} />}
+          title="Comment on a photo"
+          quote={entry.payload.body}
+        />
+      );
   }
 }
 
