@@ -62,9 +62,9 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
             navigation.navigate("Settings");
           }}
         />
+        <UploadsDrawerItem onOpen={() => navigation.closeDrawer()} />
         <ActiveHunts title="You play" huntRole="playing" {...huntListProps} />
         <ActiveHunts title="You organize" huntRole="organizing" {...huntListProps} />
-        <UploadsDrawerItem onOpen={() => navigation.closeDrawer()} />
       </View>
     </ScrollView>
   );
