@@ -1,4 +1,5 @@
 import Gift from "lucide-react-native/icons/gift";
+import Images from "lucide-react-native/icons/images";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import Trophy from "lucide-react-native/icons/trophy";
 import type { ComponentType } from "react";
@@ -6,6 +7,7 @@ import type { ComponentType } from "react";
 import { HuntHomeScreen } from "@/components/screens/hunt/hunt-home.screen";
 import { LeaderboardScreen } from "@/components/screens/hunt/leaderboard.screen";
 import { RewardsScreen } from "@/components/screens/hunt/rewards.screen";
+import { PhotoStreamScreen } from "@/components/screens/photos/photo-stream.screen";
 import type { IconComponent } from "@/components/ui/icon";
 import type { Hunt } from "@/shared/api/types";
 import type { HuntTabParams } from "@/shared/interfaces/routes";
@@ -23,5 +25,6 @@ export interface HuntTab {
 export const huntTabs: HuntTab[] = [
   { name: "Tasks", icon: ListChecks, component: HuntHomeScreen },
   { name: "Leaderboard", icon: Trophy, component: LeaderboardScreen },
+  { name: "Photos", icon: Images, component: PhotoStreamScreen },
   { name: "Rewards", icon: Gift, component: RewardsScreen },
 ];

@@ -1,1 +1,5 @@
-export type PhotosParams = Record<never, never>;
+export type PhotosParams = {
+  PhotoDetail: { huntId: string; photoId: string };
+  Reports: { huntId: string };
+  BlockedUsers: undefined;
+};
