@@ -14,7 +14,14 @@ await runEntryPoint(async () => {
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), "waypost-media-"));
   try {
     await migrateDatabase(database.url);
-    const server = await startServer({ ...config, databaseUrl: database.url, mediaDirectory });
+    const server = await startServer({
+      ...config,
+      databaseUrl: database.url,
+      mediaDirectory,
+      s3: undefined,
+      metricsPort: undefined,
+      maxEventLoopDelayMs: 0,
+    });
     console.log(`listening on ${server.origin}`);
     await waitForShutdownSignal();
     await server.close();

@@ -8,6 +8,7 @@ import Fastify, { type FastifyBaseLogger, LogController } from "fastify";
 import type { Config } from "./config.js";
 import { type Api, API_PREFIX } from "./gateways/rest/api.js";
 import { handleError, handleUnknownRoute } from "./gateways/rest/plugins/error-handler.js";
+import { registerLoadShedding } from "./gateways/rest/plugins/load-shedding.js";
 import { registerOpenApi } from "./gateways/rest/plugins/openapi.js";
 import { logRequests } from "./gateways/rest/plugins/request-log.js";
 import { configureValidation } from "./gateways/rest/plugins/validation.js";
@@ -53,7 +54,15 @@ export async function buildApp(config: Config, context: Context): Promise<Api> {
     });
   }
   await app.register(multipart);
-  await app.register(websocket, { options: { maxPayload: MAX_WEBSOCKET_FRAME_BYTES } });
+  await app.register(websocket, {
+    options: { maxPayload: MAX_WEBSOCKET_FRAME_BYTES },
+    // A client's invalid or oversized frame is no error of the server.
+    errorHandler: (error, socket, request) => {
+      request.log.info({ reason: error.message }, "A WebSocket failed");
+      socket.terminate();
+    },
+  });
+  await registerLoadShedding(app, config.maxEventLoopDelayMs);
   await registerOpenApi(app);
   await app.register(
     (api: Api, _options, done) => {

@@ -1,5 +1,5 @@
 import { config as loadEnvironmentFile } from "dotenv";
-import { Type } from "typebox";
+import { type Static, Type } from "typebox";
 import { Value } from "typebox/value";
 
 import type { OperatorLinks } from "./domain/operator-links.js";
@@ -15,6 +15,14 @@ const Environment = Type.Object({
   HOST: Type.String({ minLength: 1, default: "127.0.0.1" }),
   PORT: Type.Integer({ minimum: 0, maximum: 65_535, default: 3000 }),
   MEDIA_DIRECTORY: Type.String({ minLength: 1, default: "media" }),
+  S3_BUCKET: Type.Optional(Type.String({ minLength: 1 })),
+  S3_ENDPOINT: Type.Optional(Type.String({ format: "uri", pattern: "^https?://." })),
+  S3_REGION: Type.String({ minLength: 1, default: "us-east-1" }),
+  S3_ACCESS_KEY_ID: Type.Optional(Type.String()),
+  S3_SECRET_ACCESS_KEY: Type.Optional(Type.String()),
+  METRICS_HOST: Type.String({ minLength: 1, default: "127.0.0.1" }),
+  METRICS_PORT: Type.Optional(Type.Integer({ minimum: 0, maximum: 65_535 })),
+  MAX_EVENT_LOOP_DELAY_MS: Type.Integer({ minimum: 0, default: 1000 }),
   CORS_ORIGINS: Type.String({ default: "" }),
   TRUSTED_PROXIES: Type.String({ default: "" }),
   LOG_LEVEL: Type.Enum(["silent", "error", "warn", "info", "debug"], { default: "info" }),
@@ -23,12 +31,26 @@ const Environment = Type.Object({
   CONTACT_URL: Type.Optional(Type.String({ format: "uri", pattern: "^(https://|mailto:)." })),
 });
 
+export interface S3Config {
+  bucket: string;
+  /** Undefined for Amazon S3. */
+  endpoint: string | undefined;
+  region: string;
+  accessKeyId: string;
+  secretAccessKey: string;
+}
+
 export interface Config {
   databaseUrl: string;
   databasePoolSize: number;
   host: string;
   port: number;
   mediaDirectory: string;
+  /** Replaces `mediaDirectory` when set. */
+  s3: S3Config | undefined;
+  metricsHost: string;
+  metricsPort: number | undefined;
+  maxEventLoopDelayMs: number;
   corsOrigins: string[];
   trustedProxies: string[];
   logLevel: string;
@@ -40,6 +62,16 @@ function splitList(text: string): string[] {
     .split(",")
     .map((item) => item.trim())
     .filter(Boolean);
+}
+
+function parseS3Config(environment: Static<typeof Environment>): S3Config | undefined {
+  const { S3_BUCKET: bucket, S3_ENDPOINT: endpoint, S3_REGION: region } = environment;
+  const { S3_ACCESS_KEY_ID: accessKeyId, S3_SECRET_ACCESS_KEY: secretAccessKey } = environment;
+  if (!bucket && !endpoint && !accessKeyId && !secretAccessKey) return undefined;
+  if (!bucket || !accessKeyId || !secretAccessKey) {
+    throw new StartupError("S3 storage needs S3_BUCKET, S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY");
+  }
+  return { bucket, endpoint, region, accessKeyId, secretAccessKey };
 }
 
 export function parseConfig(variables: NodeJS.ProcessEnv): Config {
@@ -59,6 +91,10 @@ export function parseConfig(variables: NodeJS.ProcessEnv): Config {
     host: environment.HOST,
     port: environment.PORT,
     mediaDirectory: environment.MEDIA_DIRECTORY,
+    s3: parseS3Config(environment),
+    metricsHost: environment.METRICS_HOST,
+    metricsPort: environment.METRICS_PORT,
+    maxEventLoopDelayMs: environment.MAX_EVENT_LOOP_DELAY_MS,
     corsOrigins: splitList(environment.CORS_ORIGINS),
     trustedProxies: splitList(environment.TRUSTED_PROXIES),
     logLevel: environment.LOG_LEVEL,

@@ -5,6 +5,7 @@ import { createDatabase } from "./repositories/database.js";
 import { JobQueue } from "./repositories/job-queue.js";
 import { SignalBus } from "./repositories/signal-bus.js";
 import { createDiskStorage } from "./storage/disk-storage.js";
+import { createS3Storage } from "./storage/s3-storage.js";
 import type { Clock, Context } from "./usecases/context.js";
 import { createRateLimiters } from "./usecases/rate-limits.js";
 
@@ -25,7 +26,7 @@ export function createContext(
     database,
     jobs: new JobQueue(database, (error) => logger.error({ err: error }, "The job queue failed")),
     logger,
-    mediaStorage: createDiskStorage(config.mediaDirectory),
+    mediaStorage: config.s3 ? createS3Storage(config.s3) : createDiskStorage(config.mediaDirectory),
     operatorLinks: config.operatorLinks,
     rateLimiters: createRateLimiters(database),
     signals: new SignalBus(database, config.databaseUrl, (error) => {

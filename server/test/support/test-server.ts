@@ -56,6 +56,8 @@ export async function setUpTestServer(variables: NodeJS.ProcessEnv = {}): Promis
     DATABASE_URL: database.url,
     MEDIA_DIRECTORY: mediaDirectory,
     LOG_LEVEL: "error",
+    // Tests block the event loop that they share with the server.
+    MAX_EVENT_LOOP_DELAY_MS: "0",
     ...variables,
   });
   const server = await startTestServer(config, new TestClock());
