@@ -22,7 +22,7 @@ export const OLD_TOWN_HUNT: DemoHunt = {
     },
     {
       type: "photo",
-      title: "Catch a yellow tram",
+      title: "Catch a tram",
       points: 60,
       instructions: "Photograph a tram in motion, from the safety of the pavement.",
     },
@@ -96,7 +96,7 @@ export const OLD_TOWN_HUNT: DemoHunt = {
     {
       emoji: "👕",
       name: "Team shirt",
-      description: "One for every member, in tram yellow.",
+      description: "One for every member, from the finish tent.",
       thresholdPoints: 300,
     },
     {

@@ -94,8 +94,12 @@ export function useLeaderboard(
     ...getLeaderboardQueryOptions(useUserServices().api, huntId),
     select,
     refetchInterval({ state }) {
-      const pageCount = state.data?.pages.length ?? 0;
-      return isPolling && pageCount > 1 && pageCount * POLL_INTERVAL_PER_PAGE_MS;
+      const pages = state.data?.pages ?? [];
+      // A page that was read while all rows were live has no cursor to the rows added since.
+      const needsCursor =
+        pages[0]?.nextCursor === null && (live?.rankedCount ?? 0) > API_LIMITS.liveLeaderboardRows;
+      const hasLowerRows = pages.length > 1 || needsCursor;
+      return isPolling && hasLowerRows && pages.length * POLL_INTERVAL_PER_PAGE_MS;
     },
   });
 }

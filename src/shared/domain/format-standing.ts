@@ -17,7 +17,7 @@ function formatGap({ rank, pointsBehind }: Omit<Standing, "score">): string | nu
 export function formatEntryDetail(entry: RowEntry, isOwn: boolean): string {
   const { rank, pointsBehind = null, isOrganizer, taskCount } = entry;
   const parts = isOwn
-    ? ["You", isOrganizer && "Organizer", formatGap({ rank, pointsBehind })]
+    ? ["You", formatGap({ rank, pointsBehind })]
     : [isOrganizer && "Organizer", formatCount(taskCount, "task")];
   return parts.filter(Boolean).join(" · ");
 }

@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { Sheet } from "@/components/ui/sheet";
 import { HuntPreviewCard } from "@/components/widgets/join/hunt-preview-card";
@@ -19,6 +20,7 @@ export function JoinHuntScreen({ route }: RootScreenProps<"JoinHunt">): ReactEle
 function JoinHuntSheet({ linkedCode }: { linkedCode: string }): ReactElement {
   const navigation = useNavigation();
   const [initialCode, setInitialCode] = useState(linkedCode);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const enterHunt = useEnterHunt();
   const preview = usePreviewHunt();
   const reentry = useMutation({ mutationFn: enterHunt });
@@ -56,7 +58,8 @@ function JoinHuntSheet({ linkedCode }: { linkedCode: string }): ReactElement {
   const { data: hunt, variables: joinCode } = preview;
   return (
     <Sheet {...sheetProps} title={hunt.title}>
-      <HuntPreviewCard hunt={hunt} joinCode={joinCode} />
+      {/* With the card, the name field would not fit above the keyboard. */}
+      {!isKeyboardVisible && <HuntPreviewCard hunt={hunt} joinCode={joinCode} />}
       <JoinDetailsForm
         submitLabel={hunt.teamMode ? "Choose a team" : "Join this hunt"}
         onSubmit={() =>

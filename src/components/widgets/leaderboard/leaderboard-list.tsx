@@ -83,8 +83,12 @@ export function LeaderboardList({
       {ownEntry && pinnedEdge && entries.length > 0 && (
         <View
           pointerEvents="none"
-          className="absolute inset-x-gutter rounded-row bg-background"
-          style={pinnedEdge === "top" ? { top: 0 } : { bottom: bottomInset - 4 }}
+          className="absolute inset-x-0 bg-background px-gutter"
+          style={
+            pinnedEdge === "top"
+              ? { top: 0, paddingBottom: 4 }
+              : { bottom: 0, paddingTop: 4, paddingBottom: bottomInset - 4 }
+          }
         >
           <LeaderboardRow {...ownEntry} isOwn />
         </View>
