@@ -100,7 +100,9 @@ export class OutboxStorage {
   private async write(updateEntries: EntriesUpdate): Promise<void> {
     const entries = updateEntries(await this.read());
     const storedOutbox: StoredOutbox = { version: FORMAT_VERSION, entries };
-    await AsyncStorage.setItem(this.key, JSON.stringify(storedOutbox));
+    // An empty outbox has no key, so a request that settles after its account left leaves nothing.
+    if (entries.length === 0) await AsyncStorage.removeItem(this.key);
+    else await AsyncStorage.setItem(this.key, JSON.stringify(storedOutbox));
     this.store.setState({ entries });
   }
 

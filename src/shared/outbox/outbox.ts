@@ -123,11 +123,6 @@ export class Outbox {
     return this.storage.remove((entry) => entry.clientId === clientId);
   }
 
-  /** Deletes every entry and photo, for when the account leaves this phone. */
-  discardAll(): Promise<void> {
-    return this.storage.remove(() => true);
-  }
-
   private createEntry({ photoUri, ...fields }: Submission): OutboxEntry {
     const clientId = this.options.createUuid();
     const fileName = this.storage.getPhotoFileName(clientId);

@@ -1,3 +1,4 @@
+import Ban from "lucide-react-native/icons/ban";
 import KeyRound from "lucide-react-native/icons/key-round";
 import Pencil from "lucide-react-native/icons/pencil";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
@@ -55,6 +56,11 @@ export function SettingsScreen({ navigation }: RootScreenProps<"Settings">): Rea
       <ListGroup>
         <ListRow label="Display name and photo" icon={UserRound} onPress={editProfile} />
         <NotificationsSwitchRow />
+        <ListRow
+          label="Blocked users"
+          icon={Ban}
+          onPress={() => navigation.navigate("BlockedUsers")}
+        />
       </ListGroup>
 
       <SectionHeader title="Account" className="pt-2" />

@@ -119,6 +119,7 @@ function Invitation({ hunt, joinCode }: { hunt: Hunt; joinCode: string }): React
         code={joinCode}
         onCopyCode={() => void runAction(copyCode)}
       />
+      <RecoveryCodeSuggestion />
       <ListGroup>
         <ListRow
           label="Players"
@@ -135,7 +136,6 @@ function Invitation({ hunt, joinCode }: { hunt: Hunt; joinCode: string }): React
           />
         )}
       </ListGroup>
-      <RecoveryCodeSuggestion />
     </Screen>
   );
 }
