@@ -9,7 +9,7 @@ import { EditorNotice } from "../common/editor-notice";
 interface HuntEditorFooterProps {
   hunt?: Hunt;
   errorMessage: string | null;
-  isDirty: boolean;
+  hasChanges: boolean;
   isUploading: boolean;
   onSave: () => Promise<void>;
   onLaunch: () => Promise<void>;
@@ -18,7 +18,7 @@ interface HuntEditorFooterProps {
 export function HuntEditorFooter({
   hunt,
   errorMessage,
-  isDirty,
+  hasChanges,
   isUploading,
   onSave,
   onLaunch,
@@ -28,7 +28,7 @@ export function HuntEditorFooter({
     <>
       <EditorNotice errorMessage={errorMessage} />
       <View className="flex-row flex-wrap gap-2">
-        {(isDirty || !hunt) && (
+        {(hasChanges || !hunt) && (
           <Button
             label={isDraft ? "Save draft" : "Save changes"}
             variant={isDraft ? "secondary" : "primary"}

@@ -53,10 +53,12 @@ function HuntEditor({ hunt }: { hunt?: Hunt }): ReactElement {
   });
   const { isDirty } = form.formState;
   const isUploading = logo.progress !== null || background.progress !== null;
-  const { leaveScreen } = useDiscardGuard(isDirty || isUploading);
+  const hasChanges = isDirty || isUploading;
+  const { leaveScreen } = useDiscardGuard(hasChanges);
 
   const isLaunched = hunt !== undefined && hunt.status !== "draft";
   const isArchived = hunt?.status === "archived";
+  const hasFooter = !isLaunched || hasChanges || action.errorMessage !== null;
   // Creating the draft during an upload would leave the image out of it.
   const areListsDisabled = !hunt && (isUploading || action.isRunning);
 
@@ -68,14 +70,16 @@ function HuntEditor({ hunt }: { hunt?: Hunt }): ReactElement {
       right={hunt && <HuntMenu hunt={hunt} action={action} leaveScreen={leaveScreen} />}
       contentClassName="gap-3"
       footer={
-        <HuntEditorFooter
-          hunt={hunt}
-          errorMessage={action.errorMessage}
-          isDirty={isDirty}
-          isUploading={isUploading}
-          onSave={saveHunt}
-          onLaunch={launchHunt}
-        />
+        hasFooter && (
+          <HuntEditorFooter
+            hunt={hunt}
+            errorMessage={action.errorMessage}
+            hasChanges={hasChanges}
+            isUploading={isUploading}
+            onSave={saveHunt}
+            onLaunch={launchHunt}
+          />
+        )
       }
     >
       {isArchived && <Notice message={getErrorCodeMessage("hunt_archived")} />}

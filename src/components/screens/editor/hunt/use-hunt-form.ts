@@ -78,7 +78,7 @@ export function useHuntForm(hunt: Hunt | undefined): HuntForm {
     if (!hunt?.taskCount) return action.setErrorMessage(getErrorCodeMessage("no_tasks"));
     await submitForm(async ({ id: huntId, endsAt }) => {
       if (Date.parse(endsAt) <= clock.getNow()) {
-        return form.setError("endsAt", { message: "The end has passed. Pick a later time." });
+        return action.setErrorMessage("The end has passed. Pick a later time.");
       }
       await launchMutation.mutateAsync(huntId);
       haptics.playSuccess();

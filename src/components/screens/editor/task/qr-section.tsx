@@ -51,9 +51,6 @@ export function QrSection({ qrPayload, taskTitle, huntTitle }: QrSectionProps): 
         onPress={() => runAction(shareImage)}
       />
       {errorMessage !== null && <FieldError message={errorMessage} />}
-      <Text variant="detail" tone="secondary" className="px-1 text-center">
-        A printed code keeps working when you edit the task.
-      </Text>
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { useForm, useWatch } from "react-hook-form";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
+import { StatusPill } from "@/components/ui/status-pill";
 import { useDiscardGuard } from "@/components/widgets/form/use-discard-guard";
 import { getQueryData } from "@/components/widgets/query/query-content";
 import { taskTypeAppearances } from "@/components/widgets/task/task-types";
@@ -51,6 +52,7 @@ function TaskEditor({ hunt, task }: { hunt: Hunt; task?: Task }): ReactElement {
     defaultValues: getTaskValues(task),
   });
   const type = useWatch({ control, name: "type" });
+  const { label: typeLabel, icon: typeIcon } = taskTypeAppearances[type];
   const { isDirty } = formState;
   const { leaveScreen } = useDiscardGuard(isDirty);
 
@@ -80,7 +82,9 @@ function TaskEditor({ hunt, task }: { hunt: Hunt; task?: Task }): ReactElement {
   return (
     <Screen
       title={task ? "Edit task" : "New task"}
-      subtitle={task && taskTypeAppearances[type].label}
+      subtitle={
+        task && <StatusPill label={typeLabel} icon={typeIcon} tone="accent" variant="plain" />
+      }
       left={backButton}
       right={
         task && (

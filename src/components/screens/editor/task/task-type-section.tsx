@@ -12,8 +12,8 @@ const TASK_TYPES: TaskType[] = ["photo", "question", "qr", "gps"];
 const typeOptions = TASK_TYPES.map((type) => ({ value: type, ...taskTypeAppearances[type] }));
 
 const typeHints: Record<TaskType, string> = {
-  photo: "Players take a photo or pick one from their gallery.",
-  question: "Players type an answer, with as many tries as they need.",
+  photo: "Players take a photo or pick one.",
+  question: "Players type an answer, with unlimited tries.",
   qr: "Players find and scan a code that you print.",
   gps: "Players check in when they reach a place.",
 };

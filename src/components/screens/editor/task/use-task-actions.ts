@@ -57,7 +57,7 @@ export function useTaskActions(huntId: string): TaskActions {
     const scoreEffect =
       playerCount === 0
         ? "Nobody has completed it, so no scores change."
-        : `${formatCount(playerCount, "player")} will lose its points.`;
+        : `${formatCount(playerCount, "player")} will lose this task’s points.`;
     const keepsPhotos = task.type === "photo" && playerCount > 0;
     const isConfirmed = await confirm({
       title: "Delete this task?",
