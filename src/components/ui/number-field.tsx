@@ -1,6 +1,7 @@
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
-import type { ReactElement } from "react";
+import type { ReactElement, Ref } from "react";
+import type { TextInput } from "react-native";
 
 import type { FieldProps } from "./field";
 import { IconButton } from "./icon-button";
@@ -16,6 +17,7 @@ interface NumberFieldProps extends FieldProps {
   step?: number;
   placeholder?: string;
   isDisabled?: boolean;
+  ref?: Ref<TextInput>;
 }
 
 /** An integer field with stepper buttons, which keep the value between `min` and `max`. */

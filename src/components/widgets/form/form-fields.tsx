@@ -9,7 +9,7 @@ import {
 import { NumberField } from "@/components/ui/number-field";
 import { TextField, type TextFieldProps } from "@/components/ui/text-field";
 
-type BoundProps = "value" | "onChangeText" | "onBlur" | "error";
+type BoundProps = "value" | "onChangeText" | "onBlur" | "error" | "ref";
 
 interface Binding<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -20,7 +20,7 @@ export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
   ...props
-}: Binding<Values, Output> & Omit<TextFieldProps, BoundProps | "ref">): ReactElement {
+}: Binding<Values, Output> & Omit<TextFieldProps, BoundProps>): ReactElement {
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;
   return (
@@ -42,12 +42,14 @@ export function FormNumberField<Values extends FieldValues, Output>({
   ...props
 }: Binding<Values, Output> & Omit<ComponentProps<typeof NumberField>, BoundProps>): ReactElement {
   const { field, fieldState } = useController({ control, name });
+  const { ref, value, onChange, onBlur } = field;
   return (
     <NumberField
       {...props}
-      value={field.value}
-      onChangeText={field.onChange}
-      onBlur={field.onBlur}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
       error={fieldState.error?.message}
     />
   );
