@@ -15,7 +15,7 @@ export function describeNotification(values: TextValues): NotificationText {
   const { huntTitle, senderName, text } = values;
   switch (values.kind) {
     case "hunt_started":
-      return { title: "The hunt is on", body: `${huntTitle} has started. Good luck!` };
+      return { title: "The hunt is on", body: `${huntTitle} has started.` };
     case "hunt_ending":
       return {
         title: "Ending soon",
@@ -26,7 +26,7 @@ export function describeNotification(values: TextValues): NotificationText {
     case "photo_commented":
       return { title: `${senderName} commented on your photo`, body: `“${text}”` };
     case "content_reported":
-      return { title: "New report", body: `A photo or comment in ${huntTitle} needs your review.` };
+      return { title: "New report", body: `Review a photo or comment in ${huntTitle}.` };
     case "winners_outdated":
       return { title: "Check the winners", body: `Late results may change who wins ${huntTitle}.` };
   }

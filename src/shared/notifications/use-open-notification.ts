@@ -11,10 +11,12 @@ export function useOpenNotification(): (target: NotificationTarget) => void {
   const { mutate: markRead } = useMarkRead();
 
   return useCallback(
-    ({ notificationId, kind, huntId }) => {
+    ({ notificationId, kind, huntId, photoId }) => {
       if (notificationId) markRead(notificationId);
 
       if (!huntId) navigation.navigate("Inbox");
+      else if (photoId) navigation.navigate("PhotoDetail", { huntId, photoId });
+      else if (kind === "content_reported") navigation.navigate("Reports", { huntId });
       else if (kind === "winners_outdated") navigation.navigate("HuntEditor", { huntId });
       else {
         const screen = kind === "reward_earned" ? "Rewards" : "Tasks";

@@ -33,7 +33,10 @@ export function NotificationHost(): ReactElement {
   const openNotification = useOpenNotification();
 
   function showBanner({ title, body, kind, target }: Banner): void {
-    if (navigation.getState()?.routes.at(-1)?.name === "Inbox") return;
+    const routeName = navigation.getState()?.routes.at(-1)?.name;
+    const isAlreadyOnScreen =
+      routeName === "Inbox" || (routeName === "TaskResult" && kind === "reward_earned");
+    if (isAlreadyOnScreen) return;
     const appearance = kind ? notificationAppearances[kind] : { icon: Bell };
     showToast({ ...appearance, title, message: body, onPress: () => openNotification(target) });
   }

@@ -41,11 +41,13 @@ export function NotificationRow({
         <Text variant="detail" tone="secondary" numberOfLines={3}>
           {body}
         </Text>
-        <Text variant="caption" tone={isRead ? "secondary" : "accent"} className="pt-1">
-          {time}
-        </Text>
+        <View className="flex-row items-center gap-1.5 pt-1">
+          {!isRead && <View className="size-2 rounded-full bg-accentText" />}
+          <Text variant="caption" tone={isRead ? "secondary" : "accent"}>
+            {time}
+          </Text>
+        </View>
       </View>
-      <View className={mergeClasses("mr-1 mt-1.5 size-2.5 rounded-full", !isRead && "bg-accent")} />
     </Card>
   );
 }
