@@ -33,8 +33,6 @@ export interface PlayContext {
 export interface ProgressSummary {
   totalCount: number;
   doneCount: number;
-  waitingCount: number;
-  refusedCount: number;
   /** What the waiting tasks add to the score if the server accepts them. */
   pendingPoints: number;
 }
@@ -79,8 +77,6 @@ export function summarizeProgress(items: TaskWithState[]): ProgressSummary {
   return {
     totalCount: items.length,
     doneCount: getItems("done").length,
-    waitingCount: waitingItems.length,
-    refusedCount: getItems("refused").length,
     pendingPoints: waitingItems.reduce((sum, { task }) => sum + task.points, 0),
   };
 }

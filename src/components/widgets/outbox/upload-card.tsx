@@ -34,7 +34,7 @@ export function UploadCard({ entry }: { entry: OutboxEntry }): ReactElement {
     const isConfirmed = await confirm({
       title: "Discard this upload?",
       message: "It will be deleted from this phone and won’t be sent.",
-      confirmLabel: "Discard",
+      confirmLabel: "Discard upload",
       cancelLabel: "Keep it",
       isDestructive: true,
     });

@@ -47,6 +47,7 @@ export function GpsTask({ hunt, task, state, submission }: TaskInputProps): Reac
   return (
     <TaskPanel
       task={task}
+      isMediaEssential={maps.isAvailable && hasPosition && !isImprecise}
       media={<TaskMap ref={mapRef} hunt={hunt} task={task} userPosition={position} />}
       headerRight={
         maps.isAvailable && (

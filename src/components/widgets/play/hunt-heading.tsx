@@ -14,6 +14,7 @@ import { useNow } from "@/shared/hooks/use-now";
 
 /** About two lines. A longer description starts collapsed. */
 const SHORT_DESCRIPTION_LENGTH = 100;
+const LONG_TITLE_LENGTH = 40;
 
 interface HuntHeadingProps {
   hunt: Hunt;
@@ -26,7 +27,7 @@ export function HuntHeading({ hunt, team }: HuntHeadingProps): ReactElement {
     <View className="flex-row items-center gap-3.5 pb-2 pt-7">
       <HuntLogo hunt={hunt} size={60} />
       <View className="flex-1 gap-0.5">
-        <Text role="heading" variant="heading">
+        <Text role="heading" variant={hunt.title.length > LONG_TITLE_LENGTH ? "label" : "heading"}>
           {hunt.title}
         </Text>
         {team ? <TeamLink huntId={hunt.id} team={team} /> : <TimeWindow hunt={hunt} />}

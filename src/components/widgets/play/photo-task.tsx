@@ -46,6 +46,7 @@ export function PhotoTask({ hunt, task, state, submission }: TaskInputProps): Re
   }, [task.id, loadPhoto]);
 
   async function openCamera(): Promise<void> {
+    submission.clearError();
     const { status } = await cameraAccess.requestPermission();
     setIsCameraOpen(status === "granted");
   }

@@ -98,6 +98,7 @@ function QrScannerPanel({
   return (
     <TaskPanel
       task={task}
+      isMediaEssential
       media={
         <View className="flex-1 bg-black">
           {isFocused && (
@@ -123,6 +124,8 @@ function QrScannerPanel({
         />
       }
       footer={
+        <>
+        <AttemptNotice state={state} errorMessage={submission.errorMessage} />
         <Button
           label="Type the code"
           icon={Keyboard}
@@ -130,10 +133,9 @@ function QrScannerPanel({
           isLoading={submission.isSubmitting}
           onPress={onTypeCode}
         />
+        </>
       }
-    >
-      <AttemptNotice state={state} errorMessage={submission.errorMessage} />
-    </TaskPanel>
+    />
   );
 }
 

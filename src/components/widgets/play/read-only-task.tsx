@@ -13,6 +13,7 @@ import type { Hunt, Task } from "@/shared/api/types";
 import { formatCount } from "@/shared/domain/format-number";
 import { formatDateTime } from "@/shared/domain/format-time";
 import type { TaskState, TaskWithState } from "@/shared/domain/task-state";
+import { useOpenHuntTab } from "@/shared/hooks/use-open-hunt-tab";
 
 import { AttemptNotice } from "./attempt-notice";
 import { TaskArtwork } from "./task-artwork";
@@ -25,7 +26,7 @@ const statusIllustrations: Record<TaskState["status"], IllustrationName> = {
   locked: "lock",
   closed: "flag",
   waiting: "satellite",
-  done: "medal",
+  done: "partyPopper",
 };
 
 interface ReadOnlyTaskProps extends TaskWithState {
@@ -36,7 +37,8 @@ interface ReadOnlyTaskProps extends TaskWithState {
 /** A task that takes no submission: done, waiting, locked, ended, or viewed by an organizer. */
 export function ReadOnlyTask({ hunt, task, state, nextTask }: ReadOnlyTaskProps): ReactElement {
   const navigation = useNavigation();
-  // The question and the target stay hidden until the start, so that nobody gets a head start.
+  const openHuntTab = useOpenHuntTab(hunt.id);
+  // A locked task shows a player its instructions, but not its question or map.
   const isRevealed = state.status !== "locked" || !hunt.isParticipant;
   const media =
     task.type === "gps" && isRevealed ? (
@@ -60,7 +62,7 @@ export function ReadOnlyTask({ hunt, task, state, nextTask }: ReadOnlyTaskProps)
             }
           />
         ) : (
-          <Button label="Back to tasks" variant="secondary" onPress={() => navigation.goBack()} />
+          <Button label="Back to tasks" variant="secondary" onPress={() => openHuntTab("Tasks")} />
         )
       }
     >

@@ -14,6 +14,7 @@ const LONG_TITLE_LENGTH = 40;
 interface TaskPanelProps {
   task: Task;
   media: ReactNode;
+  isMediaEssential?: boolean;
   headerRight?: ReactNode;
   footer?: ReactNode;
   children?: ReactNode;
@@ -23,13 +24,14 @@ interface TaskPanelProps {
 export function TaskPanel({
   task,
   media,
+  isMediaEssential,
   headerRight,
   footer,
   children,
 }: TaskPanelProps): ReactElement {
   const { icon, actionLabel } = taskTypeAppearances[task.type];
   return (
-    <TaskFrame left={useBackButton()} right={headerRight} media={media} footer={footer}>
+    <TaskFrame left={useBackButton()} right={headerRight} media={media} isMediaEssential={isMediaEssential} footer={footer}>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Chip icon={icon} label={actionLabel} />
         <Text variant="label" tone="accent">
