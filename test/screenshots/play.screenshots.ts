@@ -19,7 +19,8 @@ const tasks = {
   gps: {
     type: "gps",
     title: "Find the stone lion",
-    instructions: "He has guarded the harbour steps since 1784. Stand close enough to count his teeth.",
+    instructions:
+      "He has guarded the harbour steps since 1784. Stand close enough to count his teeth.",
     points: 80,
   },
   photo: {
@@ -86,7 +87,10 @@ test("Hunt Home and Uploads", async ({ createGame, createUser, openHuntHome }) =
 
 test("Hunt Home before the start", async ({ createGame, openHuntHome }) => {
   const title = "The Great Autumn Treasure Hunt of the Lisbon Riverside Neighbourhood Association";
-  const game = await createGame({ tasks, hunt: { title, description, startsAt: getTimeInHours(2) } });
+  const game = await createGame({
+    tasks,
+    hunt: { title, description, startsAt: getTimeInHours(2) },
+  });
   const phone = await openHuntHome(game);
   await captureScreen(phone, "hunt-home-upcoming");
 

@@ -23,6 +23,11 @@ export function installOfflineMode(store: DeviceStore, apiUrl: string): void {
       this.addEventListener("close", subscribeToKey(store, "isOffline", closeIfOffline));
       closeIfOffline(store.getState().isOffline);
     }
+
+    /** A phone that has lost its network drops the message. Chromium would also log an error. */
+    override send(...parameters: Parameters<WebSocket["send"]>): void {
+      if (this.readyState !== this.CLOSING) super.send(...parameters);
+    }
   };
 
   window.addEventListener("offline", () => store.setState({ isOffline: true }));

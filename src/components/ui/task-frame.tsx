@@ -11,6 +11,8 @@ import { InverseSurface } from "./surface";
 interface TaskFrameProps extends Omit<ScreenHeaderProps, "isFrosted"> {
   /** Fills the area above the panel and continues under its rounded corners. */
   media: ReactNode;
+  /** Keeps room for a scanner or a map, however long the panel's content is. */
+  isMediaEssential?: boolean;
   children: ReactNode;
   footer?: ReactNode;
 }
@@ -18,6 +20,7 @@ interface TaskFrameProps extends Omit<ScreenHeaderProps, "isFrosted"> {
 /** Media above and a white panel below. The panel grows with its content, then scrolls. */
 export function TaskFrame({
   media,
+  isMediaEssential = false,
   children,
   footer,
   ...headerProps
@@ -26,7 +29,10 @@ export function TaskFrame({
   return (
     <View className="flex-1 bg-background">
       <KeyboardFrame>
-        <View pointerEvents="box-none" className="grow">
+        <View
+          pointerEvents="box-none"
+          className={mergeClasses("grow", isMediaEssential && "min-h-[42%]")}
+        >
           <View className="absolute inset-x-0 -bottom-10 top-0 overflow-hidden">{media}</View>
           <ScreenHeader {...headerProps} isFrosted />
         </View>

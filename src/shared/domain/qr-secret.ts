@@ -1,7 +1,8 @@
 import type { Random } from "@/shared/interfaces/random";
 
+import { QR_SECRET_LENGTH } from "./qr-payload";
+
 const CROCKFORD_ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ";
-const QR_SECRET_LENGTH = 8;
 
 /** The alphabet's length divides 256, so every character is equally likely. */
 export function createQrSecret(random: Pick<Random, "createBytes">): string {

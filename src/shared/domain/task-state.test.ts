@@ -78,9 +78,12 @@ it.each([
   ["question", "live", true],
   ["question", "ended", false],
   ["photo", "live", false],
-] as const)("canSubmitTask for a waiting %s task in the %s phase is %s", (type, phase, expected) => {
-  expect(canSubmitTask(type, waitingState, phase)).toBe(expected);
-});
+] as const)(
+  "canSubmitTask for a waiting %s task in the %s phase is %s",
+  (type, phase, expected) => {
+    expect(canSubmitTask(type, waitingState, phase)).toBe(expected);
+  },
+);
 
 it("counts only waiting tasks as pending points", () => {
   const items = [createItem("a", waitingState), createItem("b", { status: "open" })];

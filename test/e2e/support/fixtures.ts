@@ -38,12 +38,13 @@ function readOrigin(variableName: "TEST_API_URL" | "PREVIEW_URL"): string {
 
 /** Chromium logs every refused or failed API request, and the app is expected to handle those. */
 function isApiFailureLog(message: ConsoleMessage, apiUrl: string): boolean {
-  const apiHost = new URL(apiUrl).host;
+  // The app calls the API on the preview's host name, which may be localhost or 127.0.0.1.
+  const apiPortSuffix = `:${new URL(apiUrl).port}/`;
   const text = message.text();
-  if (text.startsWith("WebSocket connection to")) return text.includes(apiHost);
+  if (text.startsWith("WebSocket connection to")) return text.includes(apiPortSuffix);
   return (
     text.startsWith("Failed to load resource") &&
-    message.location().url.includes(apiHost) &&
+    message.location().url.includes(apiPortSuffix) &&
     !text.includes("status of 500")
   );
 }

@@ -1,7 +1,16 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { createCompletion, createHunt, createProgress, createTask } from "../../../../test/fixtures/entities";
-import { createTestContext, renderApp, type TestContext } from "../../../../test/support/render-app";
+import {
+  createCompletion,
+  createHunt,
+  createProgress,
+  createTask,
+} from "../../../../test/fixtures/entities";
+import {
+  createTestContext,
+  renderApp,
+  type TestContext,
+} from "../../../../test/support/render-app";
 import { serveHunt } from "../../../../test/support/serve-hunt";
 
 let context: TestContext;

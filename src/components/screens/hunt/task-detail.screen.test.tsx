@@ -5,7 +5,11 @@ import type { Task } from "@/shared/api/types";
 
 import { createCompletionResult, createTask } from "../../../../test/fixtures/entities";
 import { createErrorResponse } from "../../../../test/support/fake-server";
-import { createTestContext, renderApp, type TestContext } from "../../../../test/support/render-app";
+import {
+  createTestContext,
+  renderApp,
+  type TestContext,
+} from "../../../../test/support/render-app";
 import { serveHunt } from "../../../../test/support/serve-hunt";
 
 let context: TestContext;

@@ -4,7 +4,11 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import type { OutboxEntry } from "@/shared/outbox/outbox-entry";
 
 import { createCompletionResult } from "../../../../test/fixtures/entities";
-import { createTestContext, renderApp, type TestContext } from "../../../../test/support/render-app";
+import {
+  createTestContext,
+  renderApp,
+  type TestContext,
+} from "../../../../test/support/render-app";
 import { serveHunt } from "../../../../test/support/serve-hunt";
 
 let context: TestContext;

@@ -125,14 +125,14 @@ function QrScannerPanel({
       }
       footer={
         <>
-        <AttemptNotice state={state} errorMessage={submission.errorMessage} />
-        <Button
-          label="Type the code"
-          icon={Keyboard}
-          variant="secondary"
-          isLoading={submission.isSubmitting}
-          onPress={onTypeCode}
-        />
+          <AttemptNotice state={state} errorMessage={submission.errorMessage} />
+          <Button
+            label="Type the code"
+            icon={Keyboard}
+            variant="secondary"
+            isLoading={submission.isSubmitting}
+            onPress={onTypeCode}
+          />
         </>
       }
     />

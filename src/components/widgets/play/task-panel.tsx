@@ -31,7 +31,13 @@ export function TaskPanel({
 }: TaskPanelProps): ReactElement {
   const { icon, actionLabel } = taskTypeAppearances[task.type];
   return (
-    <TaskFrame left={useBackButton()} right={headerRight} media={media} isMediaEssential={isMediaEssential} footer={footer}>
+    <TaskFrame
+      left={useBackButton()}
+      right={headerRight}
+      media={media}
+      isMediaEssential={isMediaEssential}
+      footer={footer}
+    >
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Chip icon={icon} label={actionLabel} />
         <Text variant="label" tone="accent">
