@@ -8,6 +8,8 @@ CREATE TABLE hunts (
   description text NOT NULL CHECK (char_length(description) <= 1000),
   starts_at timestamptz(3) NOT NULL,
   ends_at timestamptz(3) NOT NULL,
+  -- The former end, while an organizer has moved the end of the launched hunt before it.
+  planned_ends_at timestamptz(3),
   logo_key uuid REFERENCES media,
   background_key uuid REFERENCES media,
   join_code text UNIQUE CHECK (join_code ~ '^[0-9A-HJKMNP-TV-Z]{6}$'),

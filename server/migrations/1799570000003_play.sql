@@ -47,6 +47,13 @@ CREATE TABLE completions (
   -- The competitor's version at which this row last changed; live updates read the newer rows.
   competitor_version integer NOT NULL,
   client_id uuid NOT NULL,
+  status text NOT NULL DEFAULT 'accepted' CHECK (status IN ('accepted', 'rejected', 'held')),
+  source text NOT NULL DEFAULT 'player'
+    CHECK (source IN ('player', 'organizer', 'answer_correction')),
+  flags text[] NOT NULL DEFAULT '{}',
+  rejection_reason text,
+  reviewed_at timestamptz(3),
+  adjustment integer NOT NULL DEFAULT 0,
   points_awarded integer NOT NULL CHECK (points_awarded >= 0),
   -- Set only on the completion that carries the task's points: the competitor's earliest
   -- completed_at for the task.
@@ -56,29 +63,36 @@ CREATE TABLE completions (
   lat double precision,
   lng double precision,
   accuracy_m double precision,
-  is_location_mocked boolean NOT NULL DEFAULT false,
   completed_at timestamptz(3) NOT NULL,
   received_at timestamptz(3) NOT NULL,
   FOREIGN KEY (task_id, hunt_id) REFERENCES tasks (id, hunt_id) ON DELETE CASCADE,
   UNIQUE (participant_id, client_id),
-  UNIQUE (task_id, participant_id),
   CHECK (completed_at <= received_at)
 );
+CREATE UNIQUE INDEX ON completions (task_id, participant_id) WHERE status = 'accepted';
 CREATE INDEX ON completions (competitor_id, task_id);
+CREATE INDEX ON completions (task_id, sequence_number);
+CREATE INDEX ON completions (hunt_id, sequence_number);
+CREATE INDEX ON completions (hunt_id, sequence_number) WHERE flags <> '{}';
+CREATE INDEX ON completions (hunt_id, sequence_number) WHERE flags <> '{}' AND reviewed_at IS NULL;
+CREATE INDEX ON completions (hunt_id, sequence_number) WHERE status = 'rejected';
 CREATE INDEX ON completions (photo_id) WHERE photo_id IS NOT NULL;
 
 -- Wrong answers, kept so that a corrected question can credit them.
 CREATE TABLE answer_attempts (
   participant_id uuid NOT NULL REFERENCES participants ON DELETE CASCADE,
   client_id uuid NOT NULL,
-  task_id uuid NOT NULL REFERENCES tasks ON DELETE CASCADE,
+  hunt_id uuid NOT NULL,
+  task_id uuid NOT NULL,
   answer text NOT NULL,
   normalized_answer text NOT NULL,
   attempted_at timestamptz(3) NOT NULL,
   received_at timestamptz(3) NOT NULL,
-  PRIMARY KEY (participant_id, client_id)
+  PRIMARY KEY (participant_id, client_id),
+  FOREIGN KEY (task_id, hunt_id) REFERENCES tasks (id, hunt_id) ON DELETE CASCADE
 );
 CREATE INDEX ON answer_attempts (task_id);
+CREATE INDEX ON answer_attempts (hunt_id, received_at);
 
 -- Every use of a media key. It decides who may read a file, and which files are unused.
 CREATE VIEW media_references (key, kind, hunt_id, is_hidden) AS

@@ -1,6 +1,7 @@
 import { type Logger, pino } from "pino";
 
 import type { Config } from "./config.js";
+import { createCompletionBatches } from "./repositories/completion-batches.js";
 import { createDatabase } from "./repositories/database.js";
 import { JobQueue } from "./repositories/job-queue.js";
 import { SignalBus } from "./repositories/signal-bus.js";
@@ -23,6 +24,7 @@ export function createContext(
   });
   return {
     clock,
+    completionBatches: createCompletionBatches(database),
     database,
     jobs: new JobQueue(database, (error) => logger.error({ err: error }, "The job queue failed")),
     logger,

@@ -38,6 +38,7 @@ export const ERROR_STATUSES = {
   qr_mismatch: 422,
   location_out_of_range: 422,
   completion_deadline_exceeded: 409,
+  task_already_completed: 409,
 
   file_too_large: 413,
   invalid_image: 422,

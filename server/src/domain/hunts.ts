@@ -14,6 +14,8 @@ export interface HuntSchedule {
   status: (typeof HUNT_STATUSES)[number];
   startsAt: Date;
   endsAt: Date;
+  /** The former end, while an organizer has moved the end of the launched hunt before it. */
+  plannedEndsAt: Date | null;
 }
 
 export interface Hunt extends HuntSchedule {
@@ -94,10 +96,22 @@ interface CompletionTimes {
   joinedAt: Date;
 }
 
-/** Returns the `completedAt` to store, or throws if the hunt was not playable at that time. */
+/** Returns `plannedEndsAt` for a hunt whose end changes from that of `previousHunt` to `endsAt`. */
+export function getPlannedEnd(previousHunt: HuntSchedule, endsAt: Date): Date | null {
+  const latestEnd = previousHunt.plannedEndsAt ?? previousHunt.endsAt;
+  return previousHunt.status !== "draft" && endsAt < latestEnd ? latestEnd : null;
+}
+
+/**
+ * Returns the `completedAt` to store, or throws if the hunt was not playable at that time. A time
+ * between an early end and the planned one is returned, since that phone may not have known.
+ */
 export function resolveCompletedAt(hunt: HuntSchedule, times: CompletionTimes): Date {
   const completedAt = getEarlierTime(times.completedAt, times.receivedAt);
-  assertOpen(hunt, completedAt);
+  assertLaunched(hunt);
+  if (hunt.plannedEndsAt === null || completedAt >= hunt.plannedEndsAt) {
+    assertNotEnded(hunt, completedAt);
+  }
   if (completedAt < hunt.startsAt) {
     throw new DomainError("hunt_not_started", `The hunt starts at ${hunt.startsAt.toISOString()}`);
   }

@@ -9,6 +9,7 @@ export const NOTIFICATION_KINDS = [
   "photo_commented",
   "content_reported",
   "winners_outdated",
+  "completion_rejected",
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 

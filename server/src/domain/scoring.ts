@@ -1,3 +1,4 @@
+import type { CompletionStatus } from "./completions.js";
 import { getEarlierTime, getLaterTime } from "./durations.js";
 
 export interface CompletionScore {
@@ -12,34 +13,47 @@ export interface CompetitorTotals {
   reachedAt: Date | null;
 }
 
-/** Scores one completion. `scoredAt` is null for a teammate's repeat, which carries no points. */
-export function scoreCompletion(taskPoints: number, scoredAt: Date | null): CompletionScore {
-  return { pointsAwarded: scoredAt === null ? 0 : taskPoints, scoredAt };
+export interface ScoreParts {
+  status: CompletionStatus;
+  /** The task's points for this competitor. */
+  taskPoints: number;
+  /** The organizer's bonus or penalty. */
+  adjustment: number;
+}
+
+/** Scores one completion. `scoredAt` is null for a teammate's repeat, which has no task points. */
+export function scoreCompletion(parts: ScoreParts, scoredAt: Date | null): CompletionScore {
+  if (parts.status !== "accepted") return { pointsAwarded: 0, scoredAt: null };
+  const taskPoints = scoredAt === null ? 0 : parts.taskPoints;
+  return { pointsAwarded: Math.max(0, taskPoints + parts.adjustment), scoredAt };
 }
 
 /**
- * Scores one competitor's completions of one task, given in the order received. The first carries
- * the points, and the earliest `completedAt` of all of them is the task's tie-break time.
+ * Scores one competitor's completions of one task, given in the order received. The first accepted
+ * one carries the points, and the earliest accepted `completedAt` is the task's tie-break time.
  */
-export function scoreCompletions<Completion extends { taskPoints: number; completedAt: Date }>(
+export function scoreCompletions<Completion extends ScoreParts & { completedAt: Date }>(
   completions: Completion[],
 ): (Completion & CompletionScore)[] {
-  const earliestTime = completions.map(({ completedAt }) => completedAt).reduce(getEarlierTime);
-  return completions.map((completion, index) => ({
-    ...completion,
-    ...scoreCompletion(completion.taskPoints, index === 0 ? earliestTime : null),
-  }));
+  const accepted = completions.filter(({ status }) => status === "accepted");
+  return completions.map((completion) => {
+    const scoredAt =
+      completion === accepted[0]
+        ? accepted.map(({ completedAt }) => completedAt).reduce(getEarlierTime)
+        : null;
+    return { ...completion, ...scoreCompletion(completion, scoredAt) };
+  });
 }
 
-/** Returns `totals` with one more completion counted. */
+/** Returns `totals` with a new completion, which has no adjustment yet, counted. */
 export function addToTotals(
-  totals: CompetitorTotals,
+  { score, taskCount, reachedAt }: CompetitorTotals,
   { pointsAwarded, scoredAt }: CompletionScore,
 ): CompetitorTotals {
-  if (scoredAt === null) return totals;
+  if (scoredAt === null) return { score, taskCount, reachedAt };
   return {
-    score: totals.score + pointsAwarded,
-    taskCount: totals.taskCount + 1,
-    reachedAt: getLaterTime(totals.reachedAt ?? scoredAt, scoredAt),
+    score: score + pointsAwarded,
+    taskCount: taskCount + 1,
+    reachedAt: pointsAwarded > 0 ? getLaterTime(reachedAt ?? scoredAt, scoredAt) : reachedAt,
   };
 }

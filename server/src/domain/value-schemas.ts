@@ -30,3 +30,6 @@ export const Count = Type.Integer({ minimum: 0, maximum: 2 ** 31 - 1 });
 
 /** The sort key of lists ordered by a time and an id. */
 export const TimeAndIdKey = Type.Tuple([TimeText, Id]);
+
+/** The sort key of lists ordered by a `bigint` identity column, which pg returns as text. */
+export const SequenceKey = Type.Tuple([Type.String({ pattern: "^\\d{1,18}$" })]);

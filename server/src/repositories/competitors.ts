@@ -52,7 +52,7 @@ export function updateCompetitorTotals(
   return transaction.queryRows(sql`
     UPDATE competitors SET (score, task_count, reached_at) = (
       SELECT coalesce(sum(points_awarded), 0), count(scored_at),
-        max(scored_at) FILTER (WHERE points_awarded > 0)
+        max(coalesce(scored_at, completed_at)) FILTER (WHERE points_awarded > 0)
       FROM completions WHERE competitor_id = competitors.id
     )
     WHERE id = ANY (${competitorIds})

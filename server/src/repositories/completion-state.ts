@@ -7,72 +7,72 @@ import type { Task } from "../domain/tasks.js";
 import type { Queryable } from "./database.js";
 import { TASK_COLUMNS } from "./tasks.js";
 
-/** Everything that decides one participant's submission for one task, from one snapshot. */
-export interface CompletionState {
-  task: Task;
-  hunt: HuntSchedule;
-  participant: { id: string; joinedAt: Date; hasCompletions: boolean };
-  competitor: CompetitorTotals & { id: string; version: number };
-  /** The participant's completion with this `clientId`, or else of this task. */
+export interface SubmissionKey {
+  taskId: string;
+  userId: string;
+  clientId: string;
+}
+
+/**
+ * Everything that decides one participant's submission for one task, from one snapshot: the task,
+ * its hunt's schedule, the competitor's totals, and the fields below.
+ */
+export interface CompletionState extends Task, HuntSchedule, CompetitorTotals {
+  participantId: string;
+  joinedAt: Date;
+  hasCompletions: boolean;
+  competitorId: string;
+  version: number;
+  /** The participant's completion with this `clientId`, or else their accepted one of this task. */
   existingCompletionId: string | null;
   /** When a teammate scored the task, if one has. */
   teamScoredAt: Date | null;
   thresholds: Threshold[];
 }
 
-type StateRow = Task &
-  HuntSchedule &
-  CompetitorTotals &
-  Pick<CompletionState, "existingCompletionId" | "teamScoredAt" | "thresholds"> & {
-    participantId: string;
-    joinedAt: Date;
-    hasCompletions: boolean;
-    competitorId: string;
-    version: number;
-  };
-
-/** Returns undefined unless the task exists and the user is an active participant of its hunt. */
-export async function findCompletionState(
+/** A state is undefined unless its task exists and its user is an active participant of the hunt. */
+export async function findCompletionStates(
   database: Queryable,
-  { taskId, userId, clientId }: { taskId: string; userId: string; clientId: string },
-): Promise<CompletionState | undefined> {
-  const row = await database.queryOptional<StateRow>(sql`
-    SELECT ${TASK_COLUMNS}, hunts.status, hunts.starts_at, hunts.ends_at,
+  keys: readonly SubmissionKey[],
+): Promise<(CompletionState | undefined)[]> {
+  const rows = await database.queryRows<CompletionState & { keyIndex: number }>(sql`
+    SELECT key.ordinal::int - 1 AS key_index, ${TASK_COLUMNS},
+      hunts.status, hunts.starts_at, hunts.ends_at, hunts.planned_ends_at,
       participants.id AS participant_id, participants.joined_at, participants.competitor_id,
       competitors.score, competitors.task_count, competitors.reached_at, competitors.version,
-      EXISTS (SELECT FROM completions WHERE participant_id = participants.id) AS has_completions,
+      EXISTS (
+        SELECT FROM completions WHERE participant_id = participants.id AND status <> 'held'
+      ) AS has_completions,
       coalesce(
-        (SELECT id FROM completions WHERE participant_id = participants.id AND client_id = ${clientId}),
-        (SELECT id FROM completions WHERE participant_id = participants.id AND task_id = tasks.id)
+        (
+          SELECT id FROM completions
+          WHERE participant_id = participants.id AND client_id = key.client_id
+        ),
+        (
+          SELECT id FROM completions
+          WHERE task_id = tasks.id AND participant_id = participants.id AND status = 'accepted'
+        )
       ) AS existing_completion_id,
       (
         SELECT max(scored_at) FROM completions
         WHERE competitor_id = competitors.id AND task_id = tasks.id
       ) AS team_scored_at,
       (
-        SELECT coalesce(json_agg(json_build_object('id', id, 'thresholdPoints', threshold_points)), '[]')
+        SELECT coalesce(
+          json_agg(json_build_object('id', id, 'thresholdPoints', threshold_points)), '[]'
+        )
         FROM rewards WHERE hunt_id = hunts.id AND threshold_points IS NOT NULL
       ) AS thresholds
-    FROM tasks
+    FROM unnest(
+      ${keys.map(({ taskId }) => taskId)}::uuid[],
+      ${keys.map(({ userId }) => userId)}::uuid[],
+      ${keys.map(({ clientId }) => clientId)}::uuid[]
+    ) WITH ORDINALITY AS key (task_id, user_id, client_id, ordinal)
+    JOIN tasks ON tasks.id = key.task_id
     JOIN hunts ON hunts.id = tasks.hunt_id
-    JOIN participants ON participants.hunt_id = hunts.id
+    JOIN participants ON participants.hunt_id = hunts.id AND participants.user_id = key.user_id
     JOIN competitors ON competitors.id = participants.competitor_id
-    WHERE tasks.id = ${taskId} AND participants.user_id = ${userId}
-      AND participants.status = 'active'`);
-  return row && toCompletionState(row);
-}
-
-function toCompletionState(row: StateRow): CompletionState {
-  const { status, startsAt, endsAt, participantId, joinedAt, hasCompletions, ...rest } = row;
-  const { competitorId, version, score, taskCount, reachedAt, ...remainder } = rest;
-  const { existingCompletionId, teamScoredAt, thresholds, ...task } = remainder;
-  return {
-    task,
-    hunt: { status, startsAt, endsAt },
-    participant: { id: participantId, joinedAt, hasCompletions },
-    competitor: { id: competitorId, version, score, taskCount, reachedAt },
-    existingCompletionId,
-    teamScoredAt,
-    thresholds,
-  };
+    WHERE participants.status = 'active'`);
+  const states = new Map(rows.map((row) => [row.keyIndex, row]));
+  return keys.map((_key, index) => states.get(index));
 }

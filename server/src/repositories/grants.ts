@@ -8,6 +8,8 @@ import { GRANT_NOTIFICATION_INSERT } from "./notifications.js";
 export interface Award {
   rewardId: string;
   competitorId: string;
+  /** Restricts the award to one member. */
+  participantId?: string;
 }
 
 /** Yields a row for each award and each member of its competitor. */
@@ -15,9 +17,11 @@ function joinAwardMembers(awards: Award[]): Sql {
   return sql`
     unnest(
       ${awards.map(({ rewardId }) => rewardId)}::uuid[],
-      ${awards.map(({ competitorId }) => competitorId)}::uuid[]
-    ) AS award (reward_id, competitor_id)
-    JOIN participants USING (competitor_id)`;
+      ${awards.map(({ competitorId }) => competitorId)}::uuid[],
+      ${awards.map(({ participantId }) => participantId ?? null)}::uuid[]
+    ) AS award (reward_id, competitor_id, member_id)
+    JOIN participants ON participants.competitor_id = award.competitor_id
+      AND participants.id = coalesce(award.member_id, participants.id)`;
 }
 
 /** Inserts the missing grants, each with its notification. */

@@ -6,22 +6,18 @@ import type { Queryable, Transaction } from "./database.js";
 const HUNT_COLUMNS = sql`
   hunts.id, hunts.owner_id, hunts.title, hunts.description, hunts.starts_at, hunts.ends_at,
   hunts.logo_key, hunts.background_key, hunts.join_code, hunts.status, hunts.team_mode,
-  hunts.participant_count, hunts.winners_status, hunts.created_at`;
+  hunts.participant_count, hunts.winners_status, hunts.planned_ends_at, hunts.created_at`;
 
 const SUMMARY_COLUMNS = sql`
   ${HUNT_COLUMNS},
   (SELECT count(*)::int FROM tasks WHERE hunt_id = hunts.id) AS task_count,
   (SELECT coalesce(sum(points), 0)::int FROM tasks WHERE hunt_id = hunts.id) AS total_points,
   (SELECT count(*)::int FROM rewards WHERE hunt_id = hunts.id) AS reward_count,
-  EXISTS (
-    SELECT FROM tasks
-    CROSS JOIN LATERAL (SELECT FROM completions WHERE task_id = tasks.id LIMIT 1) AS completion
-    WHERE tasks.hunt_id = hunts.id
-  ) AS has_completions`;
+  (SELECT max(sequence_number) FROM completions WHERE hunt_id = hunts.id) IS NOT NULL AS has_completions`;
 
 export type NewHunt = Omit<
   Hunt,
-  "id" | "joinCode" | "status" | "participantCount" | "winnersStatus"
+  "id" | "joinCode" | "status" | "participantCount" | "winnersStatus" | "plannedEndsAt"
 >;
 
 export function insertHunt(database: Queryable, hunt: NewHunt): Promise<Hunt> {
@@ -71,7 +67,8 @@ export async function updateHunt(transaction: Transaction, hunt: Hunt): Promise<
       owner_id = ${hunt.ownerId}, title = ${hunt.title}, description = ${hunt.description},
       starts_at = ${hunt.startsAt}, ends_at = ${hunt.endsAt}, logo_key = ${hunt.logoKey},
       background_key = ${hunt.backgroundKey}, join_code = ${hunt.joinCode},
-      status = ${hunt.status}, team_mode = ${hunt.teamMode}
+      status = ${hunt.status}, team_mode = ${hunt.teamMode},
+      planned_ends_at = ${hunt.plannedEndsAt}
     WHERE id = ${hunt.id}`);
 }
 

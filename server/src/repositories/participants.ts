@@ -3,6 +3,11 @@ import sql from "sql-template-tag";
 import type { Participant } from "../domain/participants.js";
 import type { Queryable, Transaction } from "./database.js";
 
+const SELECT_PARTICIPANTS = sql`
+  SELECT participants.id, participants.hunt_id, user_id, competitor_id, team_name, score, status,
+    participants.joined_at
+  FROM participants JOIN competitors ON competitors.id = competitor_id`;
+
 /** Finds a user's participant row in a hunt, whatever its status. */
 export function findParticipant(
   database: Queryable,
@@ -10,10 +15,17 @@ export function findParticipant(
   userId: string,
 ): Promise<Participant | undefined> {
   return database.queryOptional(sql`
-    SELECT participants.id, participants.hunt_id, user_id, competitor_id, team_name, score, status,
-      participants.joined_at
-    FROM participants JOIN competitors ON competitors.id = competitor_id
-    WHERE participants.hunt_id = ${huntId} AND user_id = ${userId}`);
+    ${SELECT_PARTICIPANTS} WHERE participants.hunt_id = ${huntId} AND user_id = ${userId}`);
+}
+
+export function findParticipantById(
+  database: Queryable,
+  huntId: string,
+  participantId: string,
+): Promise<Participant | undefined> {
+  return database.queryOptional(sql`
+    ${SELECT_PARTICIPANTS}
+    WHERE participants.hunt_id = ${huntId} AND participants.id = ${participantId}`);
 }
 
 export async function insertParticipant(

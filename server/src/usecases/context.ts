@@ -1,6 +1,7 @@
 import type { Logger } from "pino";
 
 import type { OperatorLinks } from "../domain/operator-links.js";
+import type { CompletionBatches } from "../repositories/completion-batches.js";
 import type { Database } from "../repositories/database.js";
 import type { JobQueue } from "../repositories/job-queue.js";
 import type { SignalBus } from "../repositories/signal-bus.js";
@@ -14,6 +15,7 @@ export interface Clock {
 /** The services that use cases run on. */
 export interface Context {
   clock: Clock;
+  completionBatches: CompletionBatches;
   database: Database;
   jobs: JobQueue;
   logger: Logger;

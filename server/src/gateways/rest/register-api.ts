@@ -13,6 +13,7 @@ import { addOperatorLinkRoutes } from "./routes/operator-links.js";
 import { addParticipantRoutes } from "./routes/participants.js";
 import { addPhotoRoutes } from "./routes/photos.js";
 import { addReportRoutes } from "./routes/reports.js";
+import { addReviewRoutes } from "./routes/review.js";
 import { addRewardRoutes } from "./routes/rewards.js";
 import { addScoreRoutes } from "./routes/scores.js";
 import { addSessionRoutes } from "./routes/sessions.js";
@@ -35,6 +36,7 @@ export function registerApi(api: Api, context: Context): void {
   addParticipantRoutes(api, context);
   addPhotoRoutes(api, context);
   addReportRoutes(api, context);
+  addReviewRoutes(api, context);
   addRewardRoutes(api, context);
   addScoreRoutes(api, context);
   addSessionRoutes(api, context);

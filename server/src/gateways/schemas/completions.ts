@@ -1,12 +1,13 @@
 import { Type } from "typebox";
 
+import { COMPLETION_STATUSES } from "../../domain/completions.js";
 import {
   createOptionalText,
   createRequiredText,
   Id,
   TimeText,
 } from "../../domain/value-schemas.js";
-import { ClientId, createBody, makeNullable, Time } from "./common.js";
+import { ClientId, createBody, createEnum, makeNullable, Time } from "./common.js";
 import { Team, TypedCode } from "./participants.js";
 import { Answer, Latitude, Longitude } from "./tasks.js";
 
@@ -30,6 +31,8 @@ export const Completion = Type.Object(
     taskId: Id,
     participantId: Id,
     clientId: ClientId,
+    status: createEnum("CompletionStatus", COMPLETION_STATUSES),
+    rejectionReason: makeNullable(Type.String()),
     pointsAwarded: Type.Integer(),
     photoId: makeNullable(Id),
     completedAt: Time,
@@ -46,7 +49,7 @@ export const ProgressCompletion = Type.Object(
   {
     ...Completion.properties,
     displayName: Type.String(),
-    isScoring: Type.Boolean({ description: "False for a repeat of a teammate's completion." }),
+    isScoring: Type.Boolean({ description: "False if it is rejected or repeats a teammate's." }),
   },
   { title: "ProgressCompletion" },
 );

@@ -1,46 +1,71 @@
 import { randomUUID } from "node:crypto";
 
+import { getCompletionFlags } from "../../domain/completions.js";
 import type { Evidence } from "../../domain/evidence.js";
 import { getRewardIdsBetween } from "../../domain/rewards.js";
 import { addToTotals, scoreCompletion } from "../../domain/scoring.js";
 import type { CompletionState } from "../../repositories/completion-state.js";
-import type { CompletionWrite } from "../../repositories/completions.js";
+import type { CompletionWrite } from "../../repositories/completion-writes.js";
 
-/** A request that has passed the time and evidence checks. */
-export interface ValidSubmission {
+/** A request that has passed the time checks. */
+export interface Submission {
   clientId: string;
   completedAt: Date;
   receivedAt: Date;
   evidence: Evidence;
 }
 
-/** Returns the completion, totals and grants that `submission` adds to `state`. */
+export function isLate(state: CompletionState, { receivedAt }: Submission): boolean {
+  return receivedAt >= state.endsAt;
+}
+
+export function isHeld(state: CompletionState, { completedAt }: Submission): boolean {
+  return completedAt >= state.endsAt;
+}
+
+/** Returns whether the submission is earlier than the teammate's completion that scored. */
+export function movesTieBreak(
+  { teamScoredAt }: CompletionState,
+  { completedAt }: Submission,
+): boolean {
+  return teamScoredAt !== null && completedAt < teamScoredAt;
+}
+
+/** Returns the completion, totals and grants that a submission with valid `evidence` adds. */
 export function planCompletion(
-  { task, participant, competitor, thresholds, teamScoredAt }: CompletionState,
-  { clientId, completedAt, receivedAt, evidence }: ValidSubmission,
+  state: CompletionState,
+  submission: Submission,
+  { isLocationMocked, ...evidence }: Evidence,
 ): CompletionWrite {
-  const score = scoreCompletion(task.points, teamScoredAt === null ? completedAt : null);
-  const totals = addToTotals(competitor, score);
+  const { clientId, completedAt, receivedAt } = submission;
+  const status = isHeld(state, submission) ? "held" : "accepted";
+  const score = scoreCompletion(
+    { status, taskPoints: state.points, adjustment: 0 },
+    state.teamScoredAt === null ? completedAt : null,
+  );
+  const totals = addToTotals(state, score);
+  // Someone who joined after their team passed a threshold earns it with their first completion.
+  const isFirstCompletion = status === "accepted" && !state.hasCompletions;
   return {
-    completion: {
-      id: randomUUID(),
-      taskId: task.id,
-      participantId: participant.id,
-      photoId: evidence.mediaKey ? randomUUID() : null,
-      clientId,
-      completedAt,
-      receivedAt,
-      ...score,
-    },
-    evidence,
-    huntId: task.huntId,
-    competitorId: competitor.id,
-    expectedVersion: competitor.version,
-    totals,
-    competitorRewardIds: getRewardIdsBetween(thresholds, competitor.score, totals.score),
-    // Someone who joined after their team passed a threshold earns it with their first completion.
-    participantRewardIds: participant.hasCompletions
-      ? []
-      : getRewardIdsBetween(thresholds, 0, competitor.score),
+    id: randomUUID(),
+    huntId: state.huntId,
+    taskId: state.id,
+    participantId: state.participantId,
+    competitorId: state.competitorId,
+    expectedVersion: state.version,
+    clientId,
+    status,
+    rejectionReason: null,
+    flags: getCompletionFlags(state, { completedAt, receivedAt, isLocationMocked }),
+    photoId: evidence.mediaKey ? randomUUID() : null,
+    completedAt,
+    receivedAt,
+    competitorRewardIds: getRewardIdsBetween(state.thresholds, state.score, totals.score),
+    participantRewardIds: isFirstCompletion
+      ? getRewardIdsBetween(state.thresholds, 0, state.score)
+      : [],
+    ...evidence,
+    ...score,
+    ...totals,
   };
 }

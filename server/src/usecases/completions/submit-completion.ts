@@ -1,105 +1,84 @@
-import type { Completion } from "../../domain/completions.js";
 import { DomainError, requireFound } from "../../domain/errors.js";
-import { assertLaunched } from "../../domain/hunts.js";
-import { lockCompetitors } from "../../repositories/competitors.js";
-import { type CompletionState, findCompletionState } from "../../repositories/completion-state.js";
-import {
-  type CompletionWrite,
-  findCompletion,
-  insertCompletion,
-} from "../../repositories/completions.js";
-import type { Queryable, Transaction } from "../../repositories/database.js";
+import { checkEvidence, type Evidence } from "../../domain/evidence.js";
+import { resolveCompletedAt } from "../../domain/hunts.js";
+import type { CompletionState } from "../../repositories/completion-state.js";
 import type { Actor, Context } from "../context.js";
-import { assertAttachableToPhoto } from "../media/attach-media.js";
 import { publishNotifications } from "../notifications/publish-notifications.js";
-import { markWinnersOutdated, settleWinnersIfDue } from "../rewards/winners.js";
-import { recomputeScores } from "../scores/recompute-scores.js";
-import { planCompletion, type ValidSubmission } from "./plan-completion.js";
-import { type CompletionRequest, validateSubmission } from "./validate-submission.js";
+import { consumeAttempt } from "../rate-limits.js";
+import {
+  type CompletionResult,
+  findExistingResult,
+  toCompletionResult,
+} from "./completion-result.js";
+import { isLate, movesTieBreak, planCompletion, type Submission } from "./plan-completion.js";
+import { submitUnderLock } from "./submit-under-lock.js";
 
-export interface CompletionResult {
-  completion: Completion;
-  score: number;
-  /** The threshold rewards that this request earned; empty when it repeats an earlier one. */
-  earnedRewardIds: string[];
+export interface CompletionRequest extends Evidence {
+  clientId: string;
+  completedAt: Date;
 }
 
-function toResult(write: CompletionWrite): CompletionResult {
-  return {
-    completion: write.completion,
-    score: write.totals.score,
-    earnedRewardIds: [...write.participantRewardIds, ...write.competitorRewardIds],
-  };
-}
-
-async function findExistingResult(
-  database: Queryable,
-  { existingCompletionId, competitor }: CompletionState,
-): Promise<CompletionResult | undefined> {
-  if (existingCompletionId === null) return undefined;
-  const completion = requireFound(await findCompletion(database, existingCompletionId), "task");
-  return { completion, score: competitor.score, earnedRewardIds: [] };
-}
-
-function isLate({ hunt }: CompletionState, { receivedAt }: ValidSubmission): boolean {
-  return receivedAt >= hunt.endsAt;
-}
-
-/** Returns whether the submission is earlier than the teammate's completion that scored. */
-function movesTieBreak(
-  { teamScoredAt }: CompletionState,
-  { completedAt }: ValidSubmission,
-): boolean {
-  return teamScoredAt !== null && completedAt < teamScoredAt;
-}
-
-/** The usual case: one statement, which writes nothing if the state has changed since its read. */
-async function storeOptimistically(
-  database: Queryable,
+/** Checks the time of `request` and the rate of guesses. */
+async function admitRequest(
+  { clock, rateLimiters }: Context,
   state: CompletionState,
-  submission: ValidSubmission,
-): Promise<CompletionResult | undefined> {
-  const needsLock =
-    isLate(state, submission) || movesTieBreak(state, submission) || submission.evidence.mediaKey;
-  if (needsLock) return undefined;
-  const write = planCompletion(state, submission);
-  return (await insertCompletion(database, write)) ? toResult(write) : undefined;
+  request: CompletionRequest,
+): Promise<Submission> {
+  const receivedAt = clock.getTime();
+  const completedAt = resolveCompletedAt(state, {
+    completedAt: request.completedAt,
+    receivedAt,
+    joinedAt: state.joinedAt,
+  });
+  if (state.type === "question" || state.type === "qr") {
+    await consumeAttempt(rateLimiters.guessesByTask, `${state.participantId}:${state.id}`);
+  }
+  return { clientId: request.clientId, completedAt, receivedAt, evidence: request };
 }
 
-/** The general case: locks the competitor and reads the state again. */
-async function storeUnderLock(
-  transaction: Transaction,
-  actor: Actor,
-  staleState: CompletionState,
-  submission: ValidSubmission,
-): Promise<CompletionResult> {
-  const { id: taskId, huntId } = staleState.task;
-  const { clientId, receivedAt, evidence } = submission;
-  // The winners are first settled without this completion, which must not move a prize at once.
-  const endedHunt = isLate(staleState, submission)
-    ? await settleWinnersIfDue(transaction, huntId, receivedAt)
-    : undefined;
-  await lockCompetitors(transaction, huntId, [staleState.competitor.id]);
-  const state = requireFound(
-    await findCompletionState(transaction, { taskId, userId: actor.userId, clientId }),
-    "task",
-  );
-  const existingResult = await findExistingResult(transaction, state);
-  if (existingResult) return existingResult;
+/**
+ * The usual case: valid evidence, and a write that depends on nothing but `state`. Returns
+ * undefined in any other case, and if the state has changed since it was read.
+ */
+async function submitOptimistically(
+  { completionBatches }: Context,
+  state: CompletionState,
+  submission: Submission,
+): Promise<CompletionResult | undefined> {
+  if (state.type === "photo" || isLate(state, submission) || movesTieBreak(state, submission)) {
+    return undefined;
+  }
+  const verdict = checkEvidence(state, submission.evidence);
+  if (!verdict.isValid) return undefined;
+  const write = planCompletion(state, submission, verdict.evidence);
+  return (await completionBatches.writes.load(write)) ? toCompletionResult(write) : undefined;
+}
 
-  assertLaunched(state.hunt);
-  if (evidence.mediaKey) await assertAttachableToPhoto(transaction, actor, evidence.mediaKey);
-  const write = planCompletion(state, submission);
-  if (state.competitor.id !== staleState.competitor.id) {
-    throw new DomainError("service_unavailable", "The participant changed teams meanwhile; retry");
+async function submitNewCompletion(
+  context: Context,
+  actor: Actor,
+  state: CompletionState,
+  request: CompletionRequest,
+): Promise<CompletionResult> {
+  const { database, signals } = context;
+  const { huntId } = state;
+  const submission = await admitRequest(context, state, request);
+  const outcome =
+    (await submitOptimistically(context, state, submission)) ??
+    (await database.runTransaction((transaction) =>
+      submitUnderLock(transaction, actor, state, submission),
+    ));
+
+  signals.publish({ topic: "scores", huntId });
+  if (isLate(state, submission)) signals.publish({ topic: "hunt", huntId });
+  if (outcome instanceof DomainError) throw outcome;
+
+  const { photoId } = outcome.completion;
+  if (photoId !== null) signals.publish({ topic: "photo", huntId, subjectId: photoId });
+  if (isLate(state, submission) || outcome.earnedRewardIds.length > 0) {
+    void publishNotifications(context);
   }
-  await insertCompletion(transaction, write);
-  if (movesTieBreak(state, submission)) {
-    const scope = { taskIds: [taskId], competitorIds: [state.competitor.id] };
-    await recomputeScores(transaction, huntId, scope, receivedAt);
-  }
-  if (endedHunt) await markWinnersOutdated(transaction, endedHunt, receivedAt);
-  return toResult(write);
+  return outcome;
 }
 
 /** Completes a task. Repeating a `clientId` or a completed task returns the first completion. */
@@ -109,32 +88,16 @@ export async function submitCompletion(
   taskId: string,
   request: CompletionRequest,
 ): Promise<CompletionResult> {
-  const { database, signals } = context;
-  const state = requireFound(
-    await findCompletionState(database, {
-      taskId,
-      userId: actor.userId,
-      clientId: request.clientId,
-    }),
-    "task",
-  );
-  const existingResult = await findExistingResult(database, state);
-  if (existingResult) return existingResult;
-
-  const submission = await validateSubmission(context, state, request);
+  const key = { taskId, userId: actor.userId, clientId: request.clientId };
+  const state = requireFound(await context.completionBatches.states.load(key), "task");
   const result =
-    (await storeOptimistically(database, state, submission)) ??
-    (await database.runTransaction((transaction) =>
-      storeUnderLock(transaction, actor, state, submission),
-    ));
-
-  const { huntId } = state.task;
-  const { photoId } = result.completion;
-  signals.publish({ topic: "scores", huntId });
-  if (photoId !== null) signals.publish({ topic: "photo", huntId, subjectId: photoId });
-  if (isLate(state, submission)) signals.publish({ topic: "hunt", huntId });
-  if (isLate(state, submission) || result.earnedRewardIds.length > 0) {
-    void publishNotifications(context);
+    (await findExistingResult(context.database, state)) ??
+    (await submitNewCompletion(context, actor, state, request));
+  if (result.completion.status === "held") {
+    throw new DomainError(
+      "hunt_ended",
+      "The hunt had been ended early; an organizer may credit this",
+    );
   }
   return result;
 }

@@ -1,5 +1,5 @@
 import { DomainError } from "../../domain/errors.js";
-import { assertTimeWindow, type Hunt, type HuntView } from "../../domain/hunts.js";
+import { assertTimeWindow, getPlannedEnd, type Hunt, type HuntView } from "../../domain/hunts.js";
 import type { Transaction } from "../../repositories/database.js";
 import { insertHunt, updateHunt } from "../../repositories/hunts.js";
 import { insertOrganizer } from "../../repositories/memberships.js";
@@ -61,7 +61,8 @@ export async function changeHunt(
 ): Promise<HuntView> {
   const [previousHunt, hunt] = await context.database.runTransaction(async (transaction) => {
     const previousHunt = await lockEditableHunt(transaction, actor, huntId);
-    const hunt = await buildHunt(previousHunt, transaction);
+    const builtHunt = await buildHunt(previousHunt, transaction);
+    const hunt = { ...builtHunt, plannedEndsAt: getPlannedEnd(previousHunt, builtHunt.endsAt) };
     if (hunt.status !== "draft") assertTimeWindow(hunt);
     if (hasEndChanged(previousHunt, hunt)) {
       await settleWinners(transaction, hunt, context.clock.getTime());

@@ -21,7 +21,7 @@ import { lockEditableHunt, lockEditablePart } from "../access.js";
 import type { Actor, Context } from "../context.js";
 import { assertAttachable } from "../media/attach-media.js";
 import { removeUnusedMedia } from "../media/remove-media.js";
-import { publishNotifications } from "../notifications/publish-notifications.js";
+import { publishScoreChange } from "../scores/publish-scores.js";
 import { settleWinners } from "./winners.js";
 
 /** Makes a reward's grants match its new condition. */
@@ -44,11 +44,8 @@ async function applyCondition(
 }
 
 function publishRewardChange(context: Context, { huntId }: Reward): void {
-  const { signals } = context;
-  signals.publish({ topic: "rewards", huntId });
-  signals.publish({ topic: "hunt", huntId });
-  signals.publish({ topic: "scores", huntId });
-  void publishNotifications(context);
+  context.signals.publish({ topic: "rewards", huntId });
+  publishScoreChange(context, huntId);
 }
 
 export async function createReward(

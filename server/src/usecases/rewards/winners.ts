@@ -19,7 +19,7 @@ import { notifyAudience } from "../../repositories/notifications.js";
 import { listRewards } from "../../repositories/rewards.js";
 import { lockOrganizedHunt } from "../access.js";
 import type { Actor, Context } from "../context.js";
-import { publishNotifications } from "../notifications/publish-notifications.js";
+import { publishScoreChange } from "../scores/publish-scores.js";
 
 async function listRankRewards(
   transaction: Transaction,
@@ -89,13 +89,6 @@ export async function markWinnersOutdated(
   );
 }
 
-function publishWinners(context: Context, huntId: string): void {
-  const { signals } = context;
-  signals.publish({ topic: "hunt", huntId });
-  signals.publish({ topic: "scores", huntId });
-  void publishNotifications(context);
-}
-
 export async function updateWinners(context: Context, actor: Actor, huntId: string): Promise<void> {
   const now = context.clock.getTime();
   await context.database.runTransaction(async (transaction) => {
@@ -103,7 +96,7 @@ export async function updateWinners(context: Context, actor: Actor, huntId: stri
     assertEnded(hunt, now);
     await settleWinners(transaction, hunt, now);
   });
-  publishWinners(context, huntId);
+  publishScoreChange(context, huntId);
 }
 
 export async function settleDueWinners(context: Context): Promise<void> {
@@ -113,7 +106,7 @@ export async function settleDueWinners(context: Context): Promise<void> {
     await context.database.runTransaction((transaction) =>
       settleWinnersIfDue(transaction, id, now),
     );
-    publishWinners(context, id);
+    publishScoreChange(context, id);
   }
 }
 

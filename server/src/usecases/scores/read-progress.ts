@@ -15,9 +15,13 @@ export interface Progress {
   completions: ProgressCompletion[];
 }
 
-/** A player sees their own completions, and those of teammates that carry points. */
-export function isShownInProgress(completion: ProgressCompletion, participantId: string): boolean {
-  return completion.isScoring || completion.participantId === participantId;
+/** A player sees their own completions, and those of teammates that carry points or lost them. */
+function isShownInProgress(completion: ProgressCompletion, participantId: string): boolean {
+  return (
+    completion.isScoring ||
+    completion.status === "rejected" ||
+    completion.participantId === participantId
+  );
 }
 
 export async function getProgress(

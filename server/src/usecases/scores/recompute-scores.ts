@@ -58,3 +58,24 @@ export async function applyCorrection(
   await recomputeScores(transaction, hunt.id, scope, now);
   if (hunt.winnersStatus !== "pending") await settleWinners(transaction, hunt, now);
 }
+
+/** Gives members who joined after their team passed a threshold its reward, as a completion does. */
+export async function grantReachedRewards(
+  transaction: Transaction,
+  huntId: string,
+  members: { participantId: string; competitorId: string }[],
+  now: Date,
+): Promise<void> {
+  const competitorIds = members.map(({ competitorId }) => competitorId);
+  const competitors = await lockCompetitors(transaction, huntId, competitorIds);
+  const scores = new Map(competitors.map(({ id, score }) => [id, score]));
+  const rewards = await listRewards(transaction, huntId);
+  const awards = members.flatMap(({ participantId, competitorId }) =>
+    getRewardIdsBetween(rewards, 0, scores.get(competitorId) ?? 0).map((rewardId) => ({
+      rewardId,
+      competitorId,
+      participantId,
+    })),
+  );
+  await insertGrants(transaction, awards, now);
+}

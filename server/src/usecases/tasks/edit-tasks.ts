@@ -7,6 +7,7 @@ import {
   type TaskView,
   toTaskView,
 } from "../../domain/tasks.js";
+import { insertAuditEntry } from "../../repositories/audit.js";
 import { lockCompetitors } from "../../repositories/competitors.js";
 import type { Transaction } from "../../repositories/database.js";
 import {
@@ -20,17 +21,15 @@ import {
 } from "../../repositories/tasks.js";
 import { lockEditableHunt, lockEditablePart } from "../access.js";
 import type { Actor, Context } from "../context.js";
-import { publishNotifications } from "../notifications/publish-notifications.js";
 import type { Page } from "../pagination.js";
+import { publishScoreChange } from "../scores/publish-scores.js";
 import { applyCorrection } from "../scores/recompute-scores.js";
+import { applyTaskEdit } from "./apply-task-edit.js";
 import { listHuntTasks } from "./read-tasks.js";
 
 export function publishTaskChanges(context: Context, huntId: string, taskIds: string[]): void {
-  const { signals } = context;
-  for (const subjectId of taskIds) signals.publish({ topic: "task", huntId, subjectId });
-  signals.publish({ topic: "hunt", huntId });
-  signals.publish({ topic: "scores", huntId });
-  void publishNotifications(context);
+  for (const subjectId of taskIds) context.signals.publish({ topic: "task", huntId, subjectId });
+  publishScoreChange(context, huntId);
 }
 
 async function listOtherTaskIds(
@@ -75,9 +74,7 @@ export async function editTask(
     );
     const task = buildTaskContent({ ...previousTask, ...changes });
     await updateTask(transaction, task);
-    if (task.points !== previousTask.points) {
-      await applyCorrection(transaction, hunt, { taskIds: [taskId] }, context.clock.getTime());
-    }
+    await applyTaskEdit(transaction, actor, { hunt, previousTask, task }, context.clock.getTime());
     return task;
   });
   publishTaskChanges(context, task.huntId, [taskId]);
@@ -104,7 +101,10 @@ export async function moveTask(
 /** Deletes a task and its points. Its photos stay. */
 export async function removeTask(context: Context, actor: Actor, taskId: string): Promise<void> {
   const { huntId, movedIds } = await context.database.runTransaction(async (transaction) => {
-    const [hunt] = await lockEditablePart(transaction, actor, () => findTask(transaction, taskId));
+    const [hunt, task] = await lockEditablePart(transaction, actor, () =>
+      findTask(transaction, taskId),
+    );
+    const now = context.clock.getTime();
     const otherIds = await listOtherTaskIds(transaction, hunt.id, taskId);
     if (otherIds.length === 0 && hunt.status !== "draft") {
       throw new DomainError("last_task_required", "A launched hunt keeps at least one task");
@@ -112,7 +112,11 @@ export async function removeTask(context: Context, actor: Actor, taskId: string)
     // A completion locks its competitor and then its task; the same order avoids a deadlock.
     await lockCompetitors(transaction, hunt.id);
     await deleteTask(transaction, taskId);
-    await applyCorrection(transaction, hunt, { taskIds: [] }, context.clock.getTime());
+    await applyCorrection(transaction, hunt, { taskIds: [] }, now);
+    if (hunt.status !== "draft") {
+      const event = { huntId: hunt.id, action: "task_deleted", subject: task.title } as const;
+      await insertAuditEntry(transaction, actor.userId, event, now);
+    }
     return { huntId: hunt.id, movedIds: await updateTaskOrder(transaction, otherIds) };
   });
   publishTaskChanges(context, huntId, [taskId, ...movedIds]);

@@ -3,7 +3,6 @@ import { listProgressCompletions } from "../../../repositories/completions.js";
 import type { Queryable } from "../../../repositories/database.js";
 import { listGrants } from "../../../repositories/grants.js";
 import { listTeamsById } from "../../../repositories/teams.js";
-import { isShownInProgress } from "../../../usecases/scores/read-progress.js";
 import type { Subscriber } from "../subscribers.js";
 
 export interface CompetitorChange {
@@ -47,9 +46,9 @@ export async function pushProgress(
         huntId,
         score,
         team: teams.get(id) ?? null,
-        completions: (completions.get(id) ?? [])
-          .filter((completion) => isShownInProgress(completion, participantId))
-          .map(({ competitorId, ...completion }) => completion),
+        completions: (completions.get(id) ?? []).map(
+          ({ competitorId, ...completion }) => completion,
+        ),
         grants: grants.get(participantId) ?? [],
       });
     }

@@ -1,0 +1,33 @@
+export const AUDIT_ACTIONS = [
+  "completion_rejected",
+  "completion_restored",
+  "points_adjusted",
+  "task_credited",
+  "task_points_changed",
+  "task_deleted",
+  "answer_accepted",
+] as const;
+export type AuditAction = (typeof AUDIT_ACTIONS)[number];
+
+export interface AuditEvent {
+  huntId: string;
+  action: AuditAction;
+  participantId?: string;
+  /** The title or name of the affected task, reward or team. Never a user's name. */
+  subject?: string;
+  /** The new value, such as the points or the accepted answer. */
+  detail?: string;
+  reason?: string;
+}
+
+export interface AuditEntry {
+  id: string;
+  action: AuditAction;
+  /** Null once the organizer's account is deleted. */
+  actorName: string | null;
+  playerName: string | null;
+  subject: string | null;
+  detail: string | null;
+  reason: string | null;
+  createdAt: Date;
+}

@@ -1,0 +1,99 @@
+import { normalizeAnswer } from "../../domain/answers.js";
+import { DomainError, requireFound } from "../../domain/errors.js";
+import { checkEvidence } from "../../domain/evidence.js";
+import { assertLaunched, assertNotEnded } from "../../domain/hunts.js";
+import { insertAnswerAttempt } from "../../repositories/answer-attempts.js";
+import { lockCompetitors } from "../../repositories/competitors.js";
+import { type CompletionState, findCompletionStates } from "../../repositories/completion-state.js";
+import { insertCompletions } from "../../repositories/completion-writes.js";
+import type { Transaction } from "../../repositories/database.js";
+import type { Actor } from "../context.js";
+import { assertAttachableToPhoto } from "../media/attach-media.js";
+import { markWinnersOutdated, settleWinnersIfDue } from "../rewards/winners.js";
+import { recomputeScores } from "../scores/recompute-scores.js";
+import {
+  type CompletionResult,
+  findExistingResult,
+  toCompletionResult,
+} from "./completion-result.js";
+import {
+  isHeld,
+  isLate,
+  movesTieBreak,
+  planCompletion,
+  type Submission,
+} from "./plan-completion.js";
+
+async function lockCompletionState(
+  transaction: Transaction,
+  { userId }: Actor,
+  { id: taskId, huntId, competitorId }: CompletionState,
+  clientId: string,
+): Promise<CompletionState> {
+  await lockCompetitors(transaction, huntId, [competitorId]);
+  const [row] = await findCompletionStates(transaction, [{ taskId, userId, clientId }]);
+  const state = requireFound(row, "task");
+  if (state.competitorId !== competitorId) {
+    throw new DomainError("service_unavailable", "The participant changed teams meanwhile; retry");
+  }
+  return state;
+}
+
+async function recordWrongAnswer(
+  transaction: Transaction,
+  state: CompletionState,
+  { clientId, completedAt, receivedAt, evidence: { answer } }: Submission,
+): Promise<void> {
+  if (state.type !== "question" || answer === undefined) return;
+  await insertAnswerAttempt(transaction, {
+    participantId: state.participantId,
+    clientId,
+    huntId: state.huntId,
+    taskId: state.id,
+    answer,
+    normalizedAnswer: normalizeAnswer(answer),
+    attemptedAt: completedAt,
+    receivedAt,
+  });
+}
+
+/**
+ * The general case: locks the competitor and decides on a fresh state. Wrong evidence is returned
+ * as an error, not thrown, so that the transaction commits the attempt.
+ */
+export async function submitUnderLock(
+  transaction: Transaction,
+  actor: Actor,
+  staleState: CompletionState,
+  submission: Submission,
+): Promise<CompletionResult | DomainError> {
+  const { id: taskId, huntId, competitorId } = staleState;
+  const { clientId, completedAt, receivedAt } = submission;
+  // The winners are first settled without this completion, which must not move a prize at once.
+  const endedHunt = isLate(staleState, submission)
+    ? await settleWinnersIfDue(transaction, huntId, receivedAt)
+    : undefined;
+  const state = await lockCompletionState(transaction, actor, staleState, clientId);
+  const existingResult = await findExistingResult(transaction, state);
+  if (existingResult) return existingResult;
+  assertLaunched(state);
+
+  const verdict = checkEvidence(state, submission.evidence);
+  if (!verdict.isValid) {
+    assertNotEnded(state, completedAt);
+    await recordWrongAnswer(transaction, state, submission);
+    return verdict.error;
+  }
+  const { mediaKey } = verdict.evidence;
+  if (mediaKey) await assertAttachableToPhoto(transaction, actor, mediaKey);
+  const write = planCompletion(state, submission, verdict.evidence);
+  await insertCompletions(transaction, [write]);
+  if (movesTieBreak(state, submission)) {
+    const scope = { taskIds: [taskId], competitorIds: [competitorId] };
+    await recomputeScores(transaction, huntId, scope, receivedAt);
+  }
+  if (endedHunt && !isHeld(state, submission)) {
+    await markWinnersOutdated(transaction, endedHunt, receivedAt);
+  }
+  return toCompletionResult(write);
+}
