@@ -14,7 +14,10 @@ CREATE TABLE hunts (
   background_key uuid REFERENCES media,
   join_code text UNIQUE CHECK (join_code ~ '^[0-9A-HJKMNP-TV-Z]{6}$'),
   status text NOT NULL DEFAULT 'draft' CHECK (status IN ('draft', 'launched', 'archived')),
+  format text NOT NULL DEFAULT 'hunt' CHECK (format IN ('hunt', 'tour')),
   team_mode boolean NOT NULL,
+  has_leaderboard boolean NOT NULL DEFAULT true,
+  has_photo_stream boolean NOT NULL DEFAULT true,
   participant_count integer NOT NULL DEFAULT 0 CHECK (participant_count BETWEEN 0 AND 5000),
   winners_status text NOT NULL DEFAULT 'pending'
     CHECK (winners_status IN ('pending', 'provisional', 'outdated', 'final')),
@@ -40,12 +43,18 @@ CREATE TABLE tasks (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   hunt_id uuid NOT NULL REFERENCES hunts ON DELETE CASCADE,
   "order" integer NOT NULL CHECK ("order" BETWEEN 0 AND 199),
-  type text NOT NULL CHECK (type IN ('photo', 'question', 'qr', 'gps')),
+  type text NOT NULL CHECK (type IN ('photo', 'question', 'qr', 'gps', 'info')),
   title text NOT NULL CHECK (char_length(title) BETWEEN 1 AND 120),
   instructions text NOT NULL CHECK (char_length(instructions) <= 4000),
   points integer NOT NULL CHECK (points BETWEEN 1 AND 1000),
+  image_key uuid REFERENCES media,
+  reveal_text text CHECK (char_length(reveal_text) BETWEEN 1 AND 4000),
+  hint text CHECK (char_length(hint) BETWEEN 1 AND 500),
+  hint_cost integer NOT NULL DEFAULT 0 CHECK (hint_cost BETWEEN 0 AND points),
+  prerequisite_task_id uuid REFERENCES tasks ON DELETE SET NULL,
   question text CHECK (char_length(question) BETWEEN 1 AND 500),
   answers text[] CHECK (cardinality(answers) BETWEEN 1 AND 10),
+  choices text[] CHECK (cardinality(choices) BETWEEN 2 AND 6),
   qr_secret text CHECK (char_length(qr_secret) = 8),
   lat double precision CHECK (lat BETWEEN -90 AND 90),
   lng double precision CHECK (lng BETWEEN -180 AND 180),
@@ -54,10 +63,13 @@ CREATE TABLE tasks (
   UNIQUE (id, hunt_id),
   CONSTRAINT question_fields
     CHECK (num_nonnulls(question, answers) = CASE type WHEN 'question' THEN 2 ELSE 0 END),
+  CONSTRAINT choice_fields CHECK (choices IS NULL OR type = 'question'),
   CONSTRAINT qr_fields CHECK ((qr_secret IS NOT NULL) = (type = 'qr')),
   CONSTRAINT gps_fields
     CHECK (num_nonnulls(lat, lng, radius_m) = CASE type WHEN 'gps' THEN 3 ELSE 0 END)
 );
+CREATE INDEX ON tasks (image_key) WHERE image_key IS NOT NULL;
+CREATE INDEX ON tasks (prerequisite_task_id) WHERE prerequisite_task_id IS NOT NULL;
 
 -- One leaderboard row: a team in team mode, otherwise a single participant.
 CREATE TABLE competitors (

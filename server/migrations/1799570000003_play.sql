@@ -78,6 +78,17 @@ CREATE INDEX ON completions (hunt_id, sequence_number) WHERE flags <> '{}' AND r
 CREATE INDEX ON completions (hunt_id, sequence_number) WHERE status = 'rejected';
 CREATE INDEX ON completions (photo_id) WHERE photo_id IS NOT NULL;
 
+-- What a competitor did before scoring a task. The costs are derived from the task as it is now.
+CREATE TABLE deductions (
+  competitor_id uuid NOT NULL REFERENCES competitors ON DELETE CASCADE,
+  task_id uuid NOT NULL REFERENCES tasks ON DELETE CASCADE,
+  is_hint_opened boolean NOT NULL,
+  wrong_choices text[] NOT NULL,
+  competitor_version integer NOT NULL,
+  PRIMARY KEY (competitor_id, task_id)
+);
+CREATE INDEX ON deductions (task_id);
+
 -- Wrong answers, kept so that a corrected question can credit them.
 CREATE TABLE answer_attempts (
   participant_id uuid NOT NULL REFERENCES participants ON DELETE CASCADE,
@@ -99,5 +110,6 @@ CREATE VIEW media_references (key, kind, hunt_id, is_hidden) AS
 SELECT avatar_key, 'avatar', NULL::uuid, false FROM users WHERE avatar_key IS NOT NULL
 UNION ALL SELECT logo_key, 'branding', id, false FROM hunts WHERE logo_key IS NOT NULL
 UNION ALL SELECT background_key, 'branding', id, false FROM hunts WHERE background_key IS NOT NULL
+UNION ALL SELECT image_key, 'task', hunt_id, prerequisite_task_id IS NOT NULL FROM tasks WHERE image_key IS NOT NULL
 UNION ALL SELECT image_key, 'reward', hunt_id, false FROM rewards WHERE image_key IS NOT NULL
 UNION ALL SELECT storage_key, 'photo', hunt_id, hidden FROM photos;

@@ -4,6 +4,7 @@ export const AUDIT_ACTIONS = [
   "points_adjusted",
   "task_credited",
   "task_points_changed",
+  "hint_cost_changed",
   "task_deleted",
   "answer_accepted",
 ] as const;

@@ -25,6 +25,8 @@ export const ERROR_STATUSES = {
 
   task_limit_reached: 409,
   last_task_required: 409,
+  prerequisite_cycle: 422,
+  task_locked: 409,
   reward_limit_reached: 409,
 
   unknown_join_code: 404,

@@ -33,6 +33,8 @@ export function checkEvidence(task: Task, evidence: Evidence): EvidenceVerdict {
       return checkLocation(task, evidence);
     case "photo":
       return checkPhoto(evidence);
+    case "info":
+      return { isValid: true, evidence: {} };
   }
 }
 

@@ -1,6 +1,9 @@
 import { addMilliseconds, DAY_MS, getEarlierTime, getLaterTime } from "./durations.js";
 import { DomainError } from "./errors.js";
 
+export const HUNT_FORMATS = ["hunt", "tour"] as const;
+export type HuntFormat = (typeof HUNT_FORMATS)[number];
+
 export const HUNT_STATUSES = ["draft", "launched", "archived"] as const;
 
 /**
@@ -26,7 +29,10 @@ export interface Hunt extends HuntSchedule {
   logoKey: string | null;
   backgroundKey: string | null;
   joinCode: string | null;
+  format: HuntFormat;
   teamMode: boolean;
+  hasLeaderboard: boolean;
+  hasPhotoStream: boolean;
   participantCount: number;
   winnersStatus: WinnersStatus;
   createdAt: Date;
@@ -89,6 +95,17 @@ export function assertOpen(hunt: HuntSchedule, now: Date): void {
   assertNotEnded(hunt, now);
 }
 
+function assertStarted({ startsAt }: HuntSchedule, time: Date): void {
+  if (time < startsAt) {
+    throw new DomainError("hunt_not_started", `The hunt starts at ${startsAt.toISOString()}`);
+  }
+}
+
+export function assertPlayable(hunt: HuntSchedule, now: Date): void {
+  assertOpen(hunt, now);
+  assertStarted(hunt, now);
+}
+
 interface CompletionTimes {
   /** The time that the phone reports. */
   completedAt: Date;
@@ -112,9 +129,7 @@ export function resolveCompletedAt(hunt: HuntSchedule, times: CompletionTimes): 
   if (hunt.plannedEndsAt === null || completedAt >= hunt.plannedEndsAt) {
     assertNotEnded(hunt, completedAt);
   }
-  if (completedAt < hunt.startsAt) {
-    throw new DomainError("hunt_not_started", `The hunt starts at ${hunt.startsAt.toISOString()}`);
-  }
+  assertStarted(hunt, completedAt);
   const deadline = getCompletionDeadline(hunt);
   if (times.receivedAt > deadline) {
     throw new DomainError(

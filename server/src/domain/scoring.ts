@@ -15,7 +15,7 @@ export interface CompetitorTotals {
 
 export interface ScoreParts {
   status: CompletionStatus;
-  /** The task's points for this competitor. */
+  /** The task's points less this competitor's deductions. */
   taskPoints: number;
   /** The organizer's bonus or penalty. */
   adjustment: number;

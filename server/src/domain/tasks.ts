@@ -1,7 +1,9 @@
 import { generateCode } from "./codes.js";
 import { DomainError, requireField } from "./errors.js";
+import type { HuntFormat } from "./hunts.js";
+import { assertConsistentTask } from "./task-rules.js";
 
-export const TASK_TYPES = ["photo", "question", "qr", "gps"] as const;
+export const TASK_TYPES = ["photo", "question", "qr", "gps", "info"] as const;
 export type TaskType = (typeof TASK_TYPES)[number];
 
 const QR_SECRET_LENGTH = 8;
@@ -21,6 +23,14 @@ export interface TaskContent extends TypeFields {
   title: string;
   instructions: string;
   points: number;
+  imageKey: string | null;
+  /** Shown once the task is completed. */
+  revealText: string | null;
+  hint: string | null;
+  hintCost: number;
+  /** Makes a question multiple-choice. `answers` then holds the correct choices. */
+  choices: string[] | null;
+  prerequisiteTaskId: string | null;
 }
 
 export interface Task extends TaskContent {
@@ -31,7 +41,14 @@ export interface Task extends TaskContent {
 
 export type TaskInput = Pick<TaskContent, "type" | "title" | "points"> & Partial<TaskContent>;
 
-const EMPTY_TYPE_FIELDS: TypeFields = {
+const DEFAULT_CONTENT: Omit<TaskContent, "type" | "title" | "points"> = {
+  instructions: "",
+  imageKey: null,
+  revealText: null,
+  hint: null,
+  hintCost: 0,
+  choices: null,
+  prerequisiteTaskId: null,
   question: null,
   answers: null,
   qrSecret: null,
@@ -42,14 +59,18 @@ const EMPTY_TYPE_FIELDS: TypeFields = {
 
 const FIELD_NAMES_BY_TYPE: Record<TaskType, (keyof TypeFields)[]> = {
   photo: [],
+  info: [],
   question: ["question", "answers"],
   qr: ["qrSecret"],
   gps: ["lat", "lng", "radiusM"],
 };
 
 /** Fills in defaults, and throws unless `input` has exactly the fields of its type. */
-export function buildTaskContent<Input extends TaskInput>(input: Input): Input & TaskContent {
-  const content = { instructions: "", ...EMPTY_TYPE_FIELDS, ...input };
+export function buildTaskContent<Input extends TaskInput>(
+  input: Input,
+  format: HuntFormat,
+): Input & TaskContent {
+  const content = { ...DEFAULT_CONTENT, ...input };
   if (content.type === "qr") content.qrSecret ??= generateCode(QR_SECRET_LENGTH);
 
   const ownFieldNames = FIELD_NAMES_BY_TYPE[content.type];
@@ -60,37 +81,10 @@ export function buildTaskContent<Input extends TaskInput>(input: Input): Input &
       throw new DomainError("invalid_request", `A ${content.type} task has no ${fieldName}`);
     }
   }
+  assertConsistentTask(content, format);
   return content;
 }
 
 export function getQrPayload({ huntId, id, qrSecret }: Task): string | null {
   return qrSecret === null ? null : `hunt:${huntId}:task:${id}:${qrSecret}`;
-}
-
-export type TaskView = Omit<Task, "answers" | "qrSecret"> & {
-  answers?: string[];
-  qrPayload?: string;
-};
-
-/** Returns the task as a member sees it. A player's view lists its fields, so it omits new ones. */
-export function toTaskView(task: Task, { isOrganizer }: { isOrganizer: boolean }): TaskView {
-  const playerView = {
-    id: task.id,
-    huntId: task.huntId,
-    order: task.order,
-    type: task.type,
-    title: task.title,
-    instructions: task.instructions,
-    points: task.points,
-    question: task.question,
-    lat: task.lat,
-    lng: task.lng,
-    radiusM: task.radiusM,
-  };
-  if (!isOrganizer) return playerView;
-  return {
-    ...playerView,
-    answers: task.answers ?? undefined,
-    qrPayload: getQrPayload(task) ?? undefined,
-  };
 }

@@ -1,23 +1,26 @@
 import sql from "sql-template-tag";
 
+import type { Deductions } from "../domain/deductions.js";
 import type { HuntSchedule } from "../domain/hunts.js";
 import type { Threshold } from "../domain/rewards.js";
 import type { CompetitorTotals } from "../domain/scoring.js";
 import type { Task } from "../domain/tasks.js";
 import type { Queryable } from "./database.js";
+import { DEDUCTION_COLUMNS, selectScoredAt } from "./task-states.js";
 import { TASK_COLUMNS } from "./tasks.js";
 
 export interface SubmissionKey {
   taskId: string;
   userId: string;
-  clientId: string;
+  /** Null for a request that is not a completion. */
+  clientId: string | null;
 }
 
 /**
  * Everything that decides one participant's submission for one task, from one snapshot: the task,
- * its hunt's schedule, the competitor's totals, and the fields below.
+ * its hunt's schedule, the competitor's totals and deductions, and the fields below.
  */
-export interface CompletionState extends Task, HuntSchedule, CompetitorTotals {
+export interface CompletionState extends Task, HuntSchedule, CompetitorTotals, Deductions {
   participantId: string;
   joinedAt: Date;
   hasCompletions: boolean;
@@ -27,6 +30,7 @@ export interface CompletionState extends Task, HuntSchedule, CompetitorTotals {
   existingCompletionId: string | null;
   /** When a teammate scored the task, if one has. */
   teamScoredAt: Date | null;
+  isPrerequisiteCompleted: boolean;
   thresholds: Threshold[];
 }
 
@@ -53,10 +57,11 @@ export async function findCompletionStates(
           WHERE task_id = tasks.id AND participant_id = participants.id AND status = 'accepted'
         )
       ) AS existing_completion_id,
-      (
-        SELECT max(scored_at) FROM completions
-        WHERE competitor_id = competitors.id AND task_id = tasks.id
-      ) AS team_scored_at,
+      ${selectScoredAt(sql`competitors.id`, sql`tasks.id`)} AS team_scored_at,
+      tasks.prerequisite_task_id IS NOT NULL
+        AND ${selectScoredAt(sql`competitors.id`, sql`tasks.prerequisite_task_id`)} IS NOT NULL
+        AS is_prerequisite_completed,
+      ${DEDUCTION_COLUMNS},
       (
         SELECT coalesce(
           json_agg(json_build_object('id', id, 'thresholdPoints', threshold_points)), '[]'
@@ -72,6 +77,7 @@ export async function findCompletionStates(
     JOIN hunts ON hunts.id = tasks.hunt_id
     JOIN participants ON participants.hunt_id = hunts.id AND participants.user_id = key.user_id
     JOIN competitors ON competitors.id = participants.competitor_id
+    LEFT JOIN deductions ON deductions.competitor_id = competitors.id AND deductions.task_id = tasks.id
     WHERE participants.status = 'active'`);
   const states = new Map(rows.map((row) => [row.keyIndex, row]));
   return keys.map((_key, index) => states.get(index));

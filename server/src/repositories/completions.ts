@@ -1,8 +1,10 @@
 import sql from "sql-template-tag";
 
 import type { Completion, ProgressCompletion } from "../domain/completions.js";
+import type { Deductions, PricedTask } from "../domain/deductions.js";
 import type { CompletionScore, ScoreParts } from "../domain/scoring.js";
 import type { Queryable, Transaction } from "./database.js";
+import { DEDUCTION_COLUMNS } from "./task-states.js";
 
 export const COMPLETION_COLUMNS = sql`
   completions.id, completions.task_id, completions.participant_id, completions.client_id,
@@ -26,7 +28,7 @@ export async function hasParticipantCompletions(
   return row !== undefined;
 }
 
-export interface ScorableCompletion extends ScoreParts {
+export interface ScorableCompletion extends Omit<ScoreParts, "taskPoints">, PricedTask, Deductions {
   id: string;
   taskId: string;
   competitorId: string;
@@ -40,9 +42,11 @@ export function listScorableCompletions(
   competitorIds: string[],
 ): Promise<ScorableCompletion[]> {
   return database.queryRows(sql`
-    SELECT completions.id, task_id, competitor_id, tasks.points AS task_points, completed_at,
-      status, adjustment
-    FROM completions JOIN tasks ON tasks.id = task_id
+    SELECT completions.id, task_id, competitor_id, completed_at, status, adjustment, points,
+      hint_cost, choices, answers, ${DEDUCTION_COLUMNS}
+    FROM completions
+    LEFT JOIN deductions USING (competitor_id, task_id)
+    JOIN tasks ON tasks.id = task_id
     WHERE task_id = ANY (${taskIds}) AND competitor_id = ANY (${competitorIds})
     ORDER BY sequence_number`);
 }

@@ -6,7 +6,8 @@ import type { Queryable, Transaction } from "./database.js";
 const HUNT_COLUMNS = sql`
   hunts.id, hunts.owner_id, hunts.title, hunts.description, hunts.starts_at, hunts.ends_at,
   hunts.logo_key, hunts.background_key, hunts.join_code, hunts.status, hunts.team_mode,
-  hunts.participant_count, hunts.winners_status, hunts.planned_ends_at, hunts.created_at`;
+  hunts.participant_count, hunts.winners_status, hunts.planned_ends_at, hunts.format,
+  hunts.has_leaderboard, hunts.has_photo_stream, hunts.created_at`;
 
 const SUMMARY_COLUMNS = sql`
   ${HUNT_COLUMNS},
@@ -24,10 +25,11 @@ export function insertHunt(database: Queryable, hunt: NewHunt): Promise<Hunt> {
   return database.queryOne(sql`
     INSERT INTO hunts (
       owner_id, title, description, starts_at, ends_at, logo_key, background_key, team_mode,
-      created_at
+      format, has_leaderboard, has_photo_stream, created_at
     ) VALUES (
       ${hunt.ownerId}, ${hunt.title}, ${hunt.description}, ${hunt.startsAt}, ${hunt.endsAt},
-      ${hunt.logoKey}, ${hunt.backgroundKey}, ${hunt.teamMode}, ${hunt.createdAt}
+      ${hunt.logoKey}, ${hunt.backgroundKey}, ${hunt.teamMode}, ${hunt.format},
+      ${hunt.hasLeaderboard}, ${hunt.hasPhotoStream}, ${hunt.createdAt}
     )
     RETURNING ${HUNT_COLUMNS}`);
 }
@@ -68,7 +70,8 @@ export async function updateHunt(transaction: Transaction, hunt: Hunt): Promise<
       starts_at = ${hunt.startsAt}, ends_at = ${hunt.endsAt}, logo_key = ${hunt.logoKey},
       background_key = ${hunt.backgroundKey}, join_code = ${hunt.joinCode},
       status = ${hunt.status}, team_mode = ${hunt.teamMode},
-      planned_ends_at = ${hunt.plannedEndsAt}
+      planned_ends_at = ${hunt.plannedEndsAt}, has_leaderboard = ${hunt.hasLeaderboard},
+      has_photo_stream = ${hunt.hasPhotoStream}
     WHERE id = ${hunt.id}`);
 }
 

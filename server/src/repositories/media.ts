@@ -12,8 +12,9 @@ export interface Media {
 }
 
 export interface MediaReference {
-  kind: "avatar" | "branding" | "reward" | "photo";
+  kind: "avatar" | "branding" | "task" | "reward" | "photo";
   huntId: string | null;
+  /** True for a hidden photo, and for the image of a task that has a prerequisite. */
   isHidden: boolean;
 }
 

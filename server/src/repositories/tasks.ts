@@ -6,7 +6,8 @@ import type { Queryable, Transaction } from "./database.js";
 export const TASK_COLUMNS = sql`
   tasks.id, tasks.hunt_id, tasks."order", tasks.type, tasks.title, tasks.instructions,
   tasks.points, tasks.question, tasks.answers, tasks.qr_secret, tasks.lat, tasks.lng,
-  tasks.radius_m`;
+  tasks.radius_m, tasks.image_key, tasks.reveal_text, tasks.hint, tasks.hint_cost, tasks.choices,
+  tasks.prerequisite_task_id`;
 
 export function insertTask(
   transaction: Transaction,
@@ -15,11 +16,12 @@ export function insertTask(
   return transaction.queryOne(sql`
     INSERT INTO tasks (
       hunt_id, "order", type, title, instructions, points, question, answers, qr_secret, lat, lng,
-      radius_m
+      radius_m, image_key, reveal_text, hint, hint_cost, choices, prerequisite_task_id
     ) VALUES (
       ${task.huntId}, ${task.order}, ${task.type}, ${task.title}, ${task.instructions},
       ${task.points}, ${task.question}, ${task.answers}, ${task.qrSecret}, ${task.lat},
-      ${task.lng}, ${task.radiusM}
+      ${task.lng}, ${task.radiusM}, ${task.imageKey}, ${task.revealText}, ${task.hint},
+      ${task.hintCost}, ${task.choices}, ${task.prerequisiteTaskId}
     )
     RETURNING ${TASK_COLUMNS}`);
 }
@@ -33,6 +35,20 @@ export function listTasks(database: Queryable, huntId: string): Promise<Task[]> 
     SELECT ${TASK_COLUMNS} FROM tasks WHERE hunt_id = ${huntId} ORDER BY "order"`);
 }
 
+/** Lists the tasks whose view can change when a competitor plays one of `playedTaskIds`. */
+export function listTasksWithState(
+  database: Queryable,
+  huntId: string,
+  playedTaskIds: string[],
+): Promise<Task[]> {
+  return database.queryRows(sql`
+    SELECT ${TASK_COLUMNS} FROM tasks
+    WHERE hunt_id = ${huntId} AND (
+      prerequisite_task_id = ANY (${playedTaskIds})
+      OR id = ANY (${playedTaskIds}) AND num_nonnulls(prerequisite_task_id, hint, reveal_text, choices) > 0
+    )`);
+}
+
 export async function countTasks(database: Queryable, huntId: string): Promise<number> {
   const { taskCount } = await database.queryOne<{ taskCount: number }>(sql`
     SELECT count(*)::int AS task_count FROM tasks WHERE hunt_id = ${huntId}`);
@@ -44,7 +60,9 @@ export async function updateTask(transaction: Transaction, task: Task): Promise<
     UPDATE tasks SET
       title = ${task.title}, instructions = ${task.instructions}, points = ${task.points},
       question = ${task.question}, answers = ${task.answers}, lat = ${task.lat},
-      lng = ${task.lng}, radius_m = ${task.radiusM}
+      lng = ${task.lng}, radius_m = ${task.radiusM}, image_key = ${task.imageKey},
+      reveal_text = ${task.revealText}, hint = ${task.hint}, hint_cost = ${task.hintCost},
+      choices = ${task.choices}, prerequisite_task_id = ${task.prerequisiteTaskId}
     WHERE id = ${task.id}`);
 }
 

@@ -28,6 +28,7 @@ const DEFAULT_TYPE_FIELDS = {
   photo: {},
   question: { question: "Which landmark?", answers: [ACCEPTED_ANSWER] },
   qr: {},
+  info: {},
   gps: { lat: 0, lng: 0, radiusM: 50 },
 };
 

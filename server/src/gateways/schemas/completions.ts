@@ -41,7 +41,12 @@ export const Completion = Type.Object(
 );
 
 export const CompletionResult = Type.Object(
-  { completion: Completion, score: Type.Integer(), earnedRewardIds: Type.Array(Id) },
+  {
+    completion: Completion,
+    score: Type.Integer(),
+    earnedRewardIds: Type.Array(Id),
+    revealText: makeNullable(Type.String()),
+  },
   { title: "CompletionResult" },
 );
 

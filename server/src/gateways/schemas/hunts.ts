@@ -1,6 +1,6 @@
 import { Type } from "typebox";
 
-import { HUNT_STATUSES, WINNERS_STATUSES } from "../../domain/hunts.js";
+import { HUNT_FORMATS, HUNT_STATUSES, WINNERS_STATUSES } from "../../domain/hunts.js";
 import {
   createOptionalText,
   createRequiredText,
@@ -8,6 +8,8 @@ import {
   TimeText,
 } from "../../domain/value-schemas.js";
 import { createBody, createEnum, makeNullable, PAGE_PARAMETERS, Time } from "./common.js";
+
+const HuntFormat = createEnum("HuntFormat", HUNT_FORMATS);
 
 const PUBLIC_FIELDS = {
   id: Id,
@@ -18,7 +20,10 @@ const PUBLIC_FIELDS = {
   logoKey: makeNullable(Id),
   backgroundKey: makeNullable(Id),
   status: createEnum("HuntStatus", HUNT_STATUSES),
+  format: HuntFormat,
   teamMode: Type.Boolean(),
+  hasLeaderboard: Type.Boolean(),
+  hasPhotoStream: Type.Boolean(),
   taskCount: Type.Integer(),
   totalPoints: Type.Integer(),
   participantCount: Type.Integer(),
@@ -46,19 +51,26 @@ export const HuntPreview = Type.Object(
   { title: "HuntPreview" },
 );
 
-export const CreateHuntRequest = createBody("CreateHuntRequest", {
+const EditableFields = Type.Object({
   title: createRequiredText(80),
   description: Type.Optional(createOptionalText(1000)),
   startsAt: TimeText,
   endsAt: TimeText,
   teamMode: Type.Optional(Type.Boolean()),
+  hasLeaderboard: Type.Optional(Type.Boolean()),
+  hasPhotoStream: Type.Optional(Type.Boolean()),
   logoKey: Type.Optional(makeNullable(Id)),
   backgroundKey: Type.Optional(makeNullable(Id)),
 });
 
+export const CreateHuntRequest = createBody("CreateHuntRequest", {
+  ...EditableFields.properties,
+  format: Type.Optional(HuntFormat),
+});
+
 export const UpdateHuntRequest = createBody(
   "UpdateHuntRequest",
-  Type.Partial(CreateHuntRequest).properties,
+  Type.Partial(EditableFields).properties,
 );
 
 export const HuntListQuery = Type.Object({

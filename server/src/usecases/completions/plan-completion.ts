@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { getCompletionFlags } from "../../domain/completions.js";
+import { getPointsAfterDeductions } from "../../domain/deductions.js";
 import type { Evidence } from "../../domain/evidence.js";
 import { getRewardIdsBetween } from "../../domain/rewards.js";
 import { addToTotals, scoreCompletion } from "../../domain/scoring.js";
@@ -40,7 +41,7 @@ export function planCompletion(
   const { clientId, completedAt, receivedAt } = submission;
   const status = isHeld(state, submission) ? "held" : "accepted";
   const score = scoreCompletion(
-    { status, taskPoints: state.points, adjustment: 0 },
+    { status, taskPoints: getPointsAfterDeductions(state, state), adjustment: 0 },
     state.teamScoredAt === null ? completedAt : null,
   );
   const totals = addToTotals(state, score);

@@ -10,6 +10,7 @@ import {
   findExistingResult,
   toCompletionResult,
 } from "./completion-result.js";
+import { assertUnlocked } from "./completion-state.js";
 import { isLate, movesTieBreak, planCompletion, type Submission } from "./plan-completion.js";
 import { submitUnderLock } from "./submit-under-lock.js";
 
@@ -18,7 +19,7 @@ export interface CompletionRequest extends Evidence {
   completedAt: Date;
 }
 
-/** Checks the time of `request` and the rate of guesses. */
+/** Checks the time of `request`, the task's prerequisite and the rate of guesses. */
 async function admitRequest(
   { clock, rateLimiters }: Context,
   state: CompletionState,
@@ -30,6 +31,7 @@ async function admitRequest(
     receivedAt,
     joinedAt: state.joinedAt,
   });
+  assertUnlocked(state);
   if (state.type === "question" || state.type === "qr") {
     await consumeAttempt(rateLimiters.guessesByTask, `${state.participantId}:${state.id}`);
   }
@@ -51,7 +53,9 @@ async function submitOptimistically(
   const verdict = checkEvidence(state, submission.evidence);
   if (!verdict.isValid) return undefined;
   const write = planCompletion(state, submission, verdict.evidence);
-  return (await completionBatches.writes.load(write)) ? toCompletionResult(write) : undefined;
+  return (await completionBatches.writes.load(write))
+    ? toCompletionResult(state, write)
+    : undefined;
 }
 
 async function submitNewCompletion(

@@ -1,12 +1,12 @@
-import { normalizeAnswer } from "../../domain/answers.js";
-import { DomainError, requireFound } from "../../domain/errors.js";
+import { isAcceptedAnswer, normalizeAnswer } from "../../domain/answers.js";
+import type { DomainError } from "../../domain/errors.js";
 import { checkEvidence } from "../../domain/evidence.js";
 import { assertLaunched, assertNotEnded } from "../../domain/hunts.js";
 import { insertAnswerAttempt } from "../../repositories/answer-attempts.js";
-import { lockCompetitors } from "../../repositories/competitors.js";
-import { type CompletionState, findCompletionStates } from "../../repositories/completion-state.js";
+import type { CompletionState } from "../../repositories/completion-state.js";
 import { insertCompletions } from "../../repositories/completion-writes.js";
 import type { Transaction } from "../../repositories/database.js";
+import { upsertDeductions } from "../../repositories/task-states.js";
 import type { Actor } from "../context.js";
 import { assertAttachableToPhoto } from "../media/attach-media.js";
 import { markWinnersOutdated, settleWinnersIfDue } from "../rewards/winners.js";
@@ -16,6 +16,7 @@ import {
   findExistingResult,
   toCompletionResult,
 } from "./completion-result.js";
+import { lockCompletionState } from "./completion-state.js";
 import {
   isHeld,
   isLate,
@@ -23,21 +24,6 @@ import {
   planCompletion,
   type Submission,
 } from "./plan-completion.js";
-
-async function lockCompletionState(
-  transaction: Transaction,
-  { userId }: Actor,
-  { id: taskId, huntId, competitorId }: CompletionState,
-  clientId: string,
-): Promise<CompletionState> {
-  await lockCompetitors(transaction, huntId, [competitorId]);
-  const [row] = await findCompletionStates(transaction, [{ taskId, userId, clientId }]);
-  const state = requireFound(row, "task");
-  if (state.competitorId !== competitorId) {
-    throw new DomainError("service_unavailable", "The participant changed teams meanwhile; retry");
-  }
-  return state;
-}
 
 async function recordWrongAnswer(
   transaction: Transaction,
@@ -55,6 +41,12 @@ async function recordWrongAnswer(
     attemptedAt: completedAt,
     receivedAt,
   });
+
+  const choice = state.choices?.find((candidate) => isAcceptedAnswer([candidate], answer));
+  // Once the team has scored, a teammate's wrong choice costs nothing.
+  if (choice === undefined || state.teamScoredAt !== null) return;
+  const wrongChoices = [...new Set([...state.wrongChoices, choice])];
+  await upsertDeductions(transaction, { ...state, taskId: state.id, wrongChoices });
 }
 
 /**
@@ -73,7 +65,11 @@ export async function submitUnderLock(
   const endedHunt = isLate(staleState, submission)
     ? await settleWinnersIfDue(transaction, huntId, receivedAt)
     : undefined;
-  const state = await lockCompletionState(transaction, actor, staleState, clientId);
+  const state = await lockCompletionState(transaction, huntId, competitorId, {
+    taskId,
+    userId: actor.userId,
+    clientId,
+  });
   const existingResult = await findExistingResult(transaction, state);
   if (existingResult) return existingResult;
   assertLaunched(state);
@@ -95,5 +91,5 @@ export async function submitUnderLock(
   if (endedHunt && !isHeld(state, submission)) {
     await markWinnersOutdated(transaction, endedHunt, receivedAt);
   }
-  return toCompletionResult(write);
+  return toCompletionResult(state, write);
 }

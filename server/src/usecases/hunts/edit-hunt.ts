@@ -14,7 +14,16 @@ import { getHunt } from "./read-hunts.js";
 
 type HuntContent = Pick<
   Hunt,
-  "title" | "description" | "startsAt" | "endsAt" | "teamMode" | "logoKey" | "backgroundKey"
+  | "title"
+  | "description"
+  | "startsAt"
+  | "endsAt"
+  | "teamMode"
+  | "logoKey"
+  | "backgroundKey"
+  | "format"
+  | "hasLeaderboard"
+  | "hasPhotoStream"
 >;
 
 export async function createHunt(
@@ -25,7 +34,10 @@ export async function createHunt(
   const now = context.clock.getTime();
   const content = {
     description: "",
+    format: "hunt" as const,
     teamMode: false,
+    hasLeaderboard: true,
+    hasPhotoStream: true,
     logoKey: null,
     backgroundKey: null,
     ...input,
@@ -87,7 +99,7 @@ export function editHunt(
   context: Context,
   actor: Actor,
   huntId: string,
-  changes: Partial<HuntContent>,
+  changes: Partial<Omit<HuntContent, "format">>,
 ): Promise<HuntView> {
   return changeHunt(context, actor, huntId, async (previousHunt, transaction) => {
     const hunt = { ...previousHunt, ...changes };

@@ -1,4 +1,5 @@
 import { groupBy } from "../../domain/collections.js";
+import { getPointsAfterDeductions } from "../../domain/deductions.js";
 import type { Hunt } from "../../domain/hunts.js";
 import { getRewardIdsBetween } from "../../domain/rewards.js";
 import { scoreCompletions } from "../../domain/scoring.js";
@@ -27,7 +28,11 @@ export async function recomputeScores(
   const previousScores = new Map(competitors.map(({ id, score }) => [id, score]));
   const competitorIds = [...previousScores.keys()];
 
-  const completions = await listScorableCompletions(transaction, scope.taskIds, competitorIds);
+  const rows = await listScorableCompletions(transaction, scope.taskIds, competitorIds);
+  const completions = rows.map((row) => ({
+    ...row,
+    taskPoints: getPointsAfterDeductions(row, row),
+  }));
   const groups = groupBy(completions, ({ competitorId, taskId }) => `${competitorId}:${taskId}`);
   await updateCompletionScores(transaction, [...groups.values()].flatMap(scoreCompletions));
   const totals = await updateCompetitorTotals(transaction, competitorIds);

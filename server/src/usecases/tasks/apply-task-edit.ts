@@ -1,5 +1,8 @@
+import { isDeepStrictEqual } from "node:util";
+
 import { isAcceptedAnswer, normalizeAnswer } from "../../domain/answers.js";
 import type { AuditEvent } from "../../domain/audit.js";
+import { listIncorrectChoices } from "../../domain/deductions.js";
 import type { Hunt } from "../../domain/hunts.js";
 import type { Task } from "../../domain/tasks.js";
 import {
@@ -17,6 +20,11 @@ interface TaskEdit {
   hunt: Hunt;
   previousTask: Task;
   task: Task;
+}
+
+/** Returns the values from which a completion's points are derived. */
+function getPricing(task: Task): unknown[] {
+  return [task.points, task.hintCost, listIncorrectChoices(task)];
 }
 
 /** Credits everyone who gave one of `answers`, at the time of their attempt. */
@@ -51,8 +59,13 @@ export async function applyTaskEdit(
   const fields = { huntId: hunt.id, subject: task.title };
   const events: AuditEvent[] = [];
 
-  if (task.points !== previousTask.points) {
+  if (!isDeepStrictEqual(getPricing(task), getPricing(previousTask))) {
     await applyCorrection(transaction, hunt, { taskIds: [task.id] }, now);
+  }
+  if (task.hintCost !== previousTask.hintCost) {
+    events.push({ ...fields, action: "hint_cost_changed", detail: String(task.hintCost) });
+  }
+  if (task.points !== previousTask.points) {
     events.push({ ...fields, action: "task_points_changed", detail: String(task.points) });
   }
   const addedAnswers = (task.answers ?? []).filter(

@@ -1,18 +1,16 @@
 import { DomainError } from "../../domain/errors.js";
 import { LIMITS } from "../../domain/limits.js";
+import { assertValidPrerequisite } from "../../domain/task-rules.js";
+import { type TaskView, toOrganizerView } from "../../domain/task-views.js";
 import {
   buildTaskContent,
+  type Task,
   type TaskContent,
   type TaskInput,
-  type TaskView,
-  toTaskView,
 } from "../../domain/tasks.js";
-import { insertAuditEntry } from "../../repositories/audit.js";
-import { lockCompetitors } from "../../repositories/competitors.js";
 import type { Transaction } from "../../repositories/database.js";
 import {
   countTasks,
-  deleteTask,
   findTask,
   insertTask,
   listTasks,
@@ -21,9 +19,10 @@ import {
 } from "../../repositories/tasks.js";
 import { lockEditableHunt, lockEditablePart } from "../access.js";
 import type { Actor, Context } from "../context.js";
+import { assertAttachable } from "../media/attach-media.js";
+import { removeUnusedMedia } from "../media/remove-media.js";
 import type { Page } from "../pagination.js";
 import { publishScoreChange } from "../scores/publish-scores.js";
-import { applyCorrection } from "../scores/recompute-scores.js";
 import { applyTaskEdit } from "./apply-task-edit.js";
 import { listHuntTasks } from "./read-tasks.js";
 
@@ -32,13 +31,19 @@ export function publishTaskChanges(context: Context, huntId: string, taskIds: st
   publishScoreChange(context, huntId);
 }
 
-async function listOtherTaskIds(
+async function assertValidReferences(
   transaction: Transaction,
-  huntId: string,
-  taskId: string,
-): Promise<string[]> {
-  const tasks = await listTasks(transaction, huntId);
-  return tasks.map(({ id }) => id).filter((id) => id !== taskId);
+  actor: Actor,
+  { huntId, imageKey, prerequisiteTaskId }: Omit<Task, "id">,
+  previousTask?: Task,
+): Promise<void> {
+  await assertAttachable(transaction, actor, imageKey, previousTask?.imageKey);
+  if (prerequisiteTaskId === null) return;
+  assertValidPrerequisite(
+    await listTasks(transaction, huntId),
+    previousTask?.id,
+    prerequisiteTaskId,
+  );
 }
 
 export async function createTask(
@@ -48,7 +53,7 @@ export async function createTask(
   input: TaskInput,
 ): Promise<TaskView> {
   const task = await context.database.runTransaction(async (transaction) => {
-    await lockEditableHunt(transaction, actor, huntId);
+    const hunt = await lockEditableHunt(transaction, actor, huntId);
     const taskCount = await countTasks(transaction, huntId);
     if (taskCount >= LIMITS.tasksPerHunt) {
       throw new DomainError(
@@ -56,10 +61,12 @@ export async function createTask(
         `A hunt has at most ${LIMITS.tasksPerHunt} tasks`,
       );
     }
-    return insertTask(transaction, { ...buildTaskContent(input), huntId, order: taskCount });
+    const task = { ...buildTaskContent(input, hunt.format), huntId, order: taskCount };
+    await assertValidReferences(transaction, actor, task);
+    return insertTask(transaction, task);
   });
   publishTaskChanges(context, huntId, [task.id]);
-  return toTaskView(task, { isOrganizer: true });
+  return toOrganizerView(task);
 }
 
 export async function editTask(
@@ -68,17 +75,19 @@ export async function editTask(
   taskId: string,
   changes: Partial<Omit<TaskContent, "type" | "qrSecret">>,
 ): Promise<TaskView> {
-  const task = await context.database.runTransaction(async (transaction) => {
+  const [previousTask, task] = await context.database.runTransaction(async (transaction) => {
     const [hunt, previousTask] = await lockEditablePart(transaction, actor, () =>
       findTask(transaction, taskId),
     );
-    const task = buildTaskContent({ ...previousTask, ...changes });
+    const task = buildTaskContent({ ...previousTask, ...changes }, hunt.format);
+    await assertValidReferences(transaction, actor, task, previousTask);
     await updateTask(transaction, task);
     await applyTaskEdit(transaction, actor, { hunt, previousTask, task }, context.clock.getTime());
-    return task;
+    return [previousTask, task];
   });
   publishTaskChanges(context, task.huntId, [taskId]);
-  return toTaskView(task, { isOrganizer: true });
+  await removeUnusedMedia(context, [previousTask.imageKey]);
+  return toOrganizerView(task);
 }
 
 /** Moves a task to the index `order`, or to the end if that is beyond it. */
@@ -90,34 +99,11 @@ export async function moveTask(
 ): Promise<Page<TaskView>> {
   const { huntId, movedIds } = await context.database.runTransaction(async (transaction) => {
     const [hunt] = await lockEditablePart(transaction, actor, () => findTask(transaction, taskId));
-    const otherIds = await listOtherTaskIds(transaction, hunt.id, taskId);
+    const tasks = await listTasks(transaction, hunt.id);
+    const otherIds = tasks.map(({ id }) => id).filter((id) => id !== taskId);
     const movedIds = await updateTaskOrder(transaction, otherIds.toSpliced(order, 0, taskId));
     return { huntId: hunt.id, movedIds };
   });
   publishTaskChanges(context, huntId, movedIds);
   return listHuntTasks(context, actor, huntId);
-}
-
-/** Deletes a task and its points. Its photos stay. */
-export async function removeTask(context: Context, actor: Actor, taskId: string): Promise<void> {
-  const { huntId, movedIds } = await context.database.runTransaction(async (transaction) => {
-    const [hunt, task] = await lockEditablePart(transaction, actor, () =>
-      findTask(transaction, taskId),
-    );
-    const now = context.clock.getTime();
-    const otherIds = await listOtherTaskIds(transaction, hunt.id, taskId);
-    if (otherIds.length === 0 && hunt.status !== "draft") {
-      throw new DomainError("last_task_required", "A launched hunt keeps at least one task");
-    }
-    // A completion locks its competitor and then its task; the same order avoids a deadlock.
-    await lockCompetitors(transaction, hunt.id);
-    await deleteTask(transaction, taskId);
-    await applyCorrection(transaction, hunt, { taskIds: [] }, now);
-    if (hunt.status !== "draft") {
-      const event = { huntId: hunt.id, action: "task_deleted", subject: task.title } as const;
-      await insertAuditEntry(transaction, actor.userId, event, now);
-    }
-    return { huntId: hunt.id, movedIds: await updateTaskOrder(transaction, otherIds) };
-  });
-  publishTaskChanges(context, huntId, [taskId, ...movedIds]);
 }

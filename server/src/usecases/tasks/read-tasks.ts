@@ -1,9 +1,10 @@
 import { requireFound } from "../../domain/errors.js";
-import { type TaskView, toTaskView } from "../../domain/tasks.js";
+import type { TaskView } from "../../domain/task-views.js";
 import { countPlayersScoredByTask, findTask, listTasks } from "../../repositories/tasks.js";
 import { requireMember, requireOrganizer } from "../access.js";
 import type { Actor, Context } from "../context.js";
 import { type Page, toSinglePage } from "../pagination.js";
+import { presentTasks } from "./present-tasks.js";
 
 export async function listHuntTasks(
   { database }: Context,
@@ -12,7 +13,7 @@ export async function listHuntTasks(
 ): Promise<Page<TaskView>> {
   const membership = await requireMember(database, actor, huntId);
   const tasks = await listTasks(database, huntId);
-  return toSinglePage(tasks.map((task) => toTaskView(task, membership)));
+  return toSinglePage(await presentTasks(database, huntId, tasks, membership));
 }
 
 /** Returns how many players' scores change if the task's points change or it is deleted. */

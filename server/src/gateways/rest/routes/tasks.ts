@@ -1,6 +1,8 @@
 import type { Context } from "../../../usecases/context.js";
-import { createTask, editTask, moveTask, removeTask } from "../../../usecases/tasks/edit-tasks.js";
+import { createTask, editTask, moveTask } from "../../../usecases/tasks/edit-tasks.js";
+import { openHint } from "../../../usecases/tasks/open-hint.js";
 import { getTaskImpact, listHuntTasks } from "../../../usecases/tasks/read-tasks.js";
+import { removeTask } from "../../../usecases/tasks/remove-task.js";
 import { createPage, HuntParams, NoContent } from "../../schemas/common.js";
 import {
   CreateTaskRequest,
@@ -64,6 +66,12 @@ export function addTaskRoutes(api: Api, context: Context): void {
       },
     },
     ({ actor, params, body }) => moveTask(context, actor, params.taskId, body.order),
+  );
+
+  api.post(
+    "/tasks/:taskId/open-hint",
+    { schema: { operationId: "openHint", params: TaskParams, response: { 200: Task } } },
+    ({ actor, params }) => openHint(context, actor, params.taskId),
   );
 
   api.get(

@@ -1,7 +1,7 @@
 import type { SignalTopic } from "../../../domain/signals.js";
 import type { Context } from "../../../usecases/context.js";
 import type { Feed } from "../subscribers.js";
-import { createHuntFeed, createRewardFeed, createTaskFeed } from "./content-feeds.js";
+import { createHuntFeed, createRewardFeed } from "./content-feeds.js";
 import {
   createCommentFeed,
   createPhotoCountFeed,
@@ -9,6 +9,7 @@ import {
   createReportFeed,
 } from "./photo-feeds.js";
 import { createScoreFeed } from "./score-feed.js";
+import { createTaskFeed } from "./task-feed.js";
 
 /** Returns one hunt's feeds, in the order in which a tick runs them. */
 export function createFeeds(context: Context, huntId: string): [SignalTopic, Feed][] {

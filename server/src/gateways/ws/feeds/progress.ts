@@ -2,8 +2,10 @@ import { groupBy } from "../../../domain/collections.js";
 import { listProgressCompletions } from "../../../repositories/completions.js";
 import type { Queryable } from "../../../repositories/database.js";
 import { listGrants } from "../../../repositories/grants.js";
+import { listChangedDeductions } from "../../../repositories/task-states.js";
 import { listTeamsById } from "../../../repositories/teams.js";
 import type { Subscriber } from "../subscribers.js";
+import { pushPlayedTasks } from "./task-feed.js";
 
 export interface CompetitorChange {
   id: string;
@@ -26,13 +28,14 @@ export async function pushProgress(
   const participantIds = changes
     .flatMap(({ id }) => members.get(id) ?? [])
     .flatMap(({ membership }) => membership.participantId ?? []);
-  const [completionRows, teamRows, grantRows] = await Promise.all([
+  const [completionRows, teamRows, grantRows, deductionRows] = await Promise.all([
     listProgressCompletions(database, changes),
     listTeamsById(
       database,
       changes.map(({ id }) => id),
     ),
     listGrants(database, participantIds),
+    listChangedDeductions(database, changes),
   ]);
   const completions = groupBy(completionRows, ({ competitorId }) => competitorId);
   const teams = new Map(teamRows.map((team) => [team.id, team]));
@@ -53,4 +56,5 @@ export async function pushProgress(
       });
     }
   }
+  await pushPlayedTasks(database, huntId, members, [...completionRows, ...deductionRows]);
 }

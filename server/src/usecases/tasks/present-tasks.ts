@@ -1,0 +1,58 @@
+import { NO_DEDUCTIONS } from "../../domain/deductions.js";
+import { requireFound } from "../../domain/errors.js";
+import {
+  dependsOnState,
+  type TaskView,
+  toOrganizerView,
+  toPlayerView,
+} from "../../domain/task-views.js";
+import type { Task } from "../../domain/tasks.js";
+import type { Queryable } from "../../repositories/database.js";
+import { findHunt } from "../../repositories/hunts.js";
+import type { Membership } from "../../repositories/memberships.js";
+import { listDeductions, listScoredTasks } from "../../repositories/task-states.js";
+
+export type TaskViewer = Pick<Membership, "isOrganizer" | "competitorId">;
+
+export type TaskPresenter = (task: Task, viewer: TaskViewer) => TaskView;
+
+/** Loads what turns any of `tasks` into the view of any of `viewers`, in three queries. */
+export async function loadTaskPresenter(
+  database: Queryable,
+  huntId: string,
+  tasks: Task[],
+  viewers: TaskViewer[],
+): Promise<TaskPresenter> {
+  const competitorIds = [...new Set(viewers.flatMap(({ competitorId }) => competitorId ?? []))];
+  const taskIds = tasks
+    .filter(dependsOnState)
+    .flatMap(({ id, prerequisiteTaskId }) => (prerequisiteTaskId ? [id, prerequisiteTaskId] : id));
+  const hasState = competitorIds.length > 0 && taskIds.length > 0;
+
+  const { format } = requireFound(await findHunt(database, huntId), "hunt");
+  const scoredRows = hasState ? await listScoredTasks(database, competitorIds, taskIds) : [];
+  const deductionRows = hasState ? await listDeductions(database, competitorIds, taskIds) : [];
+  const scoredKeys = new Set(scoredRows.map((row) => `${row.competitorId} ${row.taskId}`));
+  const deductions = new Map(
+    deductionRows.map((row) => [`${row.competitorId} ${row.taskId}`, row]),
+  );
+
+  return (task, { isOrganizer, competitorId }) => {
+    const state = {
+      ...(deductions.get(`${competitorId} ${task.id}`) ?? NO_DEDUCTIONS),
+      isCompleted: scoredKeys.has(`${competitorId} ${task.id}`),
+      isPrerequisiteCompleted: scoredKeys.has(`${competitorId} ${task.prerequisiteTaskId}`),
+    };
+    return isOrganizer ? toOrganizerView(task, state) : toPlayerView(task, format, state);
+  };
+}
+
+export async function presentTasks(
+  database: Queryable,
+  huntId: string,
+  tasks: Task[],
+  viewer: TaskViewer,
+): Promise<TaskView[]> {
+  const presentTask = await loadTaskPresenter(database, huntId, tasks, [viewer]);
+  return tasks.map((task) => presentTask(task, viewer));
+}
