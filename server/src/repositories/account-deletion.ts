@@ -67,7 +67,7 @@ export async function deleteEvidenceOfUser(
     DELETE FROM answer_attempts WHERE participant_id IN (${participantIds})`);
   await transaction.execute(sql`
     UPDATE completions
-    SET answer = NULL, lat = NULL, lng = NULL, accuracy_m = NULL, is_location_mocked = false
+    SET answer = NULL, lat = NULL, lng = NULL, accuracy_m = NULL
     WHERE participant_id IN (${participantIds})`);
 }
 
@@ -103,7 +103,7 @@ export async function deletePhotoContentOfUser(
   return { photos, likes, comments };
 }
 
-/** Removes a user's uploads from the hunts and rewards that show them, and returns every key. */
+/** Removes a user's uploads from the hunts, tasks and rewards that show them, and returns every key. */
 export async function detachUploadsOfUser(
   transaction: Transaction,
   userId: string,
@@ -115,6 +115,8 @@ export async function detachUploadsOfUser(
     UPDATE hunts SET background_key = NULL WHERE background_key IN (${uploadKeys})`);
   await transaction.execute(sql`
     UPDATE rewards SET image_key = NULL WHERE image_key IN (${uploadKeys})`);
+  await transaction.execute(sql`
+    UPDATE tasks SET image_key = NULL WHERE image_key IN (${uploadKeys})`);
   const rows = await transaction.queryRows<{ key: string }>(uploadKeys);
   return rows.map(({ key }) => key);
 }
