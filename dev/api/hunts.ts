@@ -15,6 +15,7 @@ const DEFAULT_TASK_FIELDS: Record<Schemas["TaskType"], TaskFields & { title: str
     answers: ["Eiffel Tower"],
   },
   photo: { title: "Take a group photo" },
+  info: { title: "About the square" },
   qr: { title: "Find the hidden code" },
   gps: { title: "Reach the square", lat: 38.7075, lng: -9.1364, radiusM: 50 },
 };

@@ -57,6 +57,8 @@ export function completeTask(player: ApiUser, task: Task): Promise<CompletionRes
         lng: task.lng ?? undefined,
         accuracyM: 5,
       });
+    case "info":
+      return submitCompletion(player, task, {});
     case "photo":
       return submitPhoto(player, task);
   }

@@ -36,6 +36,9 @@ const CODE_MESSAGES: Record<ErrorCode, string> = {
   team_mode_locked: "Team mode can’t change once someone has joined.",
 
   task_limit_reached: `A hunt can have up to ${API_LIMITS.tasksPerHunt} tasks. Delete one to add another.`,
+  prerequisite_cycle: "That task already depends on this one. Choose another.",
+  task_locked: "Finish the task before this one to unlock it.",
+  task_already_completed: "This task is already done.",
   last_task_required: "A launched hunt needs at least one task. Add another one first.",
   reward_limit_reached: `A hunt can have up to ${API_LIMITS.rewardsPerHunt} rewards. Delete one to add another.`,
 

@@ -27,6 +27,8 @@ export function describeNotification(values: TextValues): NotificationText {
       return { title: `${senderName} commented on your photo`, body: `“${text}”` };
     case "content_reported":
       return { title: "New report", body: `Review a photo or comment in ${huntTitle}.` };
+    case "completion_rejected":
+      return { title: "A task wasn’t accepted", body: `${text}` };
     case "winners_outdated":
       return { title: "Check the winners", body: `Late results may change who wins ${huntTitle}.` };
   }

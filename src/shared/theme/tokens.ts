@@ -26,6 +26,7 @@ export const colors = {
   taskQuestion: "#B18AFF",
   taskQr: "#7DC4FF",
   taskGps: "#FFC566",
+  taskInfo: "#6FE0D0",
   gold: "#FFC566",
   silver: "#CDD3DC",
   bronze: "#E0925A",

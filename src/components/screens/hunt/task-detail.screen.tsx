@@ -1,6 +1,7 @@
 import type { ComponentType, ReactElement } from "react";
 
 import { GpsTask } from "@/components/widgets/play/gps-task";
+import { InfoTask } from "@/components/widgets/play/info-task";
 import { PhotoTask } from "@/components/widgets/play/photo-task";
 import { QrTask } from "@/components/widgets/play/qr-task";
 import { QuestionTask } from "@/components/widgets/play/question-task";
@@ -17,6 +18,7 @@ const taskInputs: Record<TaskType, ComponentType<TaskInputProps>> = {
   photo: PhotoTask,
   qr: QrTask,
   gps: GpsTask,
+  info: InfoTask,
 };
 
 export function TaskDetailScreen({ route }: RootScreenProps<"TaskDetail">): ReactElement {

@@ -1,3 +1,4 @@
+import CircleX from "lucide-react-native/icons/circle-x";
 import Flag from "lucide-react-native/icons/flag";
 import Gift from "lucide-react-native/icons/gift";
 import MessageCircle from "lucide-react-native/icons/message-circle";
@@ -21,4 +22,5 @@ export const notificationAppearances: Record<Notification["kind"], NotificationA
   photo_commented: { icon: MessageCircle, tone: "info" },
   content_reported: { icon: Flag, tone: "danger" },
   winners_outdated: { icon: Trophy, tone: "warning" },
+  completion_rejected: { icon: CircleX, tone: "danger" },
 };

@@ -19,6 +19,7 @@ const headlines: Record<TaskType, string> = {
   photo: "Great shot!",
   qr: "Code found!",
   gps: "You made it!",
+  info: "Now you know!",
 };
 
 interface CompletedResultProps {

@@ -15,6 +15,7 @@ const headlines: Record<TaskType, string> = {
   photo: "Photo saved",
   qr: "Code saved",
   gps: "Check-in saved",
+  info: "Marked as read",
 };
 
 /** A completion that the server has not accepted: still in the outbox, or refused since. */

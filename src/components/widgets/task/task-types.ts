@@ -1,3 +1,4 @@
+import BookOpen from "lucide-react-native/icons/book-open";
 import Camera from "lucide-react-native/icons/camera";
 import MapPin from "lucide-react-native/icons/map-pin";
 import MessageCircleQuestionMark from "lucide-react-native/icons/message-circle-question-mark";
@@ -26,4 +27,5 @@ export const taskTypeAppearances: Record<TaskType, TaskTypeAppearance> = {
   },
   qr: { icon: QrCode, color: colors.taskQr, label: "QR code", actionLabel: "Scan a code" },
   gps: { icon: MapPin, color: colors.taskGps, label: "GPS check-in", actionLabel: "Check in" },
+  info: { icon: BookOpen, color: colors.taskInfo, label: "Information", actionLabel: "Read" },
 };

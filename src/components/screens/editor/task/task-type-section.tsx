@@ -16,6 +16,7 @@ const typeHints: Record<TaskType, string> = {
   question: "Players type an answer, with unlimited tries.",
   qr: "Players find and scan a code that you print.",
   gps: "Players check in when they reach a place.",
+  info: "Players read your text and move on.",
 };
 
 export function TaskTypeSection({ control }: { control: TaskFormControl }): ReactElement {
