@@ -1,7 +1,6 @@
-import { randomUUID } from "node:crypto";
-
 import { selectGradient } from "../../src/shared/theme/seed";
 import type { Schemas } from "../api/client";
+import { postComment } from "../api/comments";
 import {
   createHunt,
   createReward,
@@ -63,12 +62,7 @@ async function seedPhoto(
   await Promise.all(
     likingUsers.map(({ client }) => client.PUT("/photos/{photoId}/like", { params })),
   );
-  for (const [name, body] of comments) {
-    await getUser(members, name).client.POST("/photos/{photoId}/comments", {
-      params,
-      body: { clientId: randomUUID(), body },
-    });
-  }
+  for (const [name, body] of comments) await postComment(getUser(members, name), photoId, body);
 }
 
 async function seedPlayers(

@@ -16,10 +16,10 @@ type Edge = "top" | "bottom";
 function findHiddenEdge(
   list: FlashListRef<LeaderboardEntry>,
   rank: number | null,
-  bottomInset: number,
+  { scrollY, bottomInset }: { scrollY: number; bottomInset: number },
 ): Edge | null {
   if (rank === null) return "bottom";
-  const firstRowTop = list.getFirstItemOffset() - list.getAbsoluteLastScrollOffset();
+  const firstRowTop = list.getFirstItemOffset() - scrollY;
   if (rank <= PODIUM_SIZE) return firstRowTop < list.getFirstItemOffset() / 3 ? "top" : null;
   const index = rank - PODIUM_SIZE - 1;
   const layout = index < (list.props.data?.length ?? 0) ? list.getLayout(index) : undefined;
@@ -41,6 +41,8 @@ export function LeaderboardList({
   ...pagingProps
 }: LeaderboardListProps): ReactElement {
   const listRef = useRef<FlashListRef<LeaderboardEntry>>(null);
+  // FlashList's own scroll offset is not 0 before the first scroll of a list without rows.
+  const scrollY = useRef(0);
   const bottomInset = useContentBottomInset(true);
   const [pinnedEdge, setPinnedEdge] = useState<Edge | null>(null);
   const rows = useMemo(() => entries.slice(PODIUM_SIZE), [entries]);
@@ -59,7 +61,8 @@ export function LeaderboardList({
 
   function updatePinnedEdge(): void {
     if (!listRef.current || !ownEntry) return;
-    setPinnedEdge(findHiddenEdge(listRef.current, ownEntry.rank, bottomInset));
+    const viewport = { scrollY: scrollY.current, bottomInset };
+    setPinnedEdge(findHiddenEdge(listRef.current, ownEntry.rank, viewport));
   }
 
   return (
@@ -72,7 +75,10 @@ export function LeaderboardList({
         keyExtractor={({ id }) => id}
         gap={0}
         hasTabBar
-        onScroll={updatePinnedEdge}
+        onScroll={(event) => {
+          scrollY.current = event.nativeEvent.contentOffset.y;
+          updatePinnedEdge();
+        }}
         onCommitLayoutEffect={updatePinnedEdge}
         ListHeaderComponent={
           entries.length > 0 ? <Podium entries={entries} ownId={ownId} /> : emptyState
