@@ -67,7 +67,7 @@ async function submitPhoto(
   return { mediaKey, photoId: String(completion.photoId) };
 }
 
-test("only hunts, participants and media rows outlive the user that they reference", async () => {
+test("only audit entries, hunts, media and participants outlive the user that they reference", async () => {
   const foreignKeys = await database.queryRows(sql`
     SELECT source.table_name, source.column_name, reference.delete_rule
     FROM information_schema.referential_constraints AS reference
@@ -75,6 +75,7 @@ test("only hunts, participants and media rows outlive the user that they referen
     WHERE reference.unique_constraint_name = 'users_pkey' AND reference.delete_rule <> 'CASCADE'
     ORDER BY source.table_name`);
   expect(foreignKeys).toEqual([
+    { tableName: "audit_entries", columnName: "actor_id", deleteRule: "SET NULL" },
     { tableName: "hunts", columnName: "owner_id", deleteRule: "SET NULL" },
     // A media row is removed with its files, after the commit.
     { tableName: "media", columnName: "uploader_id", deleteRule: "SET NULL" },
