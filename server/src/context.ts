@@ -9,6 +9,7 @@ import { createDiskStorage } from "./storage/disk-storage.js";
 import { createS3Storage } from "./storage/s3-storage.js";
 import type { Clock, Context } from "./usecases/context.js";
 import { createRateLimiters } from "./usecases/rate-limits.js";
+import { SessionCache } from "./usecases/sessions/session-cache.js";
 
 const systemClock: Clock = { getTime: () => new Date() };
 
@@ -22,6 +23,9 @@ export function createContext(
     poolSize: config.databasePoolSize,
     onConnectionError: (error) => logger.warn({ err: error }, "A database connection failed"),
   });
+  const signals = new SignalBus(database, config.databaseUrl, (error) => {
+    logger.warn({ err: error }, "The signal bus failed");
+  });
   return {
     clock,
     completionBatches: createCompletionBatches(database),
@@ -31,9 +35,8 @@ export function createContext(
     mediaStorage: config.s3 ? createS3Storage(config.s3) : createDiskStorage(config.mediaDirectory),
     operatorLinks: config.operatorLinks,
     rateLimiters: createRateLimiters(database),
-    signals: new SignalBus(database, config.databaseUrl, (error) => {
-      logger.warn({ err: error }, "The signal bus failed");
-    }),
+    sessionCache: new SessionCache(database, signals),
+    signals,
   };
 }
 

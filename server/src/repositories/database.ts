@@ -1,6 +1,8 @@
 import pg from "pg";
 import type { Sql } from "sql-template-tag";
 
+import { SharedReads } from "./shared-reads.js";
+
 /** Runs statements, on the pool or inside a transaction. Column names arrive in camelCase. */
 export interface Queryable {
   queryRows<Row>(statement: Sql): Promise<Row[]>;
@@ -38,11 +40,26 @@ function toCamelCase(columnName: string): string {
   return columnName.replace(/_(.)/g, (_match, letter: string) => letter.toUpperCase());
 }
 
-function createQueryable(client: pg.Pool | pg.PoolClient): Queryable {
-  function runStatement({ text, values }: Sql): Promise<pg.QueryArrayResult<unknown[]>> {
-    return client.query({ name: getStatementName(text), text, values, rowMode: "array" });
-  }
+type StatementResult = pg.QueryArrayResult<unknown[]>;
+type StatementRunner = (statement: Sql) => Promise<StatementResult>;
 
+function createRunner(client: pg.Pool | pg.PoolClient): StatementRunner {
+  return ({ text, values }) =>
+    client.query({ name: getStatementName(text), text, values, rowMode: "array" });
+}
+
+/** Runs identical concurrent SELECTs once, as when every player of a hunt loads its tasks. */
+function shareSelects(runStatement: StatementRunner): StatementRunner {
+  const sharedReads = new SharedReads<StatementResult>();
+  return (statement) => {
+    const { text, values } = statement;
+    if (!/^\s*SELECT\b/.test(text)) return runStatement(statement);
+    const key = getStatementName(text) + JSON.stringify(values);
+    return sharedReads.read(key, () => runStatement(statement));
+  };
+}
+
+function createQueryable(runStatement: StatementRunner): Queryable {
   async function queryRows<Row>(statement: Sql): Promise<Row[]> {
     const { fields, rows } = await runStatement(statement);
     const keys = fields.map(({ name }) => toCamelCase(name));
@@ -76,6 +93,8 @@ export function createDatabase(options: DatabaseOptions): Database {
     connectionString: options.databaseUrl,
     max: options.poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Compiling a plan takes longer than any of the statements here.
+    options: "-c jit=off",
   });
   // Without these listeners, a lost connection ends the process. The pool re-emits only the
   // errors of idle clients, which the client's own listener has already reported.
@@ -89,7 +108,7 @@ export function createDatabase(options: DatabaseOptions): Database {
     let isClientBroken = false;
     try {
       await client.query("BEGIN");
-      const result = await work({ ...createQueryable(client), isTransaction: true });
+      const result = await work({ ...createQueryable(createRunner(client)), isTransaction: true });
       await client.query("COMMIT");
       return result;
     } catch (error) {
@@ -100,5 +119,10 @@ export function createDatabase(options: DatabaseOptions): Database {
     }
   }
 
-  return { ...createQueryable(pool), pool, runTransaction, close: () => pool.end() };
+  return {
+    ...createQueryable(shareSelects(createRunner(pool))),
+    pool,
+    runTransaction,
+    close: () => pool.end(),
+  };
 }

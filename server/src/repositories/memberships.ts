@@ -16,10 +16,13 @@ export function listMemberships(
   huntId: string,
   userIds: string[],
 ): Promise<Membership[]> {
+  // PostgreSQL plans a statement on an array anew for each call, and nearly all calls have one id.
+  const members =
+    userIds.length === 1 ? sql`(VALUES (${userIds[0]}::uuid))` : sql`unnest(${userIds}::uuid[])`;
   return database.queryRows(sql`
     SELECT member.user_id, organizers.user_id IS NOT NULL AS is_organizer,
       participants.id AS participant_id, participants.competitor_id
-    FROM unnest(${userIds}::uuid[]) AS member (user_id)
+    FROM ${members} AS member (user_id)
     LEFT JOIN organizers ON organizers.hunt_id = ${huntId} AND organizers.user_id = member.user_id
     LEFT JOIN participants ON participants.hunt_id = ${huntId}
       AND participants.user_id = member.user_id AND participants.status = 'active'

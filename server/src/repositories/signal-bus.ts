@@ -13,6 +13,8 @@ const RECONNECT_DELAY_MS = 1000;
 
 interface SignalBusEvents {
   signal: [signal: Signal];
+  /** The LISTEN connection has ended, or an attempt to open it has failed. */
+  disconnect: [];
   /** The LISTEN connection is back, and signals of other processes may have been missed. */
   reconnect: [];
 }
@@ -93,6 +95,7 @@ export class SignalBus extends EventEmitter<SignalBusEvents> {
 
   private scheduleReconnect(): void {
     if (this.isClosed) return;
+    this.emit("disconnect");
     this.reconnectTimer = setTimeout(() => {
       // A failed attempt ends its client, which schedules the next attempt.
       this.listen().then(() => this.emit("reconnect"), this.onError);

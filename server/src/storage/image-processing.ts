@@ -1,3 +1,6 @@
+import { availableParallelism } from "node:os";
+
+import pLimit from "p-limit";
 import sharp, { type ResizeOptions } from "sharp";
 import { rgbaToThumbHash } from "thumbhash";
 
@@ -14,6 +17,10 @@ sharp.unblock({
 });
 // No upload is decoded twice, so the operation cache only holds memory.
 sharp.cache(false);
+sharp.concurrency(1);
+
+/** Leaves half of the cores, and half of libuv's four threads, to other requests. */
+const limitEncoding = pLimit(availableParallelism() >= 4 ? 2 : 1);
 
 export interface ProcessedImage {
   format: "jpeg" | "png";
@@ -66,7 +73,7 @@ async function encodeImage(upload: Buffer): Promise<ProcessedImage> {
 /** Re-encodes an upload upright, within the size limit and without metadata. */
 export async function processImage(upload: Buffer): Promise<ProcessedImage> {
   try {
-    return await encodeImage(upload);
+    return await limitEncoding(encodeImage, upload);
   } catch (error) {
     if (error instanceof DomainError) throw error;
     throw new DomainError("invalid_image", "file is not a complete JPEG, PNG or WebP image", {

@@ -7,6 +7,7 @@ import type { JobQueue } from "../repositories/job-queue.js";
 import type { SignalBus } from "../repositories/signal-bus.js";
 import type { MediaStorage } from "../storage/media-storage.js";
 import type { RateLimiters } from "./rate-limits.js";
+import type { SessionCache } from "./sessions/session-cache.js";
 
 export interface Clock {
   getTime(): Date;
@@ -22,6 +23,7 @@ export interface Context {
   mediaStorage: MediaStorage;
   operatorLinks: OperatorLinks;
   rateLimiters: RateLimiters;
+  sessionCache: SessionCache;
   signals: SignalBus;
 }
 

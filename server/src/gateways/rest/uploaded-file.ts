@@ -1,3 +1,5 @@
+import { setImmediate as yieldToEventLoop } from "node:timers/promises";
+
 import type { FastifyRequest } from "fastify";
 import { Type } from "typebox";
 
@@ -19,6 +21,8 @@ async function readFilePart(request: FastifyRequest, maxBytes: number): Promise<
   for await (const chunk of part.file) {
     chunks.push(chunk as Buffer);
     if (part.file.truncated) break;
+    // Fast uploads would otherwise be parsed whole before any other request gets a turn.
+    await yieldToEventLoop();
   }
   if (part.file.truncated)
     throw new DomainError("file_too_large", `file exceeds ${maxBytes} bytes`);

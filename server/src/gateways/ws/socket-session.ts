@@ -10,6 +10,7 @@ import type { EventHub } from "./event-hub.js";
 
 const AUTHENTICATION_TIMEOUT_MS = 20_000;
 const PING_INTERVAL_MS = 30_000;
+const MAX_QUEUED_MESSAGES = 100;
 
 const clientMessageValidator = Compile(ClientMessage);
 
@@ -44,6 +45,7 @@ export function serveSocket(
   let connection: Connection | undefined;
   // Messages are handled in order, so a client may subscribe without awaiting `authenticated`.
   let queue = Promise.resolve();
+  let queuedCount = 0;
   const authenticationTimer = setTimeout(() => {
     socket.close(CLOSE_CODES.policyViolation, "No authenticate message");
   }, AUTHENTICATION_TIMEOUT_MS);
@@ -85,7 +87,15 @@ export function serveSocket(
 
   watchLiveness(socket);
   socket.on("message", (data: Buffer) => {
-    queue = queue.then(() => handleMessage(parseMessage(data))).catch(handleFailure);
+    if (queuedCount >= MAX_QUEUED_MESSAGES) {
+      socket.close(CLOSE_CODES.policyViolation, "Too many messages");
+      return;
+    }
+    queuedCount++;
+    queue = queue
+      .then(() => handleMessage(parseMessage(data)))
+      .catch(handleFailure)
+      .finally(() => queuedCount--);
   });
   socket.on("close", () => {
     clearTimeout(authenticationTimer);

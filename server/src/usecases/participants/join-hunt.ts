@@ -10,6 +10,7 @@ import { findParticipant, insertParticipant } from "../../repositories/participa
 import type { Actor, Context } from "../context.js";
 import { limitCodeLookup } from "../rate-limits.js";
 import { enterTeam } from "./enter-team.js";
+import { enqueueJoin } from "./join-queue.js";
 
 export async function requireHuntByJoinCode(
   { database, rateLimiters }: Context,
@@ -69,23 +70,30 @@ export async function joinHunt(
   { joinCode, teamName }: { joinCode: string; teamName?: string },
 ): Promise<Participant> {
   const { id: huntId } = await requireHuntByJoinCode(context, actor, joinCode);
-  const participant = await context.database.runTransaction(async (transaction) => {
-    const hunt = requireFound(await lockHunt(transaction, huntId), "hunt");
-    const joinedAt = context.clock.getTime();
-    const existingParticipant = await checkAdmission(transaction, actor, hunt, joinedAt);
-    if (existingParticipant) return existingParticipant;
+  const participant = await enqueueJoin(huntId, () =>
+    context.database.runTransaction(async (transaction) => {
+      const hunt = requireFound(await lockHunt(transaction, huntId), "hunt");
+      const joinedAt = context.clock.getTime();
+      const existingParticipant = await checkAdmission(transaction, actor, hunt, joinedAt);
+      if (existingParticipant) return existingParticipant;
 
-    const competitorId = hunt.teamMode
-      ? await enterTeam(transaction, { huntId, teamName, joinedAt })
-      : await insertCompetitor(transaction, {
-          huntId,
-          teamName: null,
-          normalizedTeamName: null,
-          joinedAt,
-        });
-    await insertParticipant(transaction, { huntId, userId: actor.userId, competitorId, joinedAt });
-    return requireFound(await findParticipant(transaction, huntId, actor.userId), "participant");
-  });
+      const competitorId = hunt.teamMode
+        ? await enterTeam(transaction, { huntId, teamName, joinedAt })
+        : await insertCompetitor(transaction, {
+            huntId,
+            teamName: null,
+            normalizedTeamName: null,
+            joinedAt,
+          });
+      await insertParticipant(transaction, {
+        huntId,
+        userId: actor.userId,
+        competitorId,
+        joinedAt,
+      });
+      return requireFound(await findParticipant(transaction, huntId, actor.userId), "participant");
+    }),
+  );
   publishParticipantChange(context, huntId, actor.userId);
   return participant;
 }

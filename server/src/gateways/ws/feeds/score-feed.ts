@@ -1,10 +1,9 @@
-import { isDeepStrictEqual } from "node:util";
-
 import { diffLeaderboard, type RankedEntry, type Standing } from "../../../domain/leaderboard.js";
 import { LIMITS } from "../../../domain/limits.js";
 import type { Queryable } from "../../../repositories/database.js";
 import { listCompetitorStates, listRankedEntries } from "../../../repositories/leaderboard.js";
 import type { Context } from "../../../usecases/context.js";
+import type { ServerMessage } from "../../schemas/events.js";
 import type { Feed, Subscriber } from "../subscribers.js";
 import { type CompetitorChange, pushProgress } from "./progress.js";
 
@@ -35,6 +34,21 @@ function getStanding({ competitors }: Ranking, { membership }: Subscriber): Stan
   return competitors.get(membership.competitorId ?? "")?.standing;
 }
 
+function isSameStanding(first: Standing | undefined, second: Standing | undefined): boolean {
+  return (
+    first?.rank === second?.rank &&
+    first?.score === second?.score &&
+    first?.pointsBehind === second?.pointsBehind
+  );
+}
+
+/** Serializes the part that all subscribers share once. The result appends one's own standing. */
+function createSerializer(message: ServerMessage): (own: Standing | undefined) => string {
+  const json = JSON.stringify(message);
+  const unclosedJson = json.slice(0, -1);
+  return (own) => (own ? `${unclosedJson},"own":${JSON.stringify(own)}}` : json);
+}
+
 function pushLeaderboardChanges(
   huntId: string,
   subscribers: Subscriber[],
@@ -48,29 +62,27 @@ function pushLeaderboardChanges(
     ...(current.rankedCount !== previous.rankedCount && { rankedCount: current.rankedCount }),
   };
   const hasChanges = Object.keys(changes).length > 0;
+  const serializeMessage = createSerializer({ type: "leaderboard", huntId, ...changes });
   for (const subscriber of subscribers) {
     const standing = getStanding(current, subscriber);
-    const own = isDeepStrictEqual(standing, getStanding(previous, subscriber))
-      ? undefined
-      : standing;
-    if (hasChanges || own)
-      subscriber.connection.send({ type: "leaderboard", huntId, ...changes, own });
+    const own = isSameStanding(standing, getStanding(previous, subscriber)) ? undefined : standing;
+    if (hasChanges || own) subscriber.connection.sendSerialized(serializeMessage(own));
   }
 }
 
 function synchronizeSubscribers(huntId: string, subscribers: Subscriber[], ranking: Ranking): void {
-  const { entries } = diffLeaderboard([], ranking.topEntries);
+  if (subscribers.length === 0) return;
+  const serializeSnapshot = createSerializer({
+    type: "leaderboard",
+    huntId,
+    isSnapshot: true,
+    entries: diffLeaderboard([], ranking.topEntries).entries,
+    rankedCount: ranking.rankedCount,
+  });
   for (const subscriber of subscribers) {
     subscriber.isSynchronized = true;
     subscriber.connection.send({ type: "subscribed", huntId });
-    subscriber.connection.send({
-      type: "leaderboard",
-      huntId,
-      isSnapshot: true,
-      entries,
-      rankedCount: ranking.rankedCount,
-      own: getStanding(ranking, subscriber),
-    });
+    subscriber.connection.sendSerialized(serializeSnapshot(getStanding(ranking, subscriber)));
   }
 }
 
