@@ -67,9 +67,9 @@ function splitList(text: string): string[] {
 function parseS3Config(environment: Static<typeof Environment>): S3Config | undefined {
   const { S3_BUCKET: bucket, S3_ENDPOINT: endpoint, S3_REGION: region } = environment;
   const { S3_ACCESS_KEY_ID: accessKeyId, S3_SECRET_ACCESS_KEY: secretAccessKey } = environment;
-  if (!bucket && !endpoint && !accessKeyId && !secretAccessKey) return undefined;
-  if (!bucket || !accessKeyId || !secretAccessKey) {
-    throw new StartupError("S3 storage needs S3_BUCKET, S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY");
+  if (!bucket) return undefined;
+  if (!accessKeyId || !secretAccessKey) {
+    throw new StartupError("S3_BUCKET needs S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY");
   }
   return { bucket, endpoint, region, accessKeyId, secretAccessKey };
 }
