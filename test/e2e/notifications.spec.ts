@@ -1,11 +1,25 @@
 import type { Page } from "@playwright/test";
 
+import type { Schemas } from "../../dev/api/client";
 import { createLaunchedHunt, createReward, getTimeInHours, updateHunt } from "../../dev/api/hunts";
 import { postComment } from "../../dev/api/comments";
 import { completeTask, joinHunt, submitPhoto } from "../../dev/api/play";
+import type { ApiUser } from "../../dev/api/users";
 import { expect, test } from "./support/fixtures";
 
 const UPCOMING_WINDOW = { startsAt: getTimeInHours(2), endsAt: getTimeInHours(4) };
+
+/** Ana joins a running hunt whose one task earns all the named rewards. */
+async function joinHuntWithRewards(
+  createUser: (displayName?: string) => Promise<ApiUser>,
+  rewardNames: string[],
+): Promise<{ ana: ApiUser; task: Schemas["Task"] }> {
+  const [organizer, ana] = [await createUser(), await createUser("Ana")];
+  const { hunt, task } = await createLaunchedHunt(organizer);
+  for (const name of rewardNames) await createReward(organizer, hunt, { name, thresholdPoints: 1 });
+  await joinHunt(ana, hunt);
+  return { ana, task };
+}
 
 function listReminderTitles(phone: Page): Promise<string[]> {
   return phone.evaluate(() =>
@@ -36,10 +50,7 @@ test("an earned reward shows a banner that opens the rewards and clears the badg
   createUser,
   openPhone,
 }) => {
-  const [organizer, ana] = [await createUser(), await createUser("Ana")];
-  const { hunt, task } = await createLaunchedHunt(organizer);
-  await createReward(organizer, hunt, { name: "Free gelato", thresholdPoints: 1 });
-  await joinHunt(ana, hunt);
+  const { ana, task } = await joinHuntWithRewards(createUser, ["Free gelato"]);
   const phone = await openPhone({ user: ana });
   await expect(phone.getByRole("button", { name: "Old Town Dash" })).toBeVisible();
 
@@ -54,11 +65,7 @@ test("an earned reward shows a banner that opens the rewards and clears the badg
 });
 
 test("missed notifications arrive on opening as one banner", async ({ createUser, openPhone }) => {
-  const [organizer, ana] = [await createUser(), await createUser("Ana")];
-  const { hunt, task } = await createLaunchedHunt(organizer);
-  await createReward(organizer, hunt, { name: "Free gelato", thresholdPoints: 1 });
-  await createReward(organizer, hunt, { name: "Tote bag", thresholdPoints: 2 });
-  await joinHunt(ana, hunt);
+  const { ana, task } = await joinHuntWithRewards(createUser, ["Free gelato", "Tote bag"]);
   await completeTask(ana, task);
 
   const phone = await openPhone({ user: ana });
@@ -71,10 +78,7 @@ test("a notification missed while offline arrives on reconnecting", async ({
   createUser,
   openPhone,
 }) => {
-  const [organizer, ana] = [await createUser(), await createUser("Ana")];
-  const { hunt, task } = await createLaunchedHunt(organizer);
-  await createReward(organizer, hunt, { name: "Free gelato", thresholdPoints: 1 });
-  await joinHunt(ana, hunt);
+  const { ana, task } = await joinHuntWithRewards(createUser, ["Free gelato"]);
   const phone = await openPhone({ user: ana });
   await expect(phone.getByRole("button", { name: "Old Town Dash" })).toBeVisible();
   await phone.evaluate(() => window.waypostDev.setOffline(true));
@@ -149,10 +153,7 @@ test("switching notifications off stops banners and reminders", async ({
   createUser,
   openPhone,
 }) => {
-  const [organizer, ana] = [await createUser(), await createUser("Ana")];
-  const { hunt, task } = await createLaunchedHunt(organizer);
-  await createReward(organizer, hunt, { name: "Free gelato", thresholdPoints: 1 });
-  await joinHunt(ana, hunt);
+  const { ana, task } = await joinHuntWithRewards(createUser, ["Free gelato"]);
   const phone = await openPhone({ user: ana, path: "/settings" });
   await expect.poll(() => listReminderTitles(phone)).toEqual(["Ending soon"]);
 
