@@ -1,14 +1,15 @@
 const CODE_LENGTH = 24;
 const GROUP_PATTERN = /.{1,4}/g;
-
-/** Splits a code into groups of four characters. */
-export function splitRecoveryCode(recoveryCode: string): string[] {
-  return recoveryCode.match(GROUP_PATTERN) ?? [];
-}
+const LINE_PATTERN = /.{1,8}/g;
 
 /** `K7M4-QX2A-…`. The server ignores the hyphens. */
 export function formatRecoveryCode(recoveryCode: string): string {
-  return splitRecoveryCode(recoveryCode).join("-");
+  return (recoveryCode.match(GROUP_PATTERN) ?? []).join("-");
+}
+
+/** Splits a code into formatted lines of two groups. */
+export function splitRecoveryCodeLines(recoveryCode: string): string[] {
+  return (recoveryCode.match(LINE_PATTERN) ?? []).map(formatRecoveryCode);
 }
 
 /** Returns what is wrong with the length of a typed code, or null. The server checks the rest. */

@@ -1,72 +1,54 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import ImagePlus from "lucide-react-native/icons/image-plus";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { View } from "react-native";
 import { z } from "zod";
 
-import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { useToast } from "@/components/ui/toast.provider";
 import { FormTextField } from "@/components/widgets/form/form-fields";
 import { useDiscardGuard } from "@/components/widgets/form/use-discard-guard";
+import { getImageActionLabel, useImageField } from "@/components/widgets/media/use-image-field";
+import { UserAvatar } from "@/components/widgets/user/user-avatar";
 import { getErrorMessage } from "@/shared/api/error-messages";
-import { useUploadImage } from "@/shared/api/media.queries";
 import {
   DISPLAY_NAME_LIMITS,
   displayNameSchema,
   useUpdateProfile,
 } from "@/shared/api/profile.queries";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
-import { useMediaSource } from "@/shared/hooks/use-media-source";
-import type { LocalImage } from "@/shared/interfaces/image-processor";
-import { useDevice } from "@/shared/providers/device.provider";
 import { useCurrentUser } from "@/shared/providers/user-services.provider";
 
 import { ProfileBackground } from "./profile-background";
 
-const profileSchema = z.object({ displayName: displayNameSchema });
+const profileSchema = z.object({
+  displayName: displayNameSchema,
+  avatarKey: z.string().nullable(),
+});
 
 export function EditProfileScreen(): ReactElement {
   const user = useCurrentUser();
-  const { gallery, imageProcessor } = useDevice();
   const showToast = useToast();
-  const uploadImage = useUploadImage();
   const updateProfile = useUpdateProfile();
-  /** Undefined keeps the saved avatar, and null removes it. */
-  const [newAvatar, setNewAvatar] = useState<LocalImage | null>();
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(profileSchema),
-    defaultValues: { displayName: user.displayName },
+    defaultValues: { displayName: user.displayName, avatarKey: user.avatarKey },
     mode: "onChange",
   });
-  const { leaveScreen } = useDiscardGuard(formState.isDirty || newAvatar !== undefined);
-  const savedSource = useMediaSource(user.avatarKey, "thumbnail");
-  const avatarSource = newAvatar === undefined ? savedSource : newAvatar && { uri: newAvatar.uri };
+  const avatar = useImageField({ control, name: "avatarKey", label: "photo", format: "logo" });
+  const { leaveScreen } = useDiscardGuard(formState.isDirty);
 
-  async function pickAvatar(): Promise<void> {
-    try {
-      const uri = await gallery.pickImage();
-      if (uri) setNewAvatar(await imageProcessor.prepareLogo(uri));
-      setErrorMessage(null);
-    } catch {
-      setErrorMessage("We couldn’t read this image. Choose another one.");
-    }
-  }
-
-  const saveProfile = handleSubmit(async ({ displayName }) => {
-    try {
-      const avatarKey = newAvatar && (await uploadImage.mutateAsync(newAvatar));
-      await updateProfile.mutateAsync({ displayName, avatarKey });
-      showToast({ tone: "success", message: "Profile saved" });
-      leaveScreen();
-    } catch (error) {
-      setErrorMessage(getErrorMessage(error));
-    }
-  });
+  const saveProfile = handleSubmit((profile) =>
+    updateProfile.mutate(profile, {
+      onSuccess() {
+        showToast({ tone: "success", message: "Profile saved" });
+        leaveScreen();
+      },
+    }),
+  );
 
   return (
     <Screen
@@ -76,34 +58,43 @@ export function EditProfileScreen(): ReactElement {
       background={<ProfileBackground />}
       footer={
         <View className="gap-3">
-          {errorMessage && <Notice tone="danger" message={errorMessage} />}
-          <Button label="Save" onPress={saveProfile} />
+          {updateProfile.error && (
+            <Notice tone="danger" message={getErrorMessage(updateProfile.error)} />
+          )}
+          <Button
+            label="Save"
+            isLoading={updateProfile.isPending}
+            isDisabled={avatar.progress !== null}
+            disabledReason={`Uploading your photo: ${Math.round((avatar.progress ?? 0) * 100)}%`}
+            onPress={saveProfile}
+          />
         </View>
       }
     >
       <View className="items-center gap-4 pb-3">
         <View className="rounded-full border-4 border-white">
-          <Avatar seed={user.id} name={user.displayName} source={avatarSource} size={136} />
+          <UserAvatar user={{ ...user, avatarKey: avatar.mediaKey }} size={136} />
         </View>
         <View className="flex-row flex-wrap justify-center gap-2">
           <Button
-            label={avatarSource ? "Change photo" : "Add a photo"}
+            label={getImageActionLabel(avatar)}
             icon={ImagePlus}
             variant="secondary"
             size="small"
-            onPress={pickAvatar}
+            onPress={avatar.pickImage}
           />
-          {avatarSource ? (
+          {avatar.mediaKey && (
             <Button
               label="Remove"
               accessibilityLabel="Remove photo"
               variant="secondary"
               size="small"
-              onPress={() => setNewAvatar(null)}
+              onPress={avatar.removeImage}
             />
-          ) : null}
+          )}
         </View>
       </View>
+      {avatar.errorMessage && <Notice tone="danger" message={avatar.errorMessage} />}
       <FormTextField
         control={control}
         name="displayName"

@@ -99,7 +99,7 @@ export function RecoveryCodeScreen(): ReactElement {
         <ListRow
           icon={Smartphone}
           label="Works on any phone"
-          description="Your hunts, points and photos come with you."
+          description="Your hunts and points come along."
         />
         <ListRow
           icon={EyeOff}

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/icon-button";
 import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { TextField } from "@/components/ui/text-field";
@@ -37,6 +38,10 @@ export function RestoreAccountScreen(): ReactElement {
   function changeCode(text: string): void {
     setRecoveryCode(text);
     setFieldError(undefined);
+  }
+
+  async function pasteCode(): Promise<void> {
+    changeCode((await clipboard.getText()).trim());
   }
 
   async function submitCode(): Promise<void> {
@@ -84,18 +89,17 @@ export function RestoreAccountScreen(): ReactElement {
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
-        multiline
-        submitBehavior="blurAndSubmit"
         returnKeyType="done"
-        inputClassName="min-h-[76px]"
-      />
-      <Button
-        label="Paste"
-        icon={ClipboardPaste}
-        variant="secondary"
-        size="small"
-        className="self-center"
-        onPress={async () => changeCode((await clipboard.getText()).trim())}
+        inputClassName="pr-0 text-[14px]"
+        right={
+          <IconButton
+            icon={ClipboardPaste}
+            label="Paste"
+            variant="plain"
+            tone="accent"
+            onPress={() => void pasteCode()}
+          />
+        }
       />
       {replacedUser && (
         <Notice

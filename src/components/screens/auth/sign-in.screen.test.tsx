@@ -1,7 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { createSession } from "../../../../test/fixtures/entities";
 import { createErrorResponse } from "../../../../test/support/fake-server";
+import { pressButton } from "../../../../test/support/press-button";
 import {
   createTestContext,
   renderApp,
@@ -14,10 +15,6 @@ beforeEach(async () => {
   context = await createTestContext();
   context.server.on("POST /sessions", () => createSession());
 });
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
 
 it("opens My Hunts after one tap", async () => {
   await renderApp(context, { session: null });

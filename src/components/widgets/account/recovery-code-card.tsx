@@ -7,7 +7,7 @@ import { Button } from "@/components/ui/button";
 import { InverseSurface } from "@/components/ui/surface";
 import { Text } from "@/components/ui/text";
 import { useToast } from "@/components/ui/toast.provider";
-import { formatRecoveryCode, splitRecoveryCode } from "@/shared/domain/recovery-code";
+import { formatRecoveryCode, splitRecoveryCodeLines } from "@/shared/domain/recovery-code";
 import { useDevice } from "@/shared/providers/device.provider";
 import { COMPACT_FONT_SCALE_LIMIT } from "@/shared/theme/tokens";
 
@@ -27,21 +27,17 @@ export function RecoveryCodeCard({ recoveryCode }: { recoveryCode: string }): Re
         accessible
         role="img"
         aria-label={`Recovery code: ${Array.from(recoveryCode).join(" ")}`}
-        className="flex-row flex-wrap gap-2"
+        className="items-center gap-3 rounded-row bg-surfaceInverseRaised py-6"
       >
-        {splitRecoveryCode(recoveryCode).map((group, index) => (
-          <View
+        {splitRecoveryCodeLines(recoveryCode).map((line, index) => (
+          <Text
             key={index}
-            className="grow basis-[40%] items-center rounded-tile bg-surfaceInverseRaised py-3.5"
+            variant="title"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+            className="tracking-[1px]"
           >
-            <Text
-              variant="heading"
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-              className="tracking-[2px]"
-            >
-              {group}
-            </Text>
-          </View>
+            {line}
+          </Text>
         ))}
       </View>
       <View className="flex-row gap-2">
