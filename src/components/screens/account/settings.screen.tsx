@@ -4,15 +4,16 @@ import Pencil from "lucide-react-native/icons/pencil";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import Trash from "lucide-react-native/icons/trash";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import UserRound from "lucide-react-native/icons/user-round";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListGroup, ListRow } from "@/components/ui/list";
 import { Screen } from "@/components/ui/screen";
 import { SectionHeader } from "@/components/ui/section-header";
-import { StatusPill } from "@/components/ui/status-pill";
 import { Text } from "@/components/ui/text";
 import { OperatorLinkGroup } from "@/components/widgets/account/operator-link-group";
 import { SignOutRow } from "@/components/widgets/account/sign-out-row";
@@ -68,11 +69,8 @@ export function SettingsScreen({ navigation }: RootScreenProps<"Settings">): Rea
         <ListRow
           label="Recovery code"
           icon={KeyRound}
-          right={
-            !user.hasRecoveryCode && (
-              <StatusPill label="Not set up" tone="warning" variant="tinted" />
-            )
-          }
+          description={user.hasRecoveryCode ? undefined : "Not set up"}
+          right={!user.hasRecoveryCode && <Icon icon={TriangleAlert} tone="warning" size={20} />}
           hasChevron
           onPress={() => navigation.navigate("RecoveryCode")}
         />
