@@ -93,8 +93,9 @@ export function createDatabase(options: DatabaseOptions): Database {
     connectionString: options.databaseUrl,
     max: options.poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    // Compiling a plan takes longer than any of the statements here.
-    options: "-c jit=off",
+    // JIT compilation takes longer than any statement here. The default random_page_cost assumes
+    // a spinning disk, and makes the planner scan a whole table to join one page of rows.
+    options: "-c jit=off -c random_page_cost=1.1",
   });
   // Without these listeners, a lost connection ends the process. The pool re-emits only the
   // errors of idle clients, which the client's own listener has already reported.

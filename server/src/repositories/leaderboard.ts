@@ -17,6 +17,7 @@ function selectEntries(source: Sql, extraColumns: Sql): Sql {
       EXISTS (
         SELECT FROM participants JOIN organizers USING (hunt_id, user_id)
         WHERE participants.competitor_id = entry.id
+        OFFSET 0 -- Keeps this a lookup per entry, not a scan of every hunt's participants.
       ) AS is_organizer,
       entry.score, entry.task_count, ${extraColumns}
     FROM (${source}) AS entry
