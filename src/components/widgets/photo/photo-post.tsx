@@ -25,7 +25,7 @@ interface PhotoPostProps {
 /** Everything of Photo Detail above the comments. */
 export function PhotoPost({ photo, huntTitle, isReadOnly }: PhotoPostProps): ReactElement {
   return (
-    <View className="gap-4 pb-4">
+    <View className="gap-3 pb-3">
       {photo.hidden && (
         <Notice
           tone="warning"
@@ -48,19 +48,21 @@ export function PhotoPost({ photo, huntTitle, isReadOnly }: PhotoPostProps): Rea
         <LikeButton photo={photo} isDisabled={isReadOnly} />
       </View>
       {photo.caption ? <Text selectable>{photo.caption}</Text> : null}
-      {photo.taskTitle ? (
-        <View className="flex-row items-center gap-2 self-start rounded-tile bg-surface px-3 py-1.5">
-          <Icon icon={Camera} size={16} color={colors.taskPhoto} />
-          <Text variant="detailStrong" className="shrink">
-            {photo.taskTitle}
-          </Text>
-        </View>
-      ) : null}
-      <View className="flex-row flex-wrap items-center justify-between gap-2 border-t border-surface pt-3">
+      <View className="flex-row items-center justify-end gap-3">
+        {photo.taskTitle ? (
+          <View className="flex-1 flex-row items-center gap-2">
+            <Icon icon={Camera} size={18} color={colors.taskPhoto} />
+            <Text variant="detailStrong" tone="secondary" className="shrink">
+              {photo.taskTitle}
+            </Text>
+          </View>
+        ) : null}
+        {!photo.hidden && <SharePhotoButton photo={photo} huntTitle={huntTitle} />}
+      </View>
+      <View className="border-t border-surface pt-4">
         <Text role="heading" variant="label">
           {photo.commentCount > 0 ? formatCount(photo.commentCount, "comment") : "Comments"}
         </Text>
-        {!photo.hidden && <SharePhotoButton photo={photo} huntTitle={huntTitle} />}
       </View>
     </View>
   );

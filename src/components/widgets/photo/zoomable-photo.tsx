@@ -10,7 +10,7 @@ import { MediaImage } from "@/components/widgets/media/media-image";
 import type { Photo } from "@/shared/domain/photos";
 
 /** The frame crops a taller or wider photo. The full-screen view shows all of it. */
-const MIN_FRAME_ASPECT_RATIO = 0.9;
+const MIN_FRAME_ASPECT_RATIO = 1;
 const MAX_FRAME_ASPECT_RATIO = 1.8;
 
 /** The photo in a rounded frame. A tap opens it full screen, where it zooms. */
