@@ -4,6 +4,7 @@ import { ActivityIndicator, RefreshControl, View } from "react-native";
 
 import { colors, GUTTER } from "@/shared/theme/tokens";
 
+import { ListCell } from "./list-cell";
 import { useContentBottomInset } from "./tab-bar";
 import { usePullToRefresh } from "./use-pull-to-refresh";
 
@@ -43,6 +44,7 @@ export function PagedList<Item>({
       // FlashList's default would keep a new first row above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: bottomInset }}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={renderSeparator}
       refreshControl={
         onRefresh && (
