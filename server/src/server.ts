@@ -1,6 +1,7 @@
 import { buildApp } from "./app.js";
 import { type Config, StartupError } from "./config.js";
 import { closeContext, createContext, startContext } from "./context.js";
+import { startMergingCounts } from "./gateways/jobs/merge-counts.js";
 import { startWorkers } from "./gateways/jobs/start-workers.js";
 import { buildMetricsServer } from "./gateways/metrics/metrics-server.js";
 import { listPendingMigrations } from "./repositories/migrations.js";
@@ -45,10 +46,12 @@ export async function startServer(config: Config): Promise<RunningServer> {
   const origin = await app
     .listen({ host: config.host, port: config.port, backlog: LISTEN_BACKLOG })
     .catch(explainListenFailure(`HOST ${config.host}, PORT ${config.port}`));
+  const stopMergingCounts = startMergingCounts(context);
   return {
     origin,
     metricsOrigin,
     async close() {
+      stopMergingCounts();
       await app.close();
       await metricsServer?.close();
       await closeContext(context);

@@ -1,3 +1,7 @@
-import type { StackRoute } from "./root-stack";
+import { DashboardScreen } from "@/components/screens/organizer/dashboard/dashboard.screen";
 
-export const organizerRoutes: StackRoute[] = [];
+import { defineRoute, type StackRoute } from "./root-stack";
+
+export const organizerRoutes: StackRoute[] = [
+  defineRoute("Dashboard", "organizer/:huntId", DashboardScreen),
+];

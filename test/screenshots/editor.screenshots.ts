@@ -111,14 +111,14 @@ test("a launched hunt", async ({ createUser, openPhone }) => {
   const user = await createUser();
   const { hunt } = await createLaunchedHunt(user, HUNT_FIELDS);
   await joinHunt(await createUser(), hunt, "Night Owls");
-  const phone = await openPhone({ user, path: `/editor/${hunt.id}` });
-  await expect(getButton(phone, "Invite players")).toBeVisible();
-  await captureScreen(phone, "hunt-editor-launched");
-
+  const phone = await openPhone({ user, path: `/organizer/${hunt.id}` });
   await getButton(phone, "Invite players").click();
   await captureScreen(phone, "invitation");
 
   await getButton(phone, "Close").click();
+  await getButton(phone, "Edit hunt").click();
+  await captureScreen(phone, "hunt-editor-launched");
+
   await getButton(phone, "Add background").click();
   await expect(getButton(phone, "Change background")).toBeVisible();
   await phone.evaluate(() => window.waypostDev.setOffline(true));
@@ -158,8 +158,8 @@ test("an ended hunt with outdated winners", async ({ createUser, openPhone }) =>
     answer: "Eiffel Tower",
     completedAt: getTimeInHours(-0.5),
   });
-  const phone = await openPhone({ user, path: `/editor/${hunt.id}` });
+  const phone = await openPhone({ user, path: `/organizer/${hunt.id}` });
 
   await expect(getButton(phone, "Update winners")).toBeVisible();
-  await captureScreen(phone, "hunt-editor-winners-outdated");
+  await captureScreen(phone, "dashboard-winners-outdated");
 });

@@ -33,4 +33,6 @@ export interface WrongAnswer {
   answer: string;
   /** The players, or teams in team mode, that gave it. */
   competitorCount: number;
+  /** Those of them that lack the task, and that accepting the answer would credit. */
+  uncreditedCount: number;
 }

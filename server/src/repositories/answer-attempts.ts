@@ -71,11 +71,27 @@ export function listWrongAnswers(
     ? sql`AND task_id = ${taskId}`
     : sql`ORDER BY received_at DESC LIMIT ${RECENT_ATTEMPT_COUNT}`;
   return database.queryRows(sql`
-    SELECT task_id, mode() WITHIN GROUP (ORDER BY answer) AS answer,
-      count(DISTINCT competitor_id)::int AS competitor_count
-    FROM (SELECT * FROM answer_attempts WHERE hunt_id = ${huntId} ${scope}) AS attempts
-    JOIN participants ON participants.id = participant_id
-    GROUP BY task_id, normalized_answer
-    ORDER BY competitor_count DESC, normalized_answer, task_id
-    LIMIT ${limit}`);
+    SELECT task_id, answer, competitor_count, (
+      SELECT count(DISTINCT competitor_id)::int
+      FROM unnest(participant_ids, competitor_ids) AS answerer (participant_id, competitor_id)
+      WHERE NOT EXISTS (
+        SELECT FROM completions
+        WHERE completions.competitor_id = answerer.competitor_id AND task_id = frequent.task_id
+          AND (
+            status = 'accepted'
+            OR status = 'rejected' AND completions.participant_id = answerer.participant_id
+          )
+      )
+    ) AS uncredited_count
+    FROM (
+      SELECT task_id, normalized_answer, mode() WITHIN GROUP (ORDER BY answer) AS answer,
+        count(DISTINCT competitor_id)::int AS competitor_count,
+        array_agg(participant_id) AS participant_ids, array_agg(competitor_id) AS competitor_ids
+      FROM (SELECT * FROM answer_attempts WHERE hunt_id = ${huntId} ${scope}) AS attempts
+      JOIN participants ON participants.id = participant_id
+      GROUP BY task_id, normalized_answer
+      ORDER BY competitor_count DESC, normalized_answer, task_id
+      LIMIT ${limit}
+    ) AS frequent
+    ORDER BY competitor_count DESC, normalized_answer, task_id`);
 }

@@ -86,6 +86,11 @@ export async function updateWinnersStatus(
 
 export async function deleteHunt(transaction: Transaction, huntId: string): Promise<void> {
   await transaction.execute(sql`DELETE FROM hunts WHERE id = ${huntId}`);
+  // This table has no foreign key. A locked row belongs to a running merge, which discards it.
+  await transaction.execute(sql`
+    DELETE FROM count_changes WHERE ctid = ANY (ARRAY(
+      SELECT ctid FROM count_changes WHERE hunt_id = ${huntId} FOR UPDATE SKIP LOCKED
+    ))`);
 }
 
 export function listEndedUnsettledHunts(database: Queryable, now: Date): Promise<Hunt[]> {

@@ -7,9 +7,12 @@ import type { Hunt, HuntRole } from "@/shared/api/types";
 export function useOpenHunt(): (hunt: Pick<Hunt, "id" | "status">, role: HuntRole) => void {
   const navigation = useNavigation();
   return useCallback(
-    ({ id: huntId }, role) => {
-      if (role === "organizing") navigation.navigate("HuntEditor", { huntId });
-      else navigation.navigate("Main", { screen: "Hunt", params: { huntId } }, { pop: true });
+    ({ id: huntId, status }, role) => {
+      if (role === "organizing") {
+        navigation.navigate(status === "draft" ? "HuntEditor" : "Dashboard", { huntId });
+      } else {
+        navigation.navigate("Main", { screen: "Hunt", params: { huntId } }, { pop: true });
+      }
     },
     [navigation],
   );

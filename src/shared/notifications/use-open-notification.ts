@@ -17,7 +17,7 @@ export function useOpenNotification(): (target: NotificationTarget) => void {
       if (!huntId) navigation.navigate("Inbox");
       else if (photoId) navigation.navigate("PhotoDetail", { huntId, photoId });
       else if (kind === "content_reported") navigation.navigate("Reports", { huntId });
-      else if (kind === "winners_outdated") navigation.navigate("HuntEditor", { huntId });
+      else if (kind === "winners_outdated") navigation.navigate("Dashboard", { huntId });
       else {
         const screen = kind === "reward_earned" ? "Rewards" : "Tasks";
         navigation.navigate("Main", { screen: "Hunt", params: { huntId, screen } }, { pop: true });

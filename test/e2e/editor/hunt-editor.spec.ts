@@ -179,7 +179,7 @@ test("the invitation counts players as they join", async ({ createUser, openPhon
 test("Return to draft reopens the editor and keeps the code", async ({ createUser, openPhone }) => {
   const user = await createUser();
   const { hunt } = await createLaunchedHunt(user);
-  const phone = await openPhone({ user, path: `/editor/${hunt.id}` });
+  const phone = await openPhone({ user, path: `/organizer/${hunt.id}` });
 
   await getButton(phone, "Invite players").click();
   await getButton(phone, "Return to draft").click();

@@ -90,6 +90,11 @@ export const ServerMessage = Type.Union(
       huntId: Id,
       openCount: Type.Integer(),
     }),
+    createMessage(
+      "activity",
+      "Completions, wrong answers, photos or players changed, so the client refetches what it shows of them. Sent to organizers.",
+      { huntId: Id },
+    ),
     createMessage("rewards", "Rewards changed. Lists all of them.", {
       huntId: Id,
       items: Type.Array(Reward),

@@ -62,7 +62,14 @@ export const CreditTaskRequest = createBody("CreditTaskRequest", {
 export const WrongAnswerQuery = Type.Object({ taskId: Type.Optional(Id) });
 
 export const WrongAnswer = Type.Object(
-  { taskId: Id, answer: Type.String(), competitorCount: Type.Integer() },
+  {
+    taskId: Id,
+    answer: Type.String(),
+    competitorCount: Type.Integer(),
+    uncreditedCount: Type.Integer({
+      description: "Those who lack the task, and whom accepting the answer would credit.",
+    }),
+  },
   { title: "WrongAnswer" },
 );
 

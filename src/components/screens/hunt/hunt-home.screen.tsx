@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import Pencil from "lucide-react-native/icons/pencil";
+import ChartColumn from "lucide-react-native/icons/chart-column";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -64,10 +64,10 @@ export function HuntHomeScreen(): ReactElement {
       right={
         hunt.isOrganizer && (
           <IconButton
-            icon={Pencil}
-            label="Edit hunt"
+            icon={ChartColumn}
+            label="Dashboard"
             variant="frosted"
-            onPress={() => navigation.navigate("HuntEditor", { huntId: hunt.id })}
+            onPress={() => navigation.navigate("Dashboard", { huntId: hunt.id })}
           />
         )
       }

@@ -1,1 +1,3 @@
-export type OrganizerParams = Record<never, never>;
+export type OrganizerParams = {
+  Dashboard: { huntId: string };
+};

@@ -1,5 +1,6 @@
 import { listAuditLog } from "../../../usecases/audit/read-audit-log.js";
 import type { Context } from "../../../usecases/context.js";
+import { getDashboard } from "../../../usecases/dashboard/read-dashboard.js";
 import { creditTask } from "../../../usecases/review/credit-tasks.js";
 import { decideCompletion } from "../../../usecases/review/decide-completion.js";
 import {
@@ -7,6 +8,7 @@ import {
   listHuntCompletions,
 } from "../../../usecases/review/read-review.js";
 import { createPage, HuntParams, PageQuery } from "../../schemas/common.js";
+import { Dashboard } from "../../schemas/dashboard.js";
 import {
   AuditEntry,
   CompletionParams,
@@ -21,6 +23,12 @@ import { TaskParams } from "../../schemas/tasks.js";
 import type { Api } from "../api.js";
 
 export function addReviewRoutes(api: Api, context: Context): void {
+  api.get(
+    "/hunts/:huntId/dashboard",
+    { schema: { operationId: "getDashboard", params: HuntParams, response: { 200: Dashboard } } },
+    ({ actor, params }) => getDashboard(context, actor, params.huntId),
+  );
+
   api.get(
     "/hunts/:huntId/completions",
     {

@@ -1,6 +1,7 @@
 import type { SignalTopic } from "../../../domain/signals.js";
 import type { Context } from "../../../usecases/context.js";
 import type { Feed } from "../subscribers.js";
+import { createActivityFeed } from "./activity-feed.js";
 import { createHuntFeed, createRewardFeed } from "./content-feeds.js";
 import {
   createCommentFeed,
@@ -14,6 +15,7 @@ import { createTaskFeed } from "./task-feed.js";
 /** Returns one hunt's feeds, in the order in which a tick runs them. */
 export function createFeeds(context: Context, huntId: string): [SignalTopic, Feed][] {
   const huntFeed = createHuntFeed(context, huntId);
+  const activityFeed = createActivityFeed(huntId);
   return [
     ["scores", createScoreFeed(context, huntId)],
     ["hunt", huntFeed],
@@ -32,5 +34,8 @@ export function createFeeds(context: Context, huntId: string): [SignalTopic, Fee
     ["comment", createCommentFeed(context, huntId)],
     ["photoCounts", createPhotoCountFeed(context, huntId)],
     ["reports", createReportFeed(context, huntId)],
+    ["scores", activityFeed],
+    ["participants", activityFeed],
+    ["photo", activityFeed],
   ];
 }

@@ -15,9 +15,9 @@ beforeEach(async () => {
   context = await createTestContext();
 });
 
-async function openEditor(fields: Partial<Hunt>): Promise<void> {
+async function openEditor(fields: Partial<Hunt>, path = "editor/hunt-1"): Promise<void> {
   context.server.on("GET /hunts/hunt-1", () => createHunt({ isOrganizer: true, ...fields }));
-  await renderApp(context, { path: "editor/hunt-1" });
+  await renderApp(context, { path });
 }
 
 async function pressButton(name: string): Promise<void> {
@@ -65,19 +65,9 @@ it("locks team mode once someone has joined", async () => {
   expect(await screen.findByRole("switch", { name: "Team mode" })).toBeDisabled();
 });
 
-it("updates outdated winners", async () => {
-  context.server.on("POST /hunts/hunt-1/update-winners", () => undefined);
-  await openEditor({ winnersStatus: "outdated" });
-
-  await pressButton("Update winners");
-
-  expect(await screen.findByText("Winners updated")).toBeOnTheScreen();
-});
-
 it("shares an invitation with the code and its link", async () => {
-  await openEditor({ joinCode: "K7M4QX" });
+  await openEditor({ joinCode: "K7M4QX" }, "editor/hunt-1/invitation");
 
-  await pressButton("Invite players");
   await pressButton("Share invitation");
 
   await waitFor(() =>

@@ -19,11 +19,9 @@ import { BrandingSection } from "./branding-section";
 import { DetailsSection } from "./details-section";
 import { HuntEditorFooter } from "./hunt-editor-footer";
 import { HuntMenu } from "./hunt-menu";
-import { LaunchedSection } from "./launched-section";
 import { ScheduleSection } from "./schedule-section";
 import { TeamModeRow } from "./team-mode-row";
 import { useHuntForm } from "./use-hunt-form";
-import { WinnersNotice } from "./winners-notice";
 
 export function HuntEditorScreen({ route }: RootScreenProps<"HuntEditor">): ReactElement {
   const huntId = route.params?.huntId;
@@ -83,14 +81,12 @@ function HuntEditor({ hunt }: { hunt?: Hunt }): ReactElement {
       }
     >
       {isArchived && <Notice message={getErrorCodeMessage("hunt_archived")} />}
-      {hunt?.winnersStatus === "outdated" && <WinnersNotice huntId={hunt.id} action={action} />}
       <BrandingSection
         huntId={hunt?.id}
         logo={logo}
         background={background}
         isDisabled={isArchived}
       />
-      {isLaunched && <LaunchedSection hunt={hunt} />}
       <DetailsSection control={control} isDisabled={isArchived} />
       <ScheduleSection form={form} isDisabled={isArchived} />
       <ListGroup className="mt-1">

@@ -72,7 +72,7 @@ function InvitationContent({ hunt }: { hunt: Hunt }): ReactElement {
 }
 
 function Invitation({ hunt, joinCode }: { hunt: Hunt; joinCode: string }): ReactElement {
-  const navigation = useNavigation();
+  const navigation = useNavigation<RootScreenProps<"Invitation">["navigation"]>();
   const closeButton = useBackButton("close");
   const { clipboard, sharing } = useDevice();
   const confirm = useConfirm();
@@ -94,7 +94,7 @@ function Invitation({ hunt, joinCode }: { hunt: Hunt; joinCode: string }): React
     });
     if (!isConfirmed) return;
     await returnMutation.mutateAsync();
-    navigation.navigate("HuntEditor", { huntId: hunt.id }, { pop: true });
+    navigation.popTo("HuntEditor", { huntId: hunt.id });
   }
 
   return (

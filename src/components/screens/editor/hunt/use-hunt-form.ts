@@ -82,6 +82,7 @@ export function useHuntForm(hunt: Hunt | undefined): HuntForm {
       }
       await launchMutation.mutateAsync(huntId);
       haptics.playSuccess();
+      navigation.popTo("Dashboard", { huntId });
       navigation.navigate("Invitation", { huntId });
     });
   }

@@ -3,22 +3,20 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { useToast } from "@/components/ui/toast.provider";
+import { getErrorMessage } from "@/shared/api/error-messages";
 import { useUpdateWinners } from "@/shared/api/rewards.queries";
 
-import type { EditorAction } from "../common/use-editor-action";
-
-interface WinnersNoticeProps {
-  huntId: string;
-  action: EditorAction;
-}
-
-export function WinnersNotice({ huntId, action }: WinnersNoticeProps): ReactElement {
+export function WinnersNotice({ huntId }: { huntId: string }): ReactElement {
   const showToast = useToast();
   const updateMutation = useUpdateWinners(huntId);
 
   async function updateWinners(): Promise<void> {
-    await updateMutation.mutateAsync();
-    showToast({ tone: "success", message: "Winners updated" });
+    try {
+      await updateMutation.mutateAsync();
+      showToast({ tone: "success", message: "Winners updated" });
+    } catch (error) {
+      showToast({ tone: "danger", message: getErrorMessage(error) });
+    }
   }
 
   return (
@@ -27,7 +25,7 @@ export function WinnersNotice({ huntId, action }: WinnersNoticeProps): ReactElem
       title="Results arrived after the end"
       message="A player who was offline has scored. Update the winners now, or they update by themselves 24 hours after the end."
     >
-      <Button label="Update winners" size="small" onPress={() => action.runAction(updateWinners)} />
+      <Button label="Update winners" size="small" onPress={updateWinners} />
     </Notice>
   );
 }

@@ -1,0 +1,83 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { Button } from "@/components/ui/button";
+import { useConfirm } from "@/components/ui/confirm.provider";
+import { useToast } from "@/components/ui/toast.provider";
+import { refetchQueries } from "@/shared/api/cache-updates";
+import { getErrorMessage } from "@/shared/api/error-messages";
+import { REQUEST_LIMITS } from "@/shared/api/limits.generated";
+import { useUpdateTask } from "@/shared/api/tasks.queries";
+import type { Hunt, Task } from "@/shared/api/types";
+import { type WrongAnswer, wrongAnswerKeys } from "@/shared/api/wrong-answers.queries";
+import { formatCompetitorCount } from "@/shared/domain/format-competitors";
+import { useUserServices } from "@/shared/providers/user-services.provider";
+
+const MAX_ANSWER_COUNT = REQUEST_LIMITS.updateTask.answers.maxItems;
+
+interface AcceptAnswerButtonProps {
+  hunt: Hunt;
+  task: Task;
+  wrongAnswer: WrongAnswer;
+  variant?: "primary" | "secondary";
+}
+
+function describeCredit({ uncreditedCount }: WrongAnswer, hunt: Hunt): string {
+  if (uncreditedCount === 0) {
+    return "Nobody who gave it is missing the points. From now on it counts as correct.";
+  }
+  const competitors = formatCompetitorCount(uncreditedCount, hunt);
+  return `${competitors} will be credited, as of the time they answered. From now on it counts as correct.`;
+}
+
+export function AcceptAnswerButton({
+  hunt,
+  task,
+  wrongAnswer,
+  variant,
+}: AcceptAnswerButtonProps): ReactElement | null {
+  const navigation = useNavigation();
+  const { queryClient } = useUserServices();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const updateMutation = useUpdateTask(hunt.id);
+  const answers = task.answers ?? [];
+  const { answer } = wrongAnswer;
+
+  async function offerTaskEditor(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: "No room for another answer",
+      message: `A question accepts up to ${MAX_ANSWER_COUNT} answers. Replace one of them with “${answer}”, and everyone who gave it is credited.`,
+      confirmLabel: "Edit task",
+    });
+    if (isConfirmed) navigation.navigate("TaskEditor", { huntId: hunt.id, taskId: task.id });
+  }
+
+  async function acceptAnswer(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: `Accept “${answer}”?`,
+      message: describeCredit(wrongAnswer, hunt),
+      illustration: "bulb",
+      confirmLabel: "Accept",
+    });
+    if (!isConfirmed) return;
+    try {
+      await updateMutation.mutateAsync({ taskId: task.id, answers: [...answers, answer] });
+      showToast({ tone: "success", message: "Answer accepted" });
+      await refetchQueries(queryClient, wrongAnswerKeys.scope(hunt.id));
+    } catch (error) {
+      showToast({ tone: "danger", message: getErrorMessage(error) });
+    }
+  }
+
+  if (hunt.status === "archived") return null;
+  return (
+    <Button
+      label="Accept it"
+      accessibilityLabel={`Accept it: ${answer}`}
+      size="small"
+      variant={variant}
+      onPress={answers.length < MAX_ANSWER_COUNT ? acceptAnswer : offerTaskEditor}
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import { useNavigation } from "@react-navigation/native";
+import Play from "lucide-react-native/icons/play";
+import type { ReactElement } from "react";
+
+import { ListGroup, ListRow } from "@/components/ui/list";
+import type { Hunt } from "@/shared/api/types";
+import { useHuntPhase } from "@/shared/hooks/use-now";
+import { useOpenHuntTab } from "@/shared/hooks/use-open-hunt-tab";
+
+/** One row for each of the organizer's other screens. */
+export function DashboardLinks({ hunt }: { hunt: Hunt }): ReactElement {
+  const navigation = useNavigation();
+  const openTab = useOpenHuntTab(hunt.id);
+  const phase = useHuntPhase(hunt);
+
+  function playHunt(): void {
+    if (hunt.isParticipant) openTab("Tasks");
+    else navigation.navigate("JoinHunt", { code: hunt.joinCode ?? undefined });
+  }
+
+  return (
+    <ListGroup>
+      {(phase === "upcoming" || phase === "live") && (
+        <ListRow label="Play this hunt" icon={Play} onPress={playHunt} />
+      )}
+    </ListGroup>
+  );
+}
