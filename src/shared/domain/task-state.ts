@@ -14,7 +14,7 @@ export type TaskState =
       pointsAwarded: number;
       /** Null if the user's own completion scored. */
       teammateName: string | null;
-      photoId: string | null;
+      completedAt: string;
     };
 
 export interface TaskWithState {
@@ -44,9 +44,9 @@ export function getTaskState(task: Task, { phase, progress, entries }: PlayConte
     ({ taskId, isScoring }) => taskId === task.id && isScoring,
   );
   if (completion) {
-    const { pointsAwarded, photoId, participantId, displayName } = completion;
+    const { pointsAwarded, completedAt, participantId, displayName } = completion;
     const teammateName = participantId === progress?.participantId ? null : displayName;
-    return { status: "done", pointsAwarded, teammateName, photoId };
+    return { status: "done", pointsAwarded, teammateName, completedAt };
   }
 
   const taskEntries = entries.filter((entry) => entry.subjectId === task.id);

@@ -32,7 +32,7 @@ interface CompletedResultProps {
 
 export function CompletedResult({
   task,
-  state: { pointsAwarded, teammateName },
+  state: { pointsAwarded, teammateName, completedAt },
   progress,
   previousRank,
   earnedRewardIds = [],
@@ -40,6 +40,12 @@ export function CompletedResult({
   const { haptics } = useDevice();
   const standing = useOwnStanding(task.huntId);
   const rewards = useRewards(task.huntId).data ?? [];
+  // A queued completion has no `earnedRewardIds`: its grants arrive later, in a progress event.
+  const earnedRewards = rewards.filter(
+    ({ id, grant }) =>
+      earnedRewardIds.includes(id) ||
+      (grant !== null && Date.parse(grant.grantedAt) >= Date.parse(completedAt)),
+  );
   const score = progress?.score ?? 0;
   // The rank arrives in a later event than the score. Until then it describes the previous score.
   const rank = standing?.score === score ? standing.rank : null;
@@ -65,11 +71,9 @@ export function CompletedResult({
             : `${formatCount(score, "point")} in total`}
         </Text>
       </View>
-      {rewards
-        .filter((reward) => earnedRewardIds.includes(reward.id))
-        .map((reward) => (
-          <EarnedRewardRow key={reward.id} reward={reward} />
-        ))}
+      {earnedRewards.map((reward) => (
+        <EarnedRewardRow key={reward.id} reward={reward} />
+      ))}
     </>
   );
 }
