@@ -37,7 +37,7 @@ export function BlockedUsersScreen(): ReactElement {
             }
             ListEmptyComponent={
               <EmptyState
-                illustration="people"
+                illustration="speechBalloon"
                 title="Nobody is blocked"
                 message="To block someone, open the options of their photo or comment."
                 className="px-0 pt-[35%]"

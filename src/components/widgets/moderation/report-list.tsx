@@ -45,7 +45,7 @@ export function ReportList({ huntId }: { huntId: string }): ReactElement {
             gap={12}
             ListEmptyComponent={
               <EmptyState
-                illustration="flag"
+                illustration="magnifier"
                 title="All clear"
                 message="Photos and comments that players report will appear here."
                 className="px-0 pt-[35%]"
