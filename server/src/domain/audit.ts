@@ -7,6 +7,17 @@ export const AUDIT_ACTIONS = [
   "hint_cost_changed",
   "task_deleted",
   "answer_accepted",
+  "photo_hidden",
+  "photo_unhidden",
+  "comment_hidden",
+  "comment_unhidden",
+  "photo_report_dismissed",
+  "comment_report_dismissed",
+  "winners_updated",
+  "reward_added",
+  "reward_threshold_changed",
+  "reward_rank_changed",
+  "reward_deleted",
 ] as const;
 export type AuditAction = (typeof AUDIT_ACTIONS)[number];
 

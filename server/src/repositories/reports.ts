@@ -25,13 +25,21 @@ export async function insertReport(transaction: Transaction, report: NewReport):
   return rowCount === 1;
 }
 
+interface ReportedContent {
+  huntId: string;
+  contentId: string;
+  isComment: boolean;
+  /** The author of the photo that was reported or commented on. */
+  participantId: string;
+}
+
 export function findReportedContent(
   database: Queryable,
   reportId: string,
-): Promise<{ huntId: string; contentId: string } | undefined> {
-  return database.queryOptional(
-    sql`SELECT hunt_id, content_id FROM reports WHERE id = ${reportId}`,
-  );
+): Promise<ReportedContent | undefined> {
+  return database.queryOptional(sql`
+    SELECT reports.hunt_id, content_id, comment_id IS NOT NULL AS is_comment, participant_id
+    FROM reports JOIN photos ON photos.id = photo_id WHERE reports.id = ${reportId}`);
 }
 
 /** Lists each reported photo and comment once, the longest waiting first. */
@@ -73,8 +81,8 @@ export async function countReportedContent(database: Queryable, huntId: string):
   return openCount;
 }
 
-/** Closes every report of the photo or comment with the id `contentId`. */
-export async function closeReports(database: Queryable, contentId: string): Promise<void> {
-  await database.execute(sql`
+/** Closes the open reports of the photo or comment `contentId`, and returns their number. */
+export function closeReports(database: Queryable, contentId: string): Promise<number> {
+  return database.execute(sql`
     UPDATE reports SET is_open = false WHERE content_id = ${contentId} AND is_open`);
 }

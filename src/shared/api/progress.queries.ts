@@ -63,7 +63,9 @@ export function storeOwnCompletion(
   updateCachedData<Progress>(queryClient, progressKeys.detail(huntId), (progress) => {
     // If the event came first, its score may already be newer than the response's.
     if (progress.completions.some(({ id }) => id === completion.id)) return progress;
-    const isScoring = progress.completions.every(({ taskId }) => taskId !== completion.taskId);
+    const isScoring = !progress.completions.some(
+      (other) => other.taskId === completion.taskId && other.isScoring,
+    );
     const completions = [...progress.completions, { ...completion, displayName, isScoring }];
     return { ...progress, score, completions };
   });

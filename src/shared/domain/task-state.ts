@@ -1,4 +1,4 @@
-import type { Progress, Task, TaskType } from "@/shared/api/types";
+import type { Progress, ProgressCompletion, Task, TaskType } from "@/shared/api/types";
 import type { OutboxEntry } from "@/shared/outbox/outbox-entry";
 
 import type { HuntPhase } from "./hunt-phase";
@@ -6,7 +6,12 @@ import type { HuntPhase } from "./hunt-phase";
 type CompletionEntry = OutboxEntry<"completion">;
 
 export type TaskState =
-  | { status: "open" | "locked" | "closed" }
+  | { status: "locked" }
+  | {
+      status: "open" | "closed";
+      /** Set if an organizer rejected the latest completion of the player or their team. */
+      rejectionReason?: string;
+    }
   | { status: "waiting"; entries: CompletionEntry[] }
   | { status: "refused"; entry: CompletionEntry }
   | {
@@ -39,12 +44,20 @@ export interface ProgressSummary {
 
 export type TaskFilter = "all" | "todo" | "done";
 
+function findRejectionReason(completions: ProgressCompletion[]): string | undefined {
+  const [latest] = completions
+    .filter(({ status }) => status === "rejected")
+    .sort((first, second) => second.completedAt.localeCompare(first.completedAt));
+  return latest?.rejectionReason ?? undefined;
+}
+
 export function getTaskState(task: Task, { phase, progress, entries }: PlayContext): TaskState {
-  const completion = progress?.completions.find(
-    ({ taskId, isScoring }) => taskId === task.id && isScoring,
-  );
+  const completions = progress?.completions.filter(({ taskId }) => taskId === task.id) ?? [];
+  const completion = completions.find(({ isScoring }) => isScoring);
   if (completion) {
-    const { pointsAwarded, completedAt, participantId, displayName } = completion;
+    const { completedAt, participantId, displayName } = completion;
+    // A teammate's later completion can carry a bonus.
+    const pointsAwarded = completions.reduce((sum, other) => sum + other.pointsAwarded, 0);
     const teammateName = participantId === progress?.participantId ? null : displayName;
     return { status: "done", pointsAwarded, teammateName, completedAt };
   }
@@ -54,10 +67,13 @@ export function getTaskState(task: Task, { phase, progress, entries }: PlayConte
   if (pendingEntries.length > 0) return { status: "waiting", entries: pendingEntries };
 
   if (phase === "draft" || phase === "upcoming") return { status: "locked" };
-  if (phase !== "live") return { status: "closed" };
+  const rejectionReason = findRejectionReason(completions);
+  if (phase !== "live") return { status: "closed", rejectionReason };
 
   const refusedEntry = taskEntries.at(-1);
-  return refusedEntry ? { status: "refused", entry: refusedEntry } : { status: "open" };
+  return refusedEntry
+    ? { status: "refused", entry: refusedEntry }
+    : { status: "open", rejectionReason };
 }
 
 function isPlayable({ status }: TaskState): boolean {

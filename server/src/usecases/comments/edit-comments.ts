@@ -1,5 +1,6 @@
 import { DomainError, requireFound } from "../../domain/errors.js";
 import { type Comment, isVisibleTo } from "../../domain/photos.js";
+import { insertAuditEntry } from "../../repositories/audit.js";
 import {
   deleteComment,
   findCommentByClientId,
@@ -83,6 +84,16 @@ export async function setCommentHidden(
     assertModerator(access.viewer);
     await updateCommentHidden(transaction, commentId, hidden);
     if (hidden) await closeReports(transaction, commentId);
+    if (hidden !== access.comment.hidden) {
+      const { huntId, participantId } = access.photo;
+      const action = hidden ? "comment_hidden" : "comment_unhidden";
+      await insertAuditEntry(
+        transaction,
+        actor.userId,
+        { huntId, action, participantId },
+        context.clock.getTime(),
+      );
+    }
     return access;
   });
   publishCommentChange(context, photo.huntId, comment);

@@ -1,5 +1,6 @@
 import { requireFound } from "../../domain/errors.js";
 import type { PhotoView } from "../../domain/photos.js";
+import { insertAuditEntry } from "../../repositories/audit.js";
 import { deletePhoto, findPhotoView, updatePhotoHidden } from "../../repositories/photos.js";
 import { closeReports } from "../../repositories/reports.js";
 import type { Actor, Context } from "../context.js";
@@ -16,10 +17,20 @@ export async function setPhotoHidden(
 ): Promise<PhotoView> {
   const { database, signals } = context;
   const photo = await database.runTransaction(async (transaction) => {
-    const { viewer } = await lockVisiblePhoto(transaction, actor, photoId);
+    const { viewer, photo: previous } = await lockVisiblePhoto(transaction, actor, photoId);
     assertModerator(viewer);
     await updatePhotoHidden(transaction, photoId, hidden);
     if (hidden) await closeReports(transaction, photoId);
+    if (hidden !== previous.hidden) {
+      const { huntId, participantId } = previous;
+      const action = hidden ? "photo_hidden" : "photo_unhidden";
+      await insertAuditEntry(
+        transaction,
+        actor.userId,
+        { huntId, action, participantId },
+        context.clock.getTime(),
+      );
+    }
     return requireFound(await findPhotoView(transaction, viewer, photoId), "photo");
   });
   signals.publish({ topic: "photo", huntId: photo.huntId, subjectId: photoId });

@@ -1,6 +1,7 @@
 import { requireFound } from "../../domain/errors.js";
 import type { Report } from "../../domain/photos.js";
 import { TimeAndIdKey } from "../../domain/value-schemas.js";
+import { insertAuditEntry } from "../../repositories/audit.js";
 import {
   closeReports,
   countReportedContent,
@@ -31,12 +32,22 @@ export async function listHuntReports(
 
 /** Keeps the reported content, and closes all of its reports. */
 export async function dismissReport(
-  { database, signals }: Context,
+  { clock, database, signals }: Context,
   actor: Actor,
   reportId: string,
 ): Promise<void> {
   const report = requireFound(await findReportedContent(database, reportId), "report");
-  await requireOrganizer(database, actor, report.huntId);
-  await closeReports(database, report.contentId);
-  signals.publish({ topic: "reports", huntId: report.huntId });
+  const { huntId, participantId } = report;
+  await requireOrganizer(database, actor, huntId);
+  await database.runTransaction(async (transaction) => {
+    if ((await closeReports(transaction, report.contentId)) === 0) return;
+    const action = report.isComment ? "comment_report_dismissed" : "photo_report_dismissed";
+    await insertAuditEntry(
+      transaction,
+      actor.userId,
+      { huntId, action, participantId },
+      clock.getTime(),
+    );
+  });
+  signals.publish({ topic: "reports", huntId });
 }

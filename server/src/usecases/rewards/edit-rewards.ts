@@ -1,3 +1,4 @@
+import type { AuditEvent } from "../../domain/audit.js";
 import { DomainError } from "../../domain/errors.js";
 import type { Hunt } from "../../domain/hunts.js";
 import { LIMITS } from "../../domain/limits.js";
@@ -7,6 +8,7 @@ import {
   type Reward,
   type RewardContent,
 } from "../../domain/rewards.js";
+import { insertAuditEntry } from "../../repositories/audit.js";
 import { lockCompetitors } from "../../repositories/competitors.js";
 import type { Transaction } from "../../repositories/database.js";
 import { deleteUncollectedGrantsExcept, insertGrants } from "../../repositories/grants.js";
@@ -43,6 +45,24 @@ async function applyCondition(
   await insertGrants(transaction, awards, now);
 }
 
+/** Changes to a draft affect nobody, so they are not recorded. */
+async function recordRewardChange(
+  transaction: Transaction,
+  actor: Actor,
+  hunt: Hunt,
+  event: Omit<AuditEvent, "huntId">,
+  now: Date,
+): Promise<void> {
+  if (hunt.status === "draft") return;
+  await insertAuditEntry(transaction, actor.userId, { ...event, huntId: hunt.id }, now);
+}
+
+function describeCondition({ name, topRank, thresholdPoints }: Reward): Omit<AuditEvent, "huntId"> {
+  return topRank === null
+    ? { action: "reward_threshold_changed", subject: name, detail: String(thresholdPoints) }
+    : { action: "reward_rank_changed", subject: name, detail: String(topRank) };
+}
+
 function publishRewardChange(context: Context, { huntId }: Reward): void {
   context.signals.publish({ topic: "rewards", huntId });
   publishScoreChange(context, huntId);
@@ -74,6 +94,8 @@ export async function createReward(
     await assertAttachable(transaction, actor, content.imageKey);
     const reward = await insertReward(transaction, { ...content, huntId, createdAt: now });
     await applyCondition(transaction, hunt, reward, now);
+    const event = { action: "reward_added", subject: reward.name } as const;
+    await recordRewardChange(transaction, actor, hunt, event, now);
     return reward;
   });
   publishRewardChange(context, reward);
@@ -98,7 +120,9 @@ export async function editReward(
       reward.thresholdPoints !== previousReward.thresholdPoints ||
       reward.topRank !== previousReward.topRank
     ) {
-      await applyCondition(transaction, hunt, reward, context.clock.getTime());
+      const now = context.clock.getTime();
+      await applyCondition(transaction, hunt, reward, now);
+      await recordRewardChange(transaction, actor, hunt, describeCondition(reward), now);
     }
     return [previousReward, reward];
   });
@@ -119,6 +143,8 @@ export async function removeReward(
     // A completion in flight must not grant the deleted reward.
     await lockCompetitors(transaction, hunt.id);
     await deleteReward(transaction, rewardId);
+    const event = { action: "reward_deleted", subject: reward.name } as const;
+    await recordRewardChange(transaction, actor, hunt, event, context.clock.getTime());
     return reward;
   });
   publishRewardChange(context, reward);

@@ -6,6 +6,7 @@ import {
   getDueWinnersStatus,
   type Hunt,
 } from "../../domain/hunts.js";
+import { insertAuditEntry } from "../../repositories/audit.js";
 import { lockCompetitors } from "../../repositories/competitors.js";
 import type { Transaction } from "../../repositories/database.js";
 import { deleteUncollectedGrantsExcept, insertGrants } from "../../repositories/grants.js";
@@ -95,6 +96,7 @@ export async function updateWinners(context: Context, actor: Actor, huntId: stri
     const hunt = await lockOrganizedHunt(transaction, actor, huntId);
     assertEnded(hunt, now);
     await settleWinners(transaction, hunt, now);
+    await insertAuditEntry(transaction, actor.userId, { huntId, action: "winners_updated" }, now);
   });
   publishScoreChange(context, huntId);
 }

@@ -17,6 +17,10 @@ export function AttemptNotice({ state, errorMessage }: AttemptNoticeProps): Reac
   if (state.status === "refused") {
     return <Notice tone="danger" title="Try again" message={describeRefusal(state.entry)} />;
   }
+  if ((state.status === "open" || state.status === "closed") && state.rejectionReason) {
+    const title = state.status === "open" ? "Not accepted. Try again" : "Not accepted";
+    return <Notice tone="danger" title={title} message={state.rejectionReason} />;
+  }
   if (state.status !== "waiting") return null;
 
   const guesses = state.entries.flatMap(({ payload }) =>

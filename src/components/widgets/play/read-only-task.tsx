@@ -103,7 +103,10 @@ function StatusNotice({ hunt, state }: { hunt: Hunt; state: TaskState }): ReactE
       );
     case "closed":
       return (
-        <Notice icon={Flag} title="This hunt has ended" message="Tasks can’t be completed now." />
+        <>
+          <AttemptNotice state={state} />
+          <Notice icon={Flag} title="This hunt has ended" message="Tasks can’t be completed now." />
+        </>
       );
     case "open":
     case "refused":

@@ -29,6 +29,8 @@ function describeTask({ task, state }: TaskWithState): { text: string; tone: Ton
       return { text: `Locked · ${formatCount(task.points, "point")}`, tone: "secondary" };
     case "open":
     case "closed":
+      if (state.rejectionReason)
+        return { text: `Not accepted: ${state.rejectionReason}`, tone: "danger" };
       return { text: taskTypeAppearances[task.type].actionLabel, tone: "secondary" };
   }
 }
@@ -74,7 +76,7 @@ export const TaskRow = memo(function TaskRow({ item }: { item: TaskWithState }):
         <Text variant="bodyStrong" numberOfLines={2}>
           {task.title}
         </Text>
-        <Text variant="detail" tone={tone}>
+        <Text variant="detail" tone={tone} numberOfLines={2}>
           {text}
         </Text>
       </View>

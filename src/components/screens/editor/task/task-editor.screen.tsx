@@ -27,6 +27,7 @@ import { TaskDetailsSection, TaskTitleField } from "./task-details-section";
 import { getTaskValues, taskFormSchema, type TaskRequest } from "./task-form.schema";
 import { TaskTypeSection } from "./task-type-section";
 import { useTaskActions } from "./use-task-actions";
+import { WrongAnswersLink } from "./wrong-answers-link";
 
 export function TaskEditorScreen({ route }: RootScreenProps<"TaskEditor">): ReactElement {
   const { huntId, taskId } = route.params;
@@ -45,7 +46,7 @@ function TaskEditor({ hunt, task }: { hunt: Hunt; task?: Task }): ReactElement {
   const navigation = useNavigation<RootScreenProps<"TaskEditor">["navigation"]>();
   const backButton = useBackButton();
   const { errorMessage, setErrorMessage, runAction } = useEditorAction();
-  const { createTask, updateTask, deleteTask } = useTaskActions(hunt.id);
+  const { createTask, updateTask, deleteTask } = useTaskActions(hunt);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(taskFormSchema),
     mode: "onTouched",
@@ -108,6 +109,7 @@ function TaskEditor({ hunt, task }: { hunt: Hunt; task?: Task }): ReactElement {
       )}
       <TaskTitleField control={control} />
       {type === "question" && <QuestionSection control={control} />}
+      {task?.type === "question" && hunt.status !== "draft" && <WrongAnswersLink task={task} />}
       {type === "gps" && <GpsSection control={control} />}
       <TaskDetailsSection control={control} />
     </Screen>

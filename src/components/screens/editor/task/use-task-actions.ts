@@ -1,11 +1,12 @@
 import { useConfirm } from "@/components/ui/confirm.provider";
+import { useToast } from "@/components/ui/toast.provider";
 import {
   useCreateTask,
   useDeleteTask,
   useFetchTaskImpact,
   useUpdateTask,
 } from "@/shared/api/tasks.queries";
-import type { Task } from "@/shared/api/types";
+import type { Hunt, Task } from "@/shared/api/types";
 import { formatCount, formatNumber } from "@/shared/domain/format-number";
 import { createQrSecret } from "@/shared/domain/qr-secret";
 import { useDevice } from "@/shared/providers/device.provider";
@@ -22,9 +23,10 @@ interface TaskActions {
 }
 
 /** Task mutations, with the confirmations that name their effect on scores. */
-export function useTaskActions(huntId: string): TaskActions {
+export function useTaskActions({ id: huntId, status }: Hunt): TaskActions {
   const { random } = useDevice();
   const confirm = useConfirm();
+  const showToast = useToast();
   const fetchImpact = useFetchTaskImpact();
   const createMutation = useCreateTask(huntId);
   const updateMutation = useUpdateTask(huntId);
@@ -49,6 +51,13 @@ export function useTaskActions(huntId: string): TaskActions {
     const { type: _type, ...changes } = getChangedFields(request, task);
     if (changes.points && !(await confirmPointsChange(task, changes.points))) return false;
     await updateMutation.mutateAsync({ taskId: task.id, ...changes });
+    const hasNewAnswer = changes.answers?.some((answer) => !task.answers?.includes(answer));
+    if (hasNewAnswer && status !== "draft") {
+      showToast({
+        tone: "success",
+        message: "Saved. Everyone who gave a new answer earlier is credited.",
+      });
+    }
     return true;
   }
 

@@ -1,5 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
+import Lightbulb from "lucide-react-native/icons/lightbulb";
 import Play from "lucide-react-native/icons/play";
+import ScrollText from "lucide-react-native/icons/scroll-text";
 import type { ReactElement } from "react";
 
 import { ListGroup, ListRow } from "@/components/ui/list";
@@ -12,6 +14,7 @@ export function DashboardLinks({ hunt }: { hunt: Hunt }): ReactElement {
   const navigation = useNavigation();
   const openTab = useOpenHuntTab(hunt.id);
   const phase = useHuntPhase(hunt);
+  const huntId = hunt.id;
 
   function playHunt(): void {
     if (hunt.isParticipant) openTab("Tasks");
@@ -20,6 +23,16 @@ export function DashboardLinks({ hunt }: { hunt: Hunt }): ReactElement {
 
   return (
     <ListGroup>
+      <ListRow
+        label="Wrong answers"
+        icon={Lightbulb}
+        onPress={() => navigation.navigate("WrongAnswers", { huntId })}
+      />
+      <ListRow
+        label="Audit log"
+        icon={ScrollText}
+        onPress={() => navigation.navigate("AuditLog", { huntId })}
+      />
       {(phase === "upcoming" || phase === "live") && (
         <ListRow label="Play this hunt" icon={Play} onPress={playHunt} />
       )}
