@@ -13,7 +13,7 @@ function restrictImports(layer, patterns) {
 const SQL_MODULES = ["pg", "sql-template-tag"];
 
 export default defineConfig(
-  { ignores: ["dist", "media"] },
+  { ignores: ["dist", "media", "public/scripts"] },
   eslint.configs.recommended,
   {
     files: ["**/*.ts"],

@@ -6,6 +6,7 @@ import websocket from "@fastify/websocket";
 import Fastify, { type FastifyBaseLogger, LogController } from "fastify";
 
 import type { Config } from "./config.js";
+import { registerPages } from "./gateways/pages/register-pages.js";
 import { type Api, API_PREFIX } from "./gateways/rest/api.js";
 import { handleError, handleUnknownRoute } from "./gateways/rest/plugins/error-handler.js";
 import { registerLoadShedding } from "./gateways/rest/plugins/load-shedding.js";
@@ -71,5 +72,6 @@ export async function buildApp(config: Config, context: Context): Promise<Api> {
     },
     { prefix: API_PREFIX },
   );
+  await registerPages(app);
   return app;
 }

@@ -14,6 +14,7 @@ const Environment = Type.Object({
   DATABASE_POOL_SIZE: Type.Integer({ minimum: 2, maximum: 500, default: 10 }),
   HOST: Type.String({ minLength: 1, default: "127.0.0.1" }),
   PORT: Type.Integer({ minimum: 0, maximum: 65_535, default: 3000 }),
+  PUBLIC_URL: Type.Optional(Type.String({ format: "uri", pattern: "^https?://[^/?#@]+/?$" })),
   MEDIA_DIRECTORY: Type.String({ minLength: 1, default: "media" }),
   S3_BUCKET: Type.Optional(Type.String({ minLength: 1 })),
   S3_ENDPOINT: Type.Optional(Type.String({ format: "uri", pattern: "^https?://." })),
@@ -45,6 +46,7 @@ export interface Config {
   databasePoolSize: number;
   host: string;
   port: number;
+  publicOrigin: string | undefined;
   mediaDirectory: string;
   /** Replaces `mediaDirectory` when set. */
   s3: S3Config | undefined;
@@ -90,6 +92,7 @@ export function parseConfig(variables: NodeJS.ProcessEnv): Config {
     databasePoolSize: environment.DATABASE_POOL_SIZE,
     host: environment.HOST,
     port: environment.PORT,
+    publicOrigin: environment.PUBLIC_URL?.replace(/\/$/, ""),
     mediaDirectory: environment.MEDIA_DIRECTORY,
     s3: parseS3Config(environment),
     metricsHost: environment.METRICS_HOST,

@@ -22,6 +22,8 @@ export interface Context {
   logger: Logger;
   mediaStorage: MediaStorage;
   operatorLinks: OperatorLinks;
+  /** The origin of links to this server, if the operator has set it. */
+  publicOrigin: string | undefined;
   rateLimiters: RateLimiters;
   sessionCache: SessionCache;
   signals: SignalBus;
