@@ -36,8 +36,14 @@ function getStatementName(text: string): string {
   return name;
 }
 
+const camelCaseNames = new Map<string, string>();
+
 function toCamelCase(columnName: string): string {
-  return columnName.replace(/_(.)/g, (_match, letter: string) => letter.toUpperCase());
+  const name =
+    camelCaseNames.get(columnName) ??
+    columnName.replace(/_(.)/g, (_match, letter: string) => letter.toUpperCase());
+  camelCaseNames.set(columnName, name);
+  return name;
 }
 
 type StatementResult = pg.QueryArrayResult<unknown[]>;

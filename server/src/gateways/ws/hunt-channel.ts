@@ -9,6 +9,12 @@ import type { Feed, Subscriber } from "./subscribers.js";
 
 /** The shortest interval between two pushes of one hunt. An idle hunt pushes at once. */
 const TICK_INTERVAL_MS = 250;
+const MAX_PAUSE_MS = 1000;
+
+/** A slow tick is followed by a pause as long as itself, so that pushes cannot starve requests. */
+function getPauseMs(tickDurationMs: number): number {
+  return Math.max(TICK_INTERVAL_MS - tickDurationMs, Math.min(tickDurationMs, MAX_PAUSE_MS));
+}
 
 /** Collects one hunt's signals, and pushes their changes to this process's subscribers. */
 export class HuntChannel {
@@ -74,8 +80,7 @@ export class HuntChannel {
       this.context.logger.error({ err: error, huntId: this.huntId }, "Pushing changes failed");
       this.resynchronize();
     }
-    const remainingMs = Math.max(0, TICK_INTERVAL_MS - (performance.now() - startTime));
-    setTimeout(() => void this.runTick(), remainingMs).unref();
+    setTimeout(() => void this.runTick(), getPauseMs(performance.now() - startTime)).unref();
   }
 
   private async pushChanges(subjects: Map<SignalTopic, Set<string>>): Promise<void> {
