@@ -11,6 +11,7 @@ import { type Api, API_PREFIX } from "./gateways/rest/api.js";
 import { handleError, handleUnknownRoute } from "./gateways/rest/plugins/error-handler.js";
 import { registerLoadShedding } from "./gateways/rest/plugins/load-shedding.js";
 import { registerOpenApi } from "./gateways/rest/plugins/openapi.js";
+import { paceReads } from "./gateways/rest/plugins/read-pacing.js";
 import { logRequests } from "./gateways/rest/plugins/request-log.js";
 import { configureValidation } from "./gateways/rest/plugins/validation.js";
 import { registerApi } from "./gateways/rest/register-api.js";
@@ -64,6 +65,7 @@ export async function buildApp(config: Config, context: Context): Promise<Api> {
     },
   });
   await registerLoadShedding(app, config.maxEventLoopDelayMs);
+  paceReads(app);
   await registerOpenApi(app);
   await app.register(
     (api: Api, _options, done) => {

@@ -14,12 +14,15 @@ const ACTOR = { userId: "user", deviceId: "device", sessionId: "session", ipAddr
 const MEGABYTE_MESSAGE = JSON.stringify("x".repeat(1_000_000));
 
 async function openSocketPair(): Promise<{ client: WebSocket; connection: Connection }> {
-  const accepted = once(server.app.websocketServer, "connection");
+  const accepted = new Promise<Connection>((resolve) => {
+    server.app.websocketServer.once("connection", (socket) =>
+      resolve(new Connection(socket, ACTOR)),
+    );
+  });
   const client = new WebSocket(`${server.origin.replace("http", "ws")}/api/v1/events`);
   onTestFinished(() => client.terminate());
   await once(client, "open");
-  const [serverSocket] = (await accepted) as [WebSocket];
-  return { client, connection: new Connection(serverSocket, ACTOR) };
+  return { client, connection: await accepted };
 }
 
 test("a client that stops reading is dropped", async () => {
