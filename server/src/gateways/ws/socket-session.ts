@@ -23,6 +23,10 @@ function parseMessage(data: Buffer): ClientMessage | undefined {
   }
 }
 
+function isOpen(socket: WebSocket): boolean {
+  return socket.readyState === socket.OPEN;
+}
+
 /** Terminates `socket` when it leaves a protocol-level ping unanswered. */
 function watchLiveness(socket: WebSocket): void {
   let isPongPending = false;
@@ -51,7 +55,7 @@ export function serveSocket(
   }, AUTHENTICATION_TIMEOUT_MS);
 
   async function handleMessage(message: ClientMessage | undefined): Promise<void> {
-    if (socket.readyState !== socket.OPEN) return;
+    if (!isOpen(socket)) return;
     if (message?.type === "authenticate" && !connection) {
       connection = new Connection(
         socket,
@@ -59,7 +63,7 @@ export function serveSocket(
       );
       clearTimeout(authenticationTimer);
       // A socket that closed meanwhile emits no further `close`, and would stay registered.
-      if (socket.readyState !== socket.OPEN) return;
+      if (!isOpen(socket)) return;
       hub.connect(connection);
       connection.send({ type: "authenticated" });
     } else if (!message || !connection || message.type === "authenticate") {
