@@ -1,0 +1,9 @@
+import { REQUEST_LIMITS } from "@/shared/api/limits.generated";
+
+import { collapseWhitespace } from "./team";
+
+/** Returns typed text as a search for a name, cut to the longest name that can exist. */
+export function toNameSearch(text: string): string {
+  const { maxLength } = REQUEST_LIMITS.switchTeam.teamName;
+  return Array.from(collapseWhitespace(text)).slice(0, maxLength).join("");
+}
