@@ -15,6 +15,7 @@ import { addPhotoRoutes } from "./routes/photos.js";
 import { addReportRoutes } from "./routes/reports.js";
 import { addReviewRoutes } from "./routes/review.js";
 import { addRewardRoutes } from "./routes/rewards.js";
+import { addRosterRoutes } from "./routes/roster.js";
 import { addScoreRoutes } from "./routes/scores.js";
 import { addSessionRoutes } from "./routes/sessions.js";
 import { addTaskRoutes } from "./routes/tasks.js";
@@ -38,6 +39,7 @@ export function registerApi(api: Api, context: Context): void {
   addReportRoutes(api, context);
   addReviewRoutes(api, context);
   addRewardRoutes(api, context);
+  addRosterRoutes(api, context);
   addScoreRoutes(api, context);
   addSessionRoutes(api, context);
   addTaskRoutes(api, context);
