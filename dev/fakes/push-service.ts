@@ -20,6 +20,7 @@ function createSampleNotification(hunt: Hunt): Notification {
     photoId: null,
     senderName: null,
     text: "A sample reward",
+    announcedTime: null,
     createdAt: new Date().toISOString(),
     isRead: false,
   };

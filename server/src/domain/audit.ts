@@ -18,6 +18,11 @@ export const AUDIT_ACTIONS = [
   "reward_threshold_changed",
   "reward_rank_changed",
   "reward_deleted",
+  "start_delayed",
+  "hunt_extended",
+  "hunt_ended_early",
+  "prize_collected",
+  "prize_uncollected",
 ] as const;
 export type AuditAction = (typeof AUDIT_ACTIONS)[number];
 

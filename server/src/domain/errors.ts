@@ -17,6 +17,7 @@ export const ERROR_STATUSES = {
   invalid_time_window: 422,
   hunt_not_launched: 409,
   hunt_not_started: 409,
+  hunt_already_started: 409,
   hunt_not_ended: 409,
   hunt_ended: 409,
   hunt_archived: 409,
@@ -40,7 +41,13 @@ export const ERROR_STATUSES = {
   qr_mismatch: 422,
   location_out_of_range: 422,
   completion_deadline_exceeded: 409,
+  completion_held: 409,
   task_already_completed: 409,
+
+  unknown_claim_code: 404,
+  claim_code_of_other_hunt: 409,
+  prize_withdrawn: 409,
+  prize_already_collected: 409,
 
   file_too_large: 413,
   invalid_image: 422,

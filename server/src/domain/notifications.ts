@@ -1,3 +1,4 @@
+import { ANNOUNCEMENT_KINDS } from "./announcements.js";
 import { addMilliseconds, MINUTE_MS } from "./durations.js";
 import type { Hunt } from "./hunts.js";
 import { LIMITS } from "./limits.js";
@@ -10,6 +11,7 @@ export const NOTIFICATION_KINDS = [
   "content_reported",
   "winners_outdated",
   "completion_rejected",
+  ...ANNOUNCEMENT_KINDS,
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
@@ -24,6 +26,7 @@ export interface Notification {
   photoId: string | null;
   senderName: string | null;
   text: string | null;
+  announcedTime: Date | null;
   createdAt: Date;
   isRead: boolean;
 }
@@ -43,6 +46,7 @@ export interface NewNotification {
   /** The user who is named in the notification, and who does not receive it. */
   senderId?: string;
   commentId?: string;
+  announcementId?: string;
 }
 
 export interface Reminder {

@@ -16,6 +16,8 @@ export interface Reward extends RewardContent {
 export interface RewardGrant {
   rewardId: string;
   participantId: string;
+  /** Proves the grant to an organizer. Only its holder and organizers may receive it. */
+  claimCode: string;
   grantedAt: Date;
   collectedAt: Date | null;
 }

@@ -4,6 +4,7 @@ export type SignalTopic =
   | "participants"
   | "access"
   | "task"
+  | "announcement"
   | "rewards"
   | "scores"
   | "photo"

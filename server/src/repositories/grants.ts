@@ -40,14 +40,26 @@ export async function insertGrants(
     ) ${GRANT_NOTIFICATION_INSERT}`);
 }
 
+/** Runs `deletion`, a `DELETE` from `reward_grants`, and keeps the claim codes that it removes. */
+async function withdrawGrants(transaction: Transaction, deletion: Sql): Promise<void> {
+  await transaction.execute(sql`
+    WITH withdrawn AS (${deletion} RETURNING claim_code, reward_grants.reward_id, participant_id)
+    INSERT INTO withdrawn_claim_codes (claim_code, reward_id, participant_id)
+    SELECT * FROM withdrawn
+    ON CONFLICT DO NOTHING`);
+}
+
 export async function deleteUncollectedGrants(
   transaction: Transaction,
   awards: Award[],
 ): Promise<void> {
-  await transaction.execute(sql`
+  await withdrawGrants(
+    transaction,
+    sql`
     DELETE FROM reward_grants USING ${joinAwardMembers(awards)}
     WHERE reward_grants.reward_id = award.reward_id AND participant_id = participants.id
-      AND collected_at IS NULL`);
+      AND collected_at IS NULL`,
+  );
 }
 
 /** Withdraws the uncollected grants of `rewardIds`, except those that `keptAwards` cover. */
@@ -56,24 +68,30 @@ export async function deleteUncollectedGrantsExcept(
   rewardIds: string[],
   keptAwards: Award[],
 ): Promise<void> {
-  await transaction.execute(sql`
+  await withdrawGrants(
+    transaction,
+    sql`
     DELETE FROM reward_grants
     WHERE reward_id = ANY (${rewardIds}) AND collected_at IS NULL AND NOT EXISTS (
       SELECT FROM ${joinAwardMembers(keptAwards)}
       WHERE award.reward_id = reward_grants.reward_id AND participants.id = participant_id
-    )`);
+    )`,
+  );
 }
 
 export async function deleteUncollectedGrantsOfParticipant(
   transaction: Transaction,
   participantId: string,
 ): Promise<void> {
-  await transaction.execute(sql`
-    DELETE FROM reward_grants WHERE participant_id = ${participantId} AND collected_at IS NULL`);
+  await withdrawGrants(
+    transaction,
+    sql`
+    DELETE FROM reward_grants WHERE participant_id = ${participantId} AND collected_at IS NULL`,
+  );
 }
 
 export function listGrants(database: Queryable, participantIds: string[]): Promise<RewardGrant[]> {
   return database.queryRows(sql`
-    SELECT reward_id, participant_id, granted_at, collected_at FROM reward_grants
+    SELECT reward_id, participant_id, claim_code, granted_at, collected_at FROM reward_grants
     WHERE participant_id = ANY (${participantIds})`);
 }

@@ -5,9 +5,10 @@ import { buildNotBlockedCondition } from "./blocks.js";
 import type { Queryable } from "./database.js";
 
 const NOTIFICATION_COLUMNS = sql`
-  notifications.id, kind, notifications.hunt_id, hunts.title AS hunt_title,
+  notifications.id, notifications.kind, notifications.hunt_id, hunts.title AS hunt_title,
   hunts.starts_at AS hunt_starts_at, hunts.ends_at AS hunt_ends_at, comments.photo_id,
-  senders.display_name AS sender_name, coalesce(comments.body, text) AS text,
+  senders.display_name AS sender_name, announcements.announced_time,
+  coalesce(comments.body, announcements.text, notifications.text) AS text,
   notifications.created_at, read_at IS NOT NULL AS is_read`;
 
 /** The `FROM` and `WHERE` clauses of the notifications that their recipients may see. */
@@ -15,6 +16,7 @@ const VISIBLE_NOTIFICATIONS = sql`
   FROM notifications
   JOIN hunts ON hunts.id = notifications.hunt_id
   LEFT JOIN users AS senders ON senders.id = sender_id
+  LEFT JOIN announcements ON announcements.id = announcement_id
   LEFT JOIN comments ON comments.id = comment_id
   LEFT JOIN photos ON photos.id = comments.photo_id
   WHERE comments.hidden IS NOT TRUE AND photos.hidden IS NOT TRUE
@@ -40,11 +42,14 @@ function selectRecipients(huntId: string, audience: Audience): Sql {
 export async function notifyAudience(
   database: Queryable,
   audience: Audience,
-  { kind, huntId, createdAt, text, senderId, commentId }: NewNotification,
+  { kind, huntId, createdAt, text, senderId, commentId, announcementId }: NewNotification,
 ): Promise<void> {
   await database.execute(sql`
-    INSERT INTO notifications (user_id, hunt_id, kind, text, sender_id, comment_id, created_at)
-    SELECT user_id, ${huntId}, ${kind}, ${text}, ${senderId}, ${commentId}, ${createdAt}
+    INSERT INTO notifications (
+      user_id, hunt_id, kind, text, sender_id, comment_id, announcement_id, created_at
+    )
+    SELECT user_id, ${huntId}, ${kind}, ${text}, ${senderId}, ${commentId}, ${announcementId},
+      ${createdAt}
     FROM (${selectRecipients(huntId, audience)}) AS recipients
     WHERE user_id IS DISTINCT FROM ${senderId}`);
 }

@@ -228,7 +228,7 @@ describe("after an early end at 10:00 of a hunt planned until 11:00", () => {
     const response = await sendCompletion(game.ben, game.task, {
       completedAt: "2030-06-01T10:20:00Z",
     });
-    expect(getOutcome(response)).toBe("409 hunt_ended");
+    expect(getOutcome(response)).toBe("409 completion_held");
     expect(await listCompletions(game, "?filter=pending")).toMatchObject([
       { status: "held", pointsAwarded: 0 },
     ]);

@@ -29,6 +29,7 @@ const CODE_MESSAGES: Record<ErrorCode, string> = {
   invalid_time_window: "The end must be after the start.",
   hunt_not_launched: "This hunt hasn’t been launched yet. Check with your organizer.",
   hunt_not_started: "This hunt hasn’t started yet.",
+  hunt_already_started: "This hunt has already started. You can extend it instead.",
   hunt_not_ended: "This hunt is still running. Try again once it has ended.",
   hunt_ended: "This hunt has ended.",
   hunt_archived: "This hunt is archived and can’t be changed.",
@@ -52,7 +53,13 @@ const CODE_MESSAGES: Record<ErrorCode, string> = {
   wrong_answer: "Try again",
   qr_mismatch: "This code belongs to another task or hunt.",
   location_out_of_range: "You’re not close enough yet. Move closer and check in again.",
+  completion_held: "The hunt had already been ended. An organizer may still credit this.",
   completion_deadline_exceeded: "This arrived more than 24 hours after the hunt ended.",
+
+  unknown_claim_code: "No prize has this code. Check it and try again.",
+  claim_code_of_other_hunt: "This code is for a prize in another hunt.",
+  prize_withdrawn: "This prize was withdrawn: the player’s score or rank no longer earns it.",
+  prize_already_collected: "This prize has already been collected.",
 
   file_too_large: `This file is over ${API_LIMITS.uploadBytes / 2 ** 20} MB. Choose a smaller one.`,
   invalid_image: "We couldn’t read this image. Choose another one.",

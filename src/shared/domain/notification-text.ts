@@ -1,5 +1,6 @@
 import type { Notification } from "@/shared/api/types";
 
+import { describeAnnouncement } from "./announcement-text";
 import { formatCount } from "./format-number";
 import { formatTime } from "./format-time";
 
@@ -9,7 +10,7 @@ export interface NotificationText {
 }
 
 type TextValues = Pick<Notification, "kind" | "huntTitle" | "huntEndsAt"> &
-  Partial<Pick<Notification, "senderName" | "text">>;
+  Partial<Pick<Notification, "senderName" | "text" | "announcedTime" | "createdAt">>;
 
 export function describeNotification(values: TextValues): NotificationText {
   const { huntTitle, senderName, text } = values;
@@ -29,6 +30,19 @@ export function describeNotification(values: TextValues): NotificationText {
       return { title: "New report", body: `Review a photo or comment in ${huntTitle}.` };
     case "completion_rejected":
       return { title: "A task wasn’t accepted", body: `${text}` };
+    case "announcement":
+    case "start_delayed":
+    case "hunt_extended":
+    case "hunt_ended_early": {
+      const { kind, announcedTime = null, createdAt = "" } = values;
+      const { title, body } = describeAnnouncement({
+        kind,
+        text: text ?? null,
+        announcedTime,
+        createdAt,
+      });
+      return { title: `${title} · ${huntTitle}`, body };
+    }
     case "winners_outdated":
       return { title: "Check the winners", body: `Late results may change who wins ${huntTitle}.` };
   }

@@ -53,7 +53,7 @@ export type GrantStatus = "earned" | "provisional" | "collected";
 /** An uncollected rank reward can still move until the hunt's winners are final. */
 export function getGrantStatus(
   { topRank }: Condition,
-  { collectedAt }: Schemas["RewardGrant"],
+  { collectedAt }: Pick<Schemas["RewardGrant"], "collectedAt">,
   winnersStatus: Hunt["winnersStatus"],
 ): GrantStatus {
   if (collectedAt !== null) return "collected";

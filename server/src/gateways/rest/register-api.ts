@@ -3,6 +3,7 @@ import { addEventRoutes } from "../ws/routes.js";
 import type { Api } from "./api.js";
 import { requireAuthentication } from "./plugins/authentication.js";
 import { applyDeclaredStatus } from "./plugins/success-status.js";
+import { addAnnouncementRoutes } from "./routes/announcements.js";
 import { addBlockRoutes } from "./routes/blocks.js";
 import { addCommentRoutes } from "./routes/comments.js";
 import { addHealthRoutes } from "./routes/health.js";
@@ -12,6 +13,7 @@ import { addNotificationRoutes } from "./routes/notifications.js";
 import { addOperatorLinkRoutes } from "./routes/operator-links.js";
 import { addParticipantRoutes } from "./routes/participants.js";
 import { addPhotoRoutes } from "./routes/photos.js";
+import { addPrizeRoutes } from "./routes/prizes.js";
 import { addReportRoutes } from "./routes/reports.js";
 import { addReviewRoutes } from "./routes/review.js";
 import { addRewardRoutes } from "./routes/rewards.js";
@@ -26,6 +28,7 @@ export function registerApi(api: Api, context: Context): void {
   requireAuthentication(api, context);
   applyDeclaredStatus(api);
 
+  addAnnouncementRoutes(api, context);
   addBlockRoutes(api, context);
   addCommentRoutes(api, context);
   addEventRoutes(api, context);
@@ -36,6 +39,7 @@ export function registerApi(api: Api, context: Context): void {
   addOperatorLinkRoutes(api, context);
   addParticipantRoutes(api, context);
   addPhotoRoutes(api, context);
+  addPrizeRoutes(api, context);
   addReportRoutes(api, context);
   addReviewRoutes(api, context);
   addRewardRoutes(api, context);

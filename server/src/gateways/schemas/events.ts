@@ -1,6 +1,7 @@
 import { type Static, type TLiteral, type TObject, type TProperties, Type } from "typebox";
 
 import { Id } from "../../domain/value-schemas.js";
+import { Announcement } from "./announcements.js";
 import { makeNullable } from "./common.js";
 import { ProgressCompletion } from "./completions.js";
 import { Hunt } from "./hunts.js";
@@ -95,6 +96,10 @@ export const ServerMessage = Type.Union(
       "Completions, wrong answers, photos or players changed, so the client refetches what it shows of them. Sent to organizers.",
       { huntId: Id },
     ),
+    createMessage("announcement", "A new announcement. A team's reaches only it and organizers.", {
+      huntId: Id,
+      announcement: Announcement,
+    }),
     createMessage("rewards", "Rewards changed. Lists all of them.", {
       huntId: Id,
       items: Type.Array(Reward),

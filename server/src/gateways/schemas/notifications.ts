@@ -14,7 +14,10 @@ export const Notification = Type.Object(
     huntEndsAt: Time,
     photoId: makeNullable(Id),
     senderName: makeNullable(Type.String()),
-    text: makeNullable(Type.String({ description: "The reward's name or the comment's body." })),
+    text: makeNullable(
+      Type.String({ description: "The reward's name, or the comment or announcement." }),
+    ),
+    announcedTime: makeNullable(Time),
     createdAt: Time,
     isRead: Type.Boolean(),
   },

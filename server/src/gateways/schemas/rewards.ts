@@ -20,7 +20,13 @@ export const Reward = Type.Object(
 );
 
 export const RewardGrant = Type.Object(
-  { rewardId: Id, participantId: Id, grantedAt: Time, collectedAt: makeNullable(Time) },
+  {
+    rewardId: Id,
+    participantId: Id,
+    claimCode: Type.String(),
+    grantedAt: Time,
+    collectedAt: makeNullable(Time),
+  },
   { title: "RewardGrant" },
 );
 

@@ -99,7 +99,7 @@ export async function submitCompletion(
     (await submitNewCompletion(context, actor, state, request));
   if (result.completion.status === "held") {
     throw new DomainError(
-      "hunt_ended",
+      "completion_held",
       "The hunt had been ended early; an organizer may credit this",
     );
   }

@@ -2,6 +2,7 @@ import type { SignalTopic } from "../../../domain/signals.js";
 import type { Context } from "../../../usecases/context.js";
 import type { Feed } from "../subscribers.js";
 import { createActivityFeed } from "./activity-feed.js";
+import { createAnnouncementFeed } from "./announcement-feed.js";
 import { createHuntFeed, createRewardFeed } from "./content-feeds.js";
 import {
   createCommentFeed,
@@ -29,6 +30,7 @@ export function createFeeds(context: Context, huntId: string): [SignalTopic, Fee
         ),
     ],
     ["task", createTaskFeed(context, huntId)],
+    ["announcement", createAnnouncementFeed(context, huntId)],
     ["rewards", createRewardFeed(context, huntId)],
     ["photo", createPhotoFeed(context, huntId)],
     ["comment", createCommentFeed(context, huntId)],

@@ -1,11 +1,15 @@
 import BadgeCheck from "lucide-react-native/icons/badge-check";
+import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import CircleX from "lucide-react-native/icons/circle-x";
+import ClockPlus from "lucide-react-native/icons/clock-plus";
 import Diff from "lucide-react-native/icons/diff";
 import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import FlagOff from "lucide-react-native/icons/flag-off";
+import FlagTriangleRight from "lucide-react-native/icons/flag-triangle-right";
 import Gift from "lucide-react-native/icons/gift";
 import Lightbulb from "lucide-react-native/icons/lightbulb";
+import PackageCheck from "lucide-react-native/icons/package-check";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
 import Trophy from "lucide-react-native/icons/trophy";
@@ -94,6 +98,28 @@ export const auditWordings: Record<AuditEntry["action"], AuditWording> = {
   comment_report_dismissed: {
     icon: FlagOff,
     formatText: ({ player }) => `Dismissed a report about a comment on ${player}’s photo`,
+  },
+  start_delayed: {
+    icon: CalendarClock,
+    formatText: ({ detail }) => `Delayed the start by ${formatCount(Number(detail), "minute")}`,
+  },
+  hunt_extended: {
+    icon: ClockPlus,
+    formatText: ({ detail }) => `Extended the hunt by ${formatCount(Number(detail), "minute")}`,
+  },
+  hunt_ended_early: {
+    icon: FlagTriangleRight,
+    tone: "warning",
+    formatText: () => "Ended the hunt early",
+  },
+  prize_collected: {
+    icon: PackageCheck,
+    tone: "success",
+    formatText: ({ player, subject }) => `Handed “${subject}” to ${player}`,
+  },
+  prize_uncollected: {
+    icon: Undo,
+    formatText: ({ player, subject }) => `Undid ${player}’s collection of “${subject}”`,
   },
   winners_updated: { icon: Trophy, tone: "warning", formatText: () => "Updated the winners" },
   reward_added: { icon: Gift, formatText: ({ subject }) => `Added the reward “${subject}”` },
