@@ -8,17 +8,34 @@ import {
 import { type CompletionWrite, insertCompletions } from "./completion-writes.js";
 import type { Queryable } from "./database.js";
 
-/** Combines the reads, and the writes, of the requests of one event loop turn into one statement. */
+/** Combines the reads, and the writes, of concurrent submissions into one statement each. */
 export interface CompletionBatches {
   states: DataLoader<SubmissionKey, CompletionState | undefined>;
   writes: DataLoader<CompletionWrite, boolean>;
 }
 
-const BATCH_OPTIONS = { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate };
+/** A batch collects keys while the previous one runs, so batches grow with the load. */
+function createBatchLoader<Key, Value>(
+  loadBatch: (keys: readonly Key[]) => Promise<Value[]>,
+): DataLoader<Key, Value> {
+  let previousBatch: Promise<unknown> = Promise.resolve();
+  return new DataLoader(
+    (keys) => {
+      const batch = loadBatch(keys);
+      previousBatch = batch.catch(() => undefined);
+      return batch;
+    },
+    {
+      cache: false,
+      maxBatchSize: 100,
+      batchScheduleFn: (dispatchBatch) => void previousBatch.then(() => setImmediate(dispatchBatch)),
+    },
+  );
+}
 
 export function createCompletionBatches(database: Queryable): CompletionBatches {
   return {
-    states: new DataLoader((keys) => findCompletionStates(database, keys), BATCH_OPTIONS),
-    writes: new DataLoader((writes) => insertCompletions(database, writes), BATCH_OPTIONS),
+    states: createBatchLoader((keys) => findCompletionStates(database, keys)),
+    writes: createBatchLoader((writes) => insertCompletions(database, writes)),
   };
 }
