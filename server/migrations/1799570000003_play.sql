@@ -39,8 +39,9 @@ CREATE TABLE completions (
   id uuid PRIMARY KEY,
   -- The order received, which decides the teammate whose completion carries the points.
   sequence_number bigint GENERATED ALWAYS AS IDENTITY,
+  -- A copy of the task's hunt_id, for the hunt's feed.
   hunt_id uuid NOT NULL,
-  task_id uuid NOT NULL,
+  task_id uuid NOT NULL REFERENCES tasks ON DELETE CASCADE,
   participant_id uuid NOT NULL REFERENCES participants ON DELETE CASCADE,
   -- A copy of the participant's competitor_id, for aggregation.
   competitor_id uuid NOT NULL,
@@ -65,7 +66,6 @@ CREATE TABLE completions (
   accuracy_m double precision,
   completed_at timestamptz(3) NOT NULL,
   received_at timestamptz(3) NOT NULL,
-  FOREIGN KEY (task_id, hunt_id) REFERENCES tasks (id, hunt_id) ON DELETE CASCADE,
   UNIQUE (participant_id, client_id),
   CHECK (completed_at <= received_at)
 );

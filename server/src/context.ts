@@ -1,4 +1,4 @@
-import { type Logger, pino } from "pino";
+import { destination, type Logger, pino } from "pino";
 
 import type { Config } from "./config.js";
 import { createCompletionBatches } from "./repositories/completion-batches.js";
@@ -43,7 +43,8 @@ export function createContext(
 
 function createLogger({ logLevel }: Config): Logger {
   // A PostgreSQL error's detail quotes row values, and its client holds the password.
-  return pino({ level: logLevel, redact: { paths: ["err.detail", "err.client"], remove: true } });
+  const redact = { paths: ["err.detail", "err.client"], remove: true };
+  return pino({ level: logLevel, redact }, destination({ sync: false }));
 }
 
 export async function startContext({ signals, jobs }: Context): Promise<void> {

@@ -31,6 +31,7 @@ export interface CompletionState extends Task, HuntSchedule, CompetitorTotals, D
   /** When a teammate scored the task, if one has. */
   teamScoredAt: Date | null;
   isPrerequisiteCompleted: boolean;
+  /** The threshold rewards within reach of this submission. */
   thresholds: Threshold[];
 }
 
@@ -44,9 +45,7 @@ export async function findCompletionStates(
       hunts.status, hunts.starts_at, hunts.ends_at, hunts.planned_ends_at,
       participants.id AS participant_id, participants.joined_at, participants.competitor_id,
       competitors.score, competitors.task_count, competitors.reached_at, competitors.version,
-      EXISTS (
-        SELECT FROM completions WHERE participant_id = participants.id AND status <> 'held'
-      ) AS has_completions,
+      has_completions,
       coalesce(
         (
           SELECT id FROM completions
@@ -66,7 +65,9 @@ export async function findCompletionStates(
         SELECT coalesce(
           json_agg(json_build_object('id', id, 'thresholdPoints', threshold_points)), '[]'
         )
-        FROM rewards WHERE hunt_id = hunts.id AND threshold_points IS NOT NULL
+        FROM rewards WHERE hunt_id = hunts.id
+          AND threshold_points <= competitors.score + tasks.points
+          AND (threshold_points > competitors.score OR NOT has_completions)
       ) AS thresholds
     FROM unnest(
       ${keys.map(({ taskId }) => taskId)}::uuid[],
@@ -78,6 +79,12 @@ export async function findCompletionStates(
     JOIN participants ON participants.hunt_id = hunts.id AND participants.user_id = key.user_id
     JOIN competitors ON competitors.id = participants.competitor_id
     LEFT JOIN deductions ON deductions.competitor_id = competitors.id AND deductions.task_id = tasks.id
+    CROSS JOIN LATERAL (
+      SELECT EXISTS (
+        SELECT FROM completions WHERE participant_id = participants.id AND status <> 'held'
+      ) AS has_completions
+      OFFSET 0
+    ) AS history
     WHERE participants.status = 'active'`);
   const states = new Map(rows.map((row) => [row.keyIndex, row]));
   return keys.map((_key, index) => states.get(index));
