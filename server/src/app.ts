@@ -1,5 +1,4 @@
 import cors from "@fastify/cors";
-import helmet from "@fastify/helmet";
 import multipart from "@fastify/multipart";
 import type { TypeBoxTypeProvider } from "@fastify/type-provider-typebox";
 import websocket from "@fastify/websocket";
@@ -13,6 +12,7 @@ import { registerLoadShedding } from "./gateways/rest/plugins/load-shedding.js";
 import { registerOpenApi } from "./gateways/rest/plugins/openapi.js";
 import { paceReads } from "./gateways/rest/plugins/read-pacing.js";
 import { logRequests } from "./gateways/rest/plugins/request-log.js";
+import { setSecurityHeaders } from "./gateways/rest/plugins/security-headers.js";
 import { configureValidation } from "./gateways/rest/plugins/validation.js";
 import { registerApi } from "./gateways/rest/register-api.js";
 import type { Context } from "./usecases/context.js";
@@ -44,9 +44,7 @@ export async function buildApp(config: Config, context: Context): Promise<Api> {
   });
 
   const allowsBrowsers = config.corsOrigins.length > 0;
-  await app.register(helmet, {
-    crossOriginResourcePolicy: { policy: allowsBrowsers ? "cross-origin" : "same-origin" },
-  });
+  setSecurityHeaders(app, { allowsBrowsers });
   if (allowsBrowsers) {
     await app.register(cors, {
       origin: config.corsOrigins.includes("*") ? "*" : config.corsOrigins,

@@ -28,7 +28,8 @@ function createBatchLoader<Key, Value>(
     {
       cache: false,
       maxBatchSize: 100,
-      batchScheduleFn: (dispatchBatch) => void previousBatch.then(() => setImmediate(dispatchBatch)),
+      batchScheduleFn: (dispatchBatch) =>
+        void previousBatch.then(() => setImmediate(dispatchBatch)),
     },
   );
 }
