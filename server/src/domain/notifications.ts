@@ -55,9 +55,13 @@ export interface Reminder {
 }
 
 /** A hunt that is no longer than the lead time of `hunt_ending` has only its start reminder. */
-export function getReminders(hunt: Pick<Hunt, "status" | "startsAt" | "endsAt">): Reminder[] {
+export function getReminders(
+  hunt: Pick<Hunt, "format" | "status" | "startsAt" | "endsAt">,
+): Reminder[] {
   if (hunt.status !== "launched") return [];
   const reminders: Reminder[] = [{ kind: "hunt_started", dueAt: hunt.startsAt }];
+  // A tour is not a race, so its visitors get no end reminder.
+  if (hunt.format === "tour") return reminders;
   const endingAt = addMilliseconds(hunt.endsAt, -LIMITS.endReminderMinutes * MINUTE_MS);
   if (endingAt > hunt.startsAt) reminders.push({ kind: "hunt_ending", dueAt: endingAt });
   return reminders;

@@ -8,6 +8,7 @@ export type ReportReason = (typeof REPORT_REASONS)[number];
 export interface Viewer {
   userId: string;
   isOrganizer: boolean;
+  canSeePhotoStream: boolean;
 }
 
 export interface Author {
@@ -71,4 +72,13 @@ export interface Report {
 /** Hidden content is visible to organizers only, not even to its author. */
 export function isVisibleTo(viewer: Viewer, content: { hidden: boolean }): boolean {
   return viewer.isOrganizer || !content.hidden;
+}
+
+/** A player without the photo stream sees only their own photos. */
+export function isPhotoVisibleTo(
+  viewer: Viewer,
+  photo: { hidden: boolean; author: Pick<Author, "id"> },
+): boolean {
+  const isAuthor = photo.author.id === viewer.userId;
+  return isVisibleTo(viewer, photo) && (viewer.canSeePhotoStream || isAuthor);
 }

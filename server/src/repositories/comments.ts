@@ -33,10 +33,12 @@ export function buildListedCommentCondition(viewer: Viewer): Sql {
 export function listCommentsByIds(
   database: Queryable,
   commentIds: string[],
-): Promise<(Comment & { isPhotoHidden: boolean })[]> {
+): Promise<(Comment & { isPhotoHidden: boolean; photoAuthorId: string | null })[]> {
   return database.queryRows(sql`
-    SELECT ${COMMENT_COLUMNS}, photos.hidden AS is_photo_hidden
+    SELECT ${COMMENT_COLUMNS}, photos.hidden AS is_photo_hidden,
+      participants.user_id AS photo_author_id
     FROM ${COMMENT_TABLES} JOIN photos ON photos.id = comments.photo_id
+    JOIN participants ON participants.id = photos.participant_id
     WHERE comments.id = ANY (${commentIds})
     ORDER BY comments.created_at DESC, comments.id DESC`);
 }

@@ -4,14 +4,17 @@ import type { Hunt } from "../domain/hunts.js";
 import type { Reminder } from "../domain/notifications.js";
 import type { Queryable, Transaction } from "./database.js";
 
-export interface RunningHunt extends Pick<Hunt, "id" | "status" | "startsAt" | "endsAt"> {
+export interface RunningHunt extends Pick<
+  Hunt,
+  "id" | "format" | "status" | "startsAt" | "endsAt"
+> {
   /** When the hunt's latest reminder was sent. */
   remindedAt: Date | null;
 }
 
 export function listRunningHunts(database: Queryable, now: Date): Promise<RunningHunt[]> {
   return database.queryRows(sql`
-    SELECT id, status, starts_at, ends_at, reminded_at FROM hunts
+    SELECT id, format, status, starts_at, ends_at, reminded_at FROM hunts
     WHERE status = 'launched' AND winners_status <> 'final'
       AND starts_at <= ${now} AND ends_at > ${now}`);
 }

@@ -8,6 +8,10 @@ export interface Membership {
   isOrganizer: boolean;
   participantId: string | null;
   competitorId: string | null;
+  /** False for a player while the hunt's `hasLeaderboard` is off. */
+  canSeeLeaderboard: boolean;
+  /** False for a player while the hunt's `hasPhotoStream` is off. */
+  canSeePhotoStream: boolean;
 }
 
 /** Returns a row for each of `userIds` that is a member of the hunt. */
@@ -21,8 +25,11 @@ export function listMemberships(
     userIds.length === 1 ? sql`(VALUES (${userIds[0]}::uuid))` : sql`unnest(${userIds}::uuid[])`;
   return database.queryRows(sql`
     SELECT member.user_id, organizers.user_id IS NOT NULL AS is_organizer,
-      participants.id AS participant_id, participants.competitor_id
+      participants.id AS participant_id, participants.competitor_id,
+      hunts.has_leaderboard OR organizers.user_id IS NOT NULL AS can_see_leaderboard,
+      hunts.has_photo_stream OR organizers.user_id IS NOT NULL AS can_see_photo_stream
     FROM ${members} AS member (user_id)
+    JOIN hunts ON hunts.id = ${huntId}
     LEFT JOIN organizers ON organizers.hunt_id = ${huntId} AND organizers.user_id = member.user_id
     LEFT JOIN participants ON participants.hunt_id = ${huntId}
       AND participants.user_id = member.user_id AND participants.status = 'active'

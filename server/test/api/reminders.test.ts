@@ -42,6 +42,13 @@ test("a player who joins a running hunt gets no start reminder", async () => {
   expect(await listNotificationKinds(ana)).toEqual([]);
 });
 
+test("a tour has no end reminder", async () => {
+  const { hunt } = await createLaunchedHunt(server, { hunt: { format: "tour" } });
+  const visitor = await createPlayer(server, hunt);
+  await runJobAt("10:45");
+  expect(await listNotificationKinds(visitor)).toEqual([]);
+});
+
 test("the end reminder is sent 15 minutes before the end", async () => {
   const { ana } = await joinHuntStartingAt("09:00");
   await runJobAt("10:44");

@@ -1,7 +1,5 @@
-import { isDeepStrictEqual } from "node:util";
-
 import type { HuntSignal, SignalTopic } from "../../domain/signals.js";
-import { listMemberships } from "../../repositories/memberships.js";
+import { listMemberships, type Membership } from "../../repositories/memberships.js";
 import type { Context } from "../../usecases/context.js";
 import type { Connection } from "./connection.js";
 import { createFeeds } from "./feeds/create-feeds.js";
@@ -14,6 +12,14 @@ const MAX_PAUSE_MS = 1000;
 /** A slow tick is followed by a pause as long as itself, so that pushes cannot starve requests. */
 function getPauseMs(tickDurationMs: number): number {
   return Math.max(TICK_INTERVAL_MS - tickDurationMs, Math.min(tickDurationMs, MAX_PAUSE_MS));
+}
+
+function hasSameRoles(first: Membership, second: Membership): boolean {
+  return (
+    first.isOrganizer === second.isOrganizer &&
+    first.participantId === second.participantId &&
+    first.competitorId === second.competitorId
+  );
 }
 
 /** Collects one hunt's signals, and pushes their changes to this process's subscribers. */
@@ -106,11 +112,19 @@ export class HuntChannel {
 
     for (const connection of connections.filter((checked) => this.connections.has(checked))) {
       const membership = memberships.get(connection.actor.userId);
-      const previousMembership = this.subscribers.get(connection)?.membership;
+      const subscriber = this.subscribers.get(connection);
       if (!membership) {
         this.onAccessDenied(connection);
-      } else if (!isDeepStrictEqual(membership, previousMembership)) {
-        this.subscribers.set(connection, { connection, membership, isSynchronized: false });
+      } else if (subscriber && hasSameRoles(membership, subscriber.membership)) {
+        // A hunt's switches affect all players at once, so they must not make each one refetch.
+        subscriber.membership = membership;
+      } else {
+        this.subscribers.set(connection, {
+          connection,
+          membership,
+          isSynchronized: false,
+          hasLeaderboardSnapshot: false,
+        });
       }
     }
   }

@@ -6,8 +6,10 @@ import type { Connection } from "./connection.js";
 export interface Subscriber {
   connection: Connection;
   membership: Membership;
-  /** False until it has been sent `subscribed` and the leaderboard snapshot. */
+  /** False until it has been sent `subscribed`. */
   isSynchronized: boolean;
+  /** True from its leaderboard snapshot for as long as it receives every change to it. */
+  hasLeaderboardSnapshot: boolean;
 }
 
 /** Sends `message` to `subscribers`, serializing it once. */

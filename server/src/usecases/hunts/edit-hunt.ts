@@ -64,6 +64,13 @@ function hasEndChanged(previousHunt: Hunt, hunt: Hunt): boolean {
   );
 }
 
+function hasVisibilityChanged(previousHunt: Hunt, hunt: Hunt): boolean {
+  return (
+    previousHunt.hasLeaderboard !== hunt.hasLeaderboard ||
+    previousHunt.hasPhotoStream !== hunt.hasPhotoStream
+  );
+}
+
 /** Stores the hunt that `buildHunt` derives from the locked one, and tells its members. */
 export async function changeHunt(
   context: Context,
@@ -84,6 +91,9 @@ export async function changeHunt(
     return [previousHunt, hunt];
   });
 
+  if (hasVisibilityChanged(previousHunt, hunt)) {
+    context.signals.publish({ topic: "access", huntId });
+  }
   context.signals.publish({ topic: "hunt", huntId });
   void publishNotifications(context);
   if (hasEndChanged(previousHunt, hunt)) {

@@ -2,6 +2,7 @@ import type { Readable } from "node:stream";
 
 import { normalizeCode } from "../../domain/codes.js";
 import { DomainError } from "../../domain/errors.js";
+import { isPhotoVisibleTo } from "../../domain/photos.js";
 import type { Queryable } from "../../repositories/database.js";
 import { findHunt } from "../../repositories/hunts.js";
 import { findMedia, type MediaReference } from "../../repositories/media.js";
@@ -29,6 +30,7 @@ async function isReferenceVisible(
   actor: Actor,
   { kind, huntId, isHidden }: MediaReference,
   { key, joinCode }: MediaRequest,
+  uploaderId: string | null,
 ): Promise<boolean> {
   if (huntId === null) return false;
   const membership = await findMembership(database, actor, huntId);
@@ -36,6 +38,10 @@ async function isReferenceVisible(
     const tasks = (await listTasks(database, huntId)).filter(({ imageKey }) => imageKey === key);
     const views = await presentTasks(database, huntId, tasks, membership);
     return views.some(({ imageKey }) => imageKey === key);
+  }
+  if (membership && kind === "photo") {
+    // Only its uploader can submit a photo.
+    return isPhotoVisibleTo(membership, { hidden: isHidden, author: { id: uploaderId } });
   }
   if (membership) return membership.isOrganizer || !isHidden;
   if (kind !== "branding" || joinCode === undefined) return false;
@@ -52,7 +58,7 @@ async function isMediaVisible(
   const isOwnUpload = uploaderId === actor.userId;
   if (references.length === 0) return isOwnUpload;
   for (const reference of references) {
-    if (await isReferenceVisible(database, actor, reference, request)) return true;
+    if (await isReferenceVisible(database, actor, reference, request, uploaderId)) return true;
   }
   // Only its uploader can set an avatar.
   if (uploaderId === null || !references.some(({ kind }) => kind === "avatar")) return false;

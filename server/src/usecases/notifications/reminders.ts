@@ -9,7 +9,7 @@ import { publishNotifications } from "./publish-notifications.js";
 
 /** Returns the latest reminder whose time has come, while the hunt has not ended. */
 function findDueReminder(
-  hunt: Pick<Hunt, "status" | "startsAt" | "endsAt">,
+  hunt: Pick<Hunt, "format" | "status" | "startsAt" | "endsAt">,
   now: Date,
 ): Reminder | undefined {
   if (hunt.endsAt <= now) return undefined;

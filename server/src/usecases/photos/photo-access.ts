@@ -1,6 +1,12 @@
 import { DomainError, requireFound } from "../../domain/errors.js";
 import { assertOpen } from "../../domain/hunts.js";
-import { type Comment, isVisibleTo, type Photo, type Viewer } from "../../domain/photos.js";
+import {
+  type Comment,
+  isPhotoVisibleTo,
+  isVisibleTo,
+  type Photo,
+  type Viewer,
+} from "../../domain/photos.js";
 import { findComment } from "../../repositories/comments.js";
 import type { Queryable, Transaction } from "../../repositories/database.js";
 import { findHunt } from "../../repositories/hunts.js";
@@ -13,7 +19,7 @@ export interface PhotoAccess {
   viewer: Viewer;
 }
 
-/** Throws the same `not_found` for a missing photo, a non-member, and a hidden photo. */
+/** Throws the same `not_found` for a missing photo, a non-member, and a hidden or withheld photo. */
 export async function requireVisiblePhoto(
   database: Queryable,
   actor: Actor,
@@ -21,7 +27,7 @@ export async function requireVisiblePhoto(
 ): Promise<PhotoAccess> {
   const photo = requireFound(await findPhoto(database, photoId), "photo");
   const viewer = requireFound(await findMembership(database, actor, photo.huntId), "photo");
-  return requireFound(isVisibleTo(viewer, photo) ? { photo, viewer } : undefined, "photo");
+  return requireFound(isPhotoVisibleTo(viewer, photo) ? { photo, viewer } : undefined, "photo");
 }
 
 export async function lockVisiblePhoto(

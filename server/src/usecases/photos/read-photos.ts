@@ -14,8 +14,9 @@ export async function listHuntPhotos(
   { scope = "all", ...pageRequest }: PageRequest & { scope?: PhotoScope },
 ): Promise<Page<PhotoView>> {
   const membership = await requireMember(database, actor, huntId);
-  if (scope === "own" && membership.participantId === null) return toSinglePage([]);
-  const participantId = scope === "own" ? membership.participantId : null;
+  const isOwnOnly = scope === "own" || !membership.canSeePhotoStream;
+  if (isOwnOnly && membership.participantId === null) return toSinglePage([]);
+  const participantId = isOwnOnly ? membership.participantId : null;
   return readPage(pageRequest, {
     keySchema: TimeAndIdKey,
     listRows: (range) => listPhotoViews(database, membership, { huntId, participantId, ...range }),

@@ -1,5 +1,6 @@
 import { Type } from "typebox";
 
+import { DomainError } from "../../domain/errors.js";
 import { type LeaderboardEntry, toLeaderboardEntry } from "../../domain/leaderboard.js";
 import { Count, Id, TimeText } from "../../domain/value-schemas.js";
 import {
@@ -25,7 +26,10 @@ export async function getLeaderboard(
   huntId: string,
   pageRequest: PageRequest,
 ): Promise<Leaderboard> {
-  const { competitorId } = await requireMember(database, actor, huntId);
+  const { competitorId, canSeeLeaderboard } = await requireMember(database, actor, huntId);
+  if (!canSeeLeaderboard) {
+    throw new DomainError("forbidden", "Only an organizer may do this while hasLeaderboard is off");
+  }
   const [page, ownEntry, rankedCount] = await Promise.all([
     readPage(pageRequest, {
       keySchema: RankKey,

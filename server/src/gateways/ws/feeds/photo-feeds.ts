@@ -1,4 +1,4 @@
-import { isVisibleTo, type Photo, type Viewer } from "../../../domain/photos.js";
+import { isPhotoVisibleTo, isVisibleTo, type Photo, type Viewer } from "../../../domain/photos.js";
 import { listCommentsByIds } from "../../../repositories/comments.js";
 import { listPhotosByIds } from "../../../repositories/photos.js";
 import { countReportedContent } from "../../../repositories/reports.js";
@@ -21,7 +21,7 @@ function getRemovedIds(
   return changedIds.filter((id) => !visibleIds.has(id));
 }
 
-/** Maps each subscriber who watches any of `photos` to the ones that they watch. */
+/** Maps each subscriber who watches any of `photos` to the visible ones that they watch. */
 function mapWatchedPhotos(
   subscribers: Subscriber[],
   photos: Photo[],
@@ -30,8 +30,9 @@ function mapWatchedPhotos(
   const watchedPhotos = new Map<Subscriber, Photo[]>();
   for (const subscriber of subscribers) {
     const { isStreamOpen, photoId } = subscriber.connection.photoWatch;
-    const watched =
-      includesStream && isStreamOpen ? photos : photos.filter(({ id }) => id === photoId);
+    const watched = photos
+      .filter(({ id }) => (includesStream && isStreamOpen) || id === photoId)
+      .filter((photo) => isPhotoVisibleTo(subscriber.membership, photo));
     if (watched.length > 0) watchedPhotos.set(subscriber, watched);
   }
   return watchedPhotos;
@@ -74,9 +75,11 @@ export function createCommentFeed({ database }: Context, huntId: string): Feed {
     for (const { connection, membership } of subscribers) {
       const items = comments
         .filter(({ photoId }) => photoId === connection.photoWatch.photoId)
-        .filter(({ isPhotoHidden }) => isVisibleTo(membership, { hidden: isPhotoHidden }))
+        .filter(({ isPhotoHidden, photoAuthorId }) =>
+          isPhotoVisibleTo(membership, { hidden: isPhotoHidden, author: { id: photoAuthorId } }),
+        )
         .filter((comment) => isListed(membership, comment.userId, comment))
-        .map(({ isPhotoHidden: _isPhotoHidden, ...comment }) => comment);
+        .map(({ isPhotoHidden, photoAuthorId, ...comment }) => comment);
       const removedIds = getRemovedIds(membership, commentIds, comments);
       if (items.length + removedIds.length === 0) continue;
       connection.send({ type: "comment", huntId, items, removedIds });

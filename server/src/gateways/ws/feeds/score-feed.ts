@@ -70,7 +70,7 @@ function pushLeaderboardChanges(
   }
 }
 
-function synchronizeSubscribers(huntId: string, subscribers: Subscriber[], ranking: Ranking): void {
+function sendSnapshots(huntId: string, subscribers: Subscriber[], ranking: Ranking): void {
   if (subscribers.length === 0) return;
   const serializeSnapshot = createSerializer({
     type: "leaderboard",
@@ -80,9 +80,31 @@ function synchronizeSubscribers(huntId: string, subscribers: Subscriber[], ranki
     rankedCount: ranking.rankedCount,
   });
   for (const subscriber of subscribers) {
+    subscriber.connection.sendSerialized(serializeSnapshot(getStanding(ranking, subscriber)));
+  }
+}
+
+function confirmSubscriptions(huntId: string, subscribers: Subscriber[]): void {
+  for (const subscriber of subscribers) {
     subscriber.isSynchronized = true;
     subscriber.connection.send({ type: "subscribed", huntId });
-    subscriber.connection.sendSerialized(serializeSnapshot(getStanding(ranking, subscriber)));
+  }
+}
+
+/** Sends a snapshot or the changes to each subscriber who may see the leaderboard. */
+function pushLeaderboard(
+  huntId: string,
+  subscribers: Subscriber[],
+  previous: Ranking,
+  current: Ranking,
+): void {
+  const viewers = subscribers.filter(({ membership }) => membership.canSeeLeaderboard);
+  const existingViewers = viewers.filter((viewer) => viewer.hasLeaderboardSnapshot);
+  const newViewers = viewers.filter((viewer) => !viewer.hasLeaderboardSnapshot);
+  pushLeaderboardChanges(huntId, existingViewers, previous, current);
+  sendSnapshots(huntId, newViewers, current);
+  for (const subscriber of subscribers) {
+    subscriber.hasLeaderboardSnapshot = subscriber.membership.canSeeLeaderboard;
   }
 }
 
@@ -101,8 +123,8 @@ export function createScoreFeed({ database }: Context, huntId: string): Feed {
     const synchronized = subscribers.filter(({ isSynchronized }) => isSynchronized);
     const unsynchronized = subscribers.filter(({ isSynchronized }) => !isSynchronized);
     const changes = listCompetitorChanges(previous, current);
-    pushLeaderboardChanges(huntId, synchronized, previous, current);
-    synchronizeSubscribers(huntId, unsynchronized, current);
+    confirmSubscriptions(huntId, unsynchronized);
+    pushLeaderboard(huntId, subscribers, previous, current);
     previous = current;
     await pushProgress(database, huntId, synchronized, changes);
   };
