@@ -16,7 +16,8 @@ export function useOpenNotification(): (target: NotificationTarget) => void {
 
       if (!huntId) navigation.navigate("Inbox");
       else if (photoId) navigation.navigate("PhotoDetail", { huntId, photoId });
-      else if (kind === "content_reported") navigation.navigate("Reports", { huntId });
+      else if (kind === "content_reported")
+        navigation.navigate("Review", { huntId, tab: "reports" });
       else if (kind === "winners_outdated") navigation.navigate("Dashboard", { huntId });
       else {
         const screen = kind === "reward_earned" ? "Rewards" : "Tasks";

@@ -58,7 +58,7 @@ export function PhotoStreamScreen(): ReactElement {
             icon={Flag}
             label="Reports"
             badgeCount={openReportCount}
-            onPress={() => navigation.navigate("Reports", { huntId: hunt.id })}
+            onPress={() => navigation.navigate("Review", { huntId: hunt.id, tab: "reports" })}
           />
         )
       }

@@ -8,21 +8,28 @@ interface DiscardGuard {
   leaveScreen: (navigate?: () => void) => void;
 }
 
-/** Asks before the screen closes with unsaved changes, by button, gesture or Android's back. */
-export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
-  const navigation = useNavigation();
+/** Returns a function that asks whether unsaved changes may be discarded. */
+export function useConfirmDiscard(): () => Promise<boolean> {
   const confirm = useConfirm();
-  const isLeavingRef = useRef(false);
-
-  usePreventRemove(hasUnsavedChanges, ({ data: { action } }) => {
-    if (isLeavingRef.current) return navigation.dispatch(action);
-    void confirm({
+  return () =>
+    confirm({
       title: "Discard changes?",
       message: "What you entered hasn’t been saved.",
       confirmLabel: "Discard",
       cancelLabel: "Keep editing",
       isDestructive: true,
-    }).then((isConfirmed) => isConfirmed && navigation.dispatch(action));
+    });
+}
+
+/** Asks before the screen closes with unsaved changes, by button, gesture or Android's back. */
+export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
+  const navigation = useNavigation();
+  const confirmDiscard = useConfirmDiscard();
+  const isLeavingRef = useRef(false);
+
+  usePreventRemove(hasUnsavedChanges, ({ data: { action } }) => {
+    if (isLeavingRef.current) return navigation.dispatch(action);
+    void confirmDiscard().then((isConfirmed) => isConfirmed && navigation.dispatch(action));
   });
 
   function leaveScreen(navigate = (): void => navigation.goBack()): void {

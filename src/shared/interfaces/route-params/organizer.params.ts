@@ -1,5 +1,8 @@
 export type OrganizerParams = {
   Dashboard: { huntId: string };
+  /** `filter` and `taskId` are the initial filters of the completions. */
+  Review: { huntId: string; tab?: "completions" | "reports"; filter?: "pending"; taskId?: string };
+  CreditTask: { huntId: string };
   /** Without `taskId`, it lists every question. */
   WrongAnswers: { huntId: string; taskId?: string };
   AuditLog: { huntId: string };

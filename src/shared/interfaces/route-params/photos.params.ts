@@ -1,5 +1,4 @@
 export type PhotosParams = {
   PhotoDetail: { huntId: string; photoId: string };
-  Reports: { huntId: string };
   BlockedUsers: undefined;
 };

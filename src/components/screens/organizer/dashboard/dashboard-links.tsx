@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import BadgeCheck from "lucide-react-native/icons/badge-check";
 import Lightbulb from "lucide-react-native/icons/lightbulb";
 import Play from "lucide-react-native/icons/play";
 import ScrollText from "lucide-react-native/icons/scroll-text";
@@ -23,6 +24,11 @@ export function DashboardLinks({ hunt }: { hunt: Hunt }): ReactElement {
 
   return (
     <ListGroup>
+      <ListRow
+        label="Review"
+        icon={BadgeCheck}
+        onPress={() => navigation.navigate("Review", { huntId })}
+      />
       <ListRow
         label="Wrong answers"
         icon={Lightbulb}

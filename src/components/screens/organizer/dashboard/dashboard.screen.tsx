@@ -23,6 +23,7 @@ import { useUserServices } from "@/shared/providers/user-services.provider";
 import { useActivityRefetch } from "@/shared/realtime/use-activity-refetch";
 
 import { ActivityChart } from "./activity-chart";
+import { AttentionRows } from "./attention-rows";
 import { DashboardLinks } from "./dashboard-links";
 import { DashboardShortcuts } from "./dashboard-shortcuts";
 import { TaskRates } from "./task-rates";
@@ -80,6 +81,7 @@ function LaunchedDashboard({ hunt }: { hunt: Hunt }): ReactElement {
       </QueryContent>
       {hunt.winnersStatus === "outdated" && <WinnersNotice huntId={hunt.id} />}
       {hunt.status === "launched" && <WrongAnswerCard hunt={hunt} />}
+      <AttentionRows hunt={hunt} pendingReviewCount={dashboard?.pendingReviewCount ?? 0} />
       <DashboardShortcuts hunt={hunt} />
       <DashboardLinks hunt={hunt} />
       {dashboard && <TaskRates hunt={hunt} dashboard={dashboard} />}

@@ -1,5 +1,6 @@
+import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { ListGroup } from "@/components/ui/list";
@@ -60,10 +61,17 @@ export function TaskRates({ hunt, dashboard }: TaskRatesProps): ReactElement | n
 }
 
 function TaskRate({ task, rate }: { task: Task; rate: number }): ReactElement {
+  const navigation = useNavigation();
   // Players who have left keep their completions, so the rate can exceed 1.
   const percent = Math.round(Math.min(rate, 1) * 100);
   return (
-    <View className="flex-row items-center gap-3 px-4 py-2.5">
+    <Pressable
+      role="button"
+      aria-label={`${task.title}, ${percent}%`}
+      accessibilityHint="Opens its completions"
+      onPress={() => navigation.navigate("Review", { huntId: task.huntId, taskId: task.id })}
+      className="flex-row items-center gap-3 px-4 py-2.5 active:opacity-60"
+    >
       <TaskTypeIcon type={task.type} size={40} />
       <View className="flex-1 gap-2">
         <View className="flex-row gap-3">
@@ -80,6 +88,6 @@ function TaskRate({ task, rate }: { task: Task; rate: number }): ReactElement {
           color={taskTypeAppearances[task.type].color}
         />
       </View>
-    </View>
+    </Pressable>
   );
 }

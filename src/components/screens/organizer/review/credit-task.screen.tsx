@@ -1,0 +1,139 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import { type ReactElement, useState } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import { Keyboard } from "react-native";
+import { z } from "zod";
+
+import { EditorGate } from "@/components/screens/editor/common/editor-gate";
+import { EditorNotice } from "@/components/screens/editor/common/editor-notice";
+import { useEditorAction } from "@/components/screens/editor/common/use-editor-action";
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { PressableField } from "@/components/ui/pressable-field";
+import { Screen } from "@/components/ui/screen";
+import { useToast } from "@/components/ui/toast.provider";
+import { FormTextField } from "@/components/widgets/form/form-fields";
+import { useDiscardGuard } from "@/components/widgets/form/use-discard-guard";
+import { PlayerPicker } from "@/components/widgets/roster/player-picker";
+import { createOptionalTextSchema } from "@/shared/api/field-schemas";
+import { REQUEST_LIMITS } from "@/shared/api/limits.generated";
+import { useCreditTask } from "@/shared/api/review.queries";
+import { useBackButton } from "@/shared/hooks/use-header-buttons";
+import type { RootScreenProps } from "@/shared/interfaces/routes";
+
+import { PickerOverlay, TaskPicker } from "./pickers";
+
+const TITLE = "Credit a task";
+const REASON_LIMITS = REQUEST_LIMITS.creditTask.reason;
+const NO_CHOICE = { id: "", name: "" };
+
+function createChoiceSchema(blankMessage: string): z.ZodType<typeof NO_CHOICE, typeof NO_CHOICE> {
+  return z.object({ id: z.string(), name: z.string() }).refine(({ id }) => id !== "", blankMessage);
+}
+
+const creditSchema = z.object({
+  task: createChoiceSchema("Pick a task"),
+  player: createChoiceSchema("Pick a player"),
+  reason: createOptionalTextSchema(REASON_LIMITS),
+});
+
+type CreditValues = z.infer<typeof creditSchema>;
+type ChoiceName = "task" | "player";
+
+export function CreditTaskScreen({ route }: RootScreenProps<"CreditTask">): ReactElement {
+  return (
+    <EditorGate huntId={route.params.huntId} title={TITLE}>
+      {(hunt) => <CreditForm huntId={hunt.id} />}
+    </EditorGate>
+  );
+}
+
+function CreditForm({ huntId }: { huntId: string }): ReactElement {
+  const showToast = useToast();
+  const { errorMessage, runAction } = useEditorAction();
+  const creditMutation = useCreditTask(huntId);
+  const [pickerName, setPickerName] = useState<ChoiceName | null>(null);
+  const { control, formState, handleSubmit, setValue } = useForm({
+    resolver: zodResolver(creditSchema),
+    defaultValues: { task: NO_CHOICE, player: NO_CHOICE, reason: "" },
+  });
+  const [task, player] = useWatch({ control, name: ["task", "player"] });
+  const { leaveScreen } = useDiscardGuard(formState.isDirty);
+
+  function openPicker(name: ChoiceName): void {
+    Keyboard.dismiss();
+    setPickerName(name);
+  }
+
+  function setChoice(name: ChoiceName, choice: typeof NO_CHOICE): void {
+    setValue(name, choice, { shouldDirty: true, shouldValidate: true });
+    setPickerName(null);
+  }
+
+  async function creditTask({ reason }: CreditValues): Promise<void> {
+    await creditMutation.mutateAsync({ taskId: task.id, participantId: player.id, reason });
+    showToast({ tone: "success", message: `Credited to ${player.name}` });
+    leaveScreen();
+  }
+
+  return (
+    <Screen
+      title={TITLE}
+      left={useBackButton("close")}
+      footer={
+        <>
+          <EditorNotice errorMessage={errorMessage} />
+          <Button label="Credit task" onPress={() => runAction(handleSubmit(creditTask))} />
+        </>
+      }
+    >
+      <EmptyState
+        illustration="medal"
+        title="They did it?"
+        message="Give the points when a flat battery or a missing code got in the way."
+        className="grow-0 gap-3 py-2"
+      />
+      <PressableField
+        label="Task"
+        placeholder="Choose"
+        icon={ChevronDown}
+        value={task.name || undefined}
+        error={formState.errors.task?.message}
+        onPress={() => openPicker("task")}
+      />
+      <PressableField
+        label="Player"
+        placeholder="Choose"
+        icon={ChevronDown}
+        value={player.name || undefined}
+        error={formState.errors.player?.message}
+        onPress={() => openPicker("player")}
+      />
+      <FormTextField
+        control={control}
+        name="reason"
+        label="Reason"
+        placeholder="Optional, for the audit log"
+        characterLimit={REASON_LIMITS.maxLength}
+      />
+      {pickerName && (
+        <PickerOverlay title={`Pick a ${pickerName}`} onClose={() => setPickerName(null)}>
+          {pickerName === "task" ? (
+            <TaskPicker
+              huntId={huntId}
+              selectedTaskId={task.id}
+              onSelect={({ id, title }) => setChoice("task", { id, name: title })}
+            />
+          ) : (
+            <PlayerPicker
+              huntId={huntId}
+              selectedPlayerId={player.id}
+              onSelect={({ id, displayName }) => setChoice("player", { id, name: displayName })}
+            />
+          )}
+        </PickerOverlay>
+      )}
+    </Screen>
+  );
+}
