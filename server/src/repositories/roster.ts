@@ -68,13 +68,27 @@ export function listRosterPlayers(
     ${selectRosterPlayers(page)} ORDER BY player.joined_at DESC, player.id DESC`);
 }
 
-export function findRosterPlayer(
+/** Returns whether anyone has ever joined the hunt, including those who have since left. */
+export async function hasParticipants(database: Queryable, huntId: string): Promise<boolean> {
+  const row = await database.queryOptional(sql`
+    SELECT FROM participants WHERE hunt_id = ${huntId} LIMIT 1`);
+  return row !== undefined;
+}
+
+export interface CompetitorDetails {
+  teamName: string | null;
+  isDisqualified: boolean;
+  /** Of every status. */
+  participantIds: string[];
+}
+
+export function findCompetitorDetails(
   database: Queryable,
   huntId: string,
-  participantId: string,
-): Promise<RosterPlayer | undefined> {
-  return database.queryOptional(
-    selectRosterPlayers(sql`
-      SELECT * FROM participant_profiles WHERE hunt_id = ${huntId} AND id = ${participantId}`),
-  );
+  competitorId: string,
+): Promise<CompetitorDetails | undefined> {
+  return database.queryOptional(sql`
+    SELECT team_name, is_disqualified,
+      ARRAY(SELECT id FROM participants WHERE competitor_id = competitors.id) AS participant_ids
+    FROM competitors WHERE hunt_id = ${huntId} AND id = ${competitorId}`);
 }

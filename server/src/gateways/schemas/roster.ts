@@ -1,8 +1,9 @@
 import { Type } from "typebox";
 
-import { Id } from "../../domain/value-schemas.js";
-import { createEnum, makeNullable, Time } from "./common.js";
-import { SearchQuery } from "./participants.js";
+import { LIMITS } from "../../domain/limits.js";
+import { createOptionalText, createRequiredText, Id } from "../../domain/value-schemas.js";
+import { createBody, createEnum, makeNullable, Time } from "./common.js";
+import { SearchQuery, Team, TeamName } from "./participants.js";
 
 const ParticipantStatus = createEnum("ParticipantStatus", ["active", "left", "removed"]);
 
@@ -28,4 +29,46 @@ export const RosterQuery = Type.Object({
   ...SearchQuery.properties,
   teamId: Type.Optional(Id),
   status: Type.Optional(ParticipantStatus),
+});
+
+export const RosterTeam = Type.Object(
+  {
+    ...Team.properties,
+    score: Type.Integer(),
+    isPrepared: Type.Boolean(),
+    isDisqualified: Type.Boolean(),
+  },
+  { title: "RosterTeam" },
+);
+
+export const ParticipantParams = Type.Object({ huntId: Id, participantId: Id });
+export const TeamParams = Type.Object({ huntId: Id, teamId: Id });
+export const CompetitorParams = Type.Object({ huntId: Id, competitorId: Id });
+
+const OptionalReason = Type.Optional(createOptionalText(200));
+
+export const RenamePlayerRequest = createBody("RenamePlayerRequest", {
+  displayName: makeNullable(createRequiredText(40)),
+});
+
+export const MovePlayerRequest = createBody("MovePlayerRequest", { teamId: Id });
+
+export const RemovalRequest = createBody("RemovalRequest", {
+  isRemoved: Type.Boolean(),
+  reason: OptionalReason,
+});
+
+export const DisqualificationRequest = createBody("DisqualificationRequest", {
+  isDisqualified: Type.Boolean(),
+  reason: OptionalReason,
+});
+
+export const TeamNameRequest = createBody("TeamNameRequest", { teamName: TeamName });
+
+export const JoiningRulesRequest = createBody("JoiningRulesRequest", {
+  isJoiningClosed: Type.Optional(Type.Boolean()),
+  maxTeamSize: Type.Optional(
+    makeNullable(Type.Integer({ minimum: 1, maximum: LIMITS.participantsPerHunt })),
+  ),
+  requiresPreparedTeam: Type.Optional(Type.Boolean()),
 });

@@ -1,9 +1,10 @@
-import type { RosterPlayer } from "../../domain/roster.js";
+import type { RosterPlayer, RosterTeam } from "../../domain/roster.js";
 import { TimeAndIdKey } from "../../domain/value-schemas.js";
 import { listRosterPlayers, type RosterFilter } from "../../repositories/roster.js";
 import { requireOrganizer } from "../access.js";
 import type { Actor, Context } from "../context.js";
 import { type Page, type PageRequest, readPage } from "../pagination.js";
+import { readTeamPage, type TeamPageRequest } from "../participants/teams.js";
 
 export async function listHuntPlayers(
   { database }: Context,
@@ -17,4 +18,14 @@ export async function listHuntPlayers(
     listRows: (range) => listRosterPlayers(database, { huntId, search, teamId, status, ...range }),
     getKey: ({ joinedAt, id }) => [joinedAt, id],
   });
+}
+
+export async function listRosterTeams(
+  { database }: Context,
+  actor: Actor,
+  huntId: string,
+  request: TeamPageRequest,
+): Promise<Page<RosterTeam>> {
+  await requireOrganizer(database, actor, huntId);
+  return readTeamPage(database, huntId, request);
 }
