@@ -136,7 +136,7 @@ describe("removing a player", () => {
 
   test("ends their access to the hunt's media", async () => {
     const game = await createSoloGame();
-    const { key } = await uploadImage(game.organizer);
+    const key = await uploadImage(game.organizer);
     await organize(game, "PATCH", "", { logoKey: key });
     expect(getOutcome(await game.ana.user.sendRequest("GET", `/media/${key}`))).toBe("200");
     await setRemoved(game, game.ana, true);
