@@ -23,6 +23,27 @@ export const AUDIT_ACTIONS = [
   "hunt_ended_early",
   "prize_collected",
   "prize_uncollected",
+  "player_renamed",
+  "player_moved",
+  "player_removed",
+  "player_readmitted",
+  "competitor_disqualified",
+  "competitor_reinstated",
+  "team_prepared",
+  "team_renamed",
+  "team_deleted",
+  "joining_closed",
+  "joining_opened",
+  "team_size_changed",
+  "prepared_teams_required",
+  "new_teams_allowed",
+  "join_code_replaced",
+  "organizer_invited",
+  "invitation_revoked",
+  "organizer_joined",
+  "organizer_left",
+  "organizer_removed",
+  "ownership_transferred",
 ] as const;
 export type AuditAction = (typeof AUDIT_ACTIONS)[number];
 
@@ -30,6 +51,8 @@ export interface AuditEvent {
   huntId: string;
   action: AuditAction;
   participantId?: string;
+  /** The user id of the affected co-organizer. */
+  organizerId?: string;
   /** The title or name of the affected task, reward or team. Never a user's name. */
   subject?: string;
   /** The new value, such as the points or the accepted answer. */
@@ -42,6 +65,7 @@ export interface AuditEntry {
   action: AuditAction;
   /** Null once the organizer's account is deleted. */
   actorName: string | null;
+  /** The affected player or co-organizer. */
   playerName: string | null;
   subject: string | null;
   detail: string | null;

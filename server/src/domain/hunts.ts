@@ -21,7 +21,15 @@ export interface HuntSchedule {
   plannedEndsAt: Date | null;
 }
 
-export interface Hunt extends HuntSchedule {
+export interface JoiningRules {
+  /** Refuses newcomers. Someone who left may still return. */
+  isJoiningClosed: boolean;
+  maxTeamSize: number | null;
+  /** Players may enter only the teams that an organizer has prepared. */
+  requiresPreparedTeam: boolean;
+}
+
+export interface Hunt extends HuntSchedule, JoiningRules {
   id: string;
   ownerId: string | null;
   title: string;
@@ -33,6 +41,7 @@ export interface Hunt extends HuntSchedule {
   teamMode: boolean;
   hasLeaderboard: boolean;
   hasPhotoStream: boolean;
+  /** Excludes participants who left or were removed. */
   participantCount: number;
   winnersStatus: WinnersStatus;
   createdAt: Date;

@@ -3,6 +3,7 @@ export type SignalTopic =
   | "hunt"
   | "participants"
   | "access"
+  | "competitor"
   | "task"
   | "announcement"
   | "rewards"
@@ -15,7 +16,7 @@ export type SignalTopic =
 export interface HuntSignal {
   topic: SignalTopic;
   huntId: string;
-  /** The id of the task, user, photo or comment that the topic refers to, where there is one. */
+  /** The id of the task, user, competitor, photo or comment that the topic refers to, where there is one. */
   subjectId?: string;
 }
 

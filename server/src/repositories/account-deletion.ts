@@ -54,7 +54,7 @@ export async function lockHuntsOfUser(transaction: Transaction, userId: string):
   return rows.map(({ id }) => id);
 }
 
-/** Deletes a user's wrong answers, and the answer text and coordinates of their completions. */
+/** Deletes a user's wrong answers and assigned names, and the answer text and coordinates of their completions. */
 export async function deleteEvidenceOfUser(
   transaction: Transaction,
   userId: string,
@@ -64,6 +64,8 @@ export async function deleteEvidenceOfUser(
   await transaction.execute(sql`
     UPDATE competitors SET version = version + 1
     WHERE id IN (SELECT competitor_id FROM participants WHERE user_id = ${userId})`);
+  await transaction.execute(sql`
+    UPDATE participants SET assigned_name = NULL WHERE user_id = ${userId}`);
   await transaction.execute(sql`
     DELETE FROM answer_attempts WHERE participant_id IN (${participantIds})`);
   await transaction.execute(sql`

@@ -12,10 +12,11 @@ export async function insertAuditEntry(
 ): Promise<void> {
   await transaction.execute(sql`
     INSERT INTO audit_entries (
-      hunt_id, actor_id, action, participant_id, subject, detail, reason, created_at
+      hunt_id, actor_id, action, participant_id, organizer_id, subject, detail, reason, created_at
     ) VALUES (
-      ${event.huntId}, ${actorId}, ${event.action}, ${event.participantId}, ${event.subject},
-      ${event.detail}, nullif(${event.reason}, ''), ${createdAt}
+      ${event.huntId}, ${actorId}, ${event.action}, ${event.participantId},
+      ${event.organizerId}, ${event.subject}, ${event.detail}, nullif(${event.reason}, ''),
+      ${createdAt}
     )`);
 }
 
@@ -27,7 +28,10 @@ export function listAuditEntries(
   return database.queryRows(sql`
     SELECT entry.id, sequence_number, action, subject, detail, reason, entry.created_at,
       (SELECT display_name FROM users WHERE id = actor_id) AS actor_name,
-      (SELECT display_name FROM participant_profiles WHERE id = participant_id) AS player_name
+      coalesce(
+        (SELECT display_name FROM participant_profiles WHERE id = participant_id),
+        (SELECT display_name FROM users WHERE id = organizer_id)
+      ) AS player_name
     FROM audit_entries AS entry
     WHERE hunt_id = ${huntId} ${after ? sql`AND sequence_number < ${after[0]}` : empty}
     ORDER BY sequence_number DESC

@@ -12,14 +12,22 @@ export interface CommentTally {
   commentCount: number;
 }
 
-export const USER_AS_AUTHOR = sql`
-  json_build_object(
-    'id', users.id, 'displayName', users.display_name, 'avatarKey', users.avatar_key
-  ) AS author`;
+/** Selects the row of `users` as an author, under the name that they have in the hunt `huntId`. */
+export function selectUserAsAuthor(huntId: Sql): Sql {
+  const assignedName = sql`
+    SELECT assigned_name FROM participants WHERE hunt_id = ${huntId} AND user_id = users.id`;
+  return sql`
+    json_build_object(
+      'id', users.id,
+      'displayName', coalesce((${assignedName}), users.display_name),
+      'avatarKey', users.avatar_key
+    ) AS author`;
+}
 
 const COMMENT_COLUMNS = sql`
   comments.id, comments.photo_id, comments.client_id, comments.user_id, comments.body,
-  comments.hidden, comments.created_at, ${USER_AS_AUTHOR}`;
+  comments.hidden, comments.created_at,
+  ${selectUserAsAuthor(sql`(SELECT hunt_id FROM photos WHERE id = comments.photo_id)`)}`;
 
 const COMMENT_TABLES = sql`comments JOIN users ON users.id = comments.user_id`;
 

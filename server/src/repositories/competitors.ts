@@ -59,12 +59,14 @@ export function updateCompetitorTotals(
     RETURNING id, score`);
 }
 
+/** Returns whether it was deleted. A prepared team never is. */
 export async function deleteCompetitorIfEmpty(
   database: Queryable,
   competitorId: string,
-): Promise<void> {
-  await database.execute(sql`
+): Promise<boolean> {
+  const rowCount = await database.execute(sql`
     DELETE FROM competitors
-    WHERE id = ${competitorId}
+    WHERE id = ${competitorId} AND NOT is_prepared
       AND NOT EXISTS (SELECT FROM participants WHERE competitor_id = competitors.id)`);
+  return rowCount > 0;
 }

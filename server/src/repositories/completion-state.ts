@@ -65,7 +65,7 @@ export async function findCompletionStates(
         SELECT coalesce(
           json_agg(json_build_object('id', id, 'thresholdPoints', threshold_points)), '[]'
         )
-        FROM rewards WHERE hunt_id = hunts.id
+        FROM rewards WHERE hunt_id = hunts.id AND NOT competitors.is_disqualified
           AND threshold_points <= competitors.score + tasks.points
           AND (threshold_points > competitors.score OR NOT has_completions)
       ) AS thresholds

@@ -24,7 +24,7 @@ function joinAwardMembers(awards: Award[]): Sql {
       AND participants.id = coalesce(award.member_id, participants.id)`;
 }
 
-/** Inserts the missing grants, each with its notification. */
+/** Inserts the missing grants, each with its notification. A disqualified competitor gets none. */
 export async function insertGrants(
   transaction: Transaction,
   awards: Award[],
@@ -34,7 +34,8 @@ export async function insertGrants(
     WITH grants AS (
       INSERT INTO reward_grants (reward_id, participant_id, granted_at)
       SELECT award.reward_id, participants.id, ${grantedAt} FROM ${joinAwardMembers(awards)}
-      WHERE participants.status = 'active'
+      JOIN competitors ON competitors.id = award.competitor_id
+      WHERE participants.status = 'active' AND NOT competitors.is_disqualified
       ON CONFLICT DO NOTHING
       RETURNING reward_id, participant_id, granted_at
     ) ${GRANT_NOTIFICATION_INSERT}`);

@@ -1,13 +1,14 @@
 import sql, { empty } from "sql-template-tag";
 
-import type { Hunt, HuntRoles, HuntSummary, WinnersStatus } from "../domain/hunts.js";
+import type { Hunt, HuntRoles, HuntSummary, JoiningRules, WinnersStatus } from "../domain/hunts.js";
 import type { Queryable, Transaction } from "./database.js";
 
 const HUNT_COLUMNS = sql`
   hunts.id, hunts.owner_id, hunts.title, hunts.description, hunts.starts_at, hunts.ends_at,
   hunts.logo_key, hunts.background_key, hunts.join_code, hunts.status, hunts.team_mode,
   hunts.participant_count, hunts.winners_status, hunts.planned_ends_at, hunts.format,
-  hunts.has_leaderboard, hunts.has_photo_stream, hunts.created_at`;
+  hunts.has_leaderboard, hunts.has_photo_stream, hunts.created_at, hunts.is_joining_closed,
+  hunts.max_team_size, hunts.requires_prepared_team`;
 
 const SUMMARY_COLUMNS = sql`
   ${HUNT_COLUMNS},
@@ -18,7 +19,13 @@ const SUMMARY_COLUMNS = sql`
 
 export type NewHunt = Omit<
   Hunt,
-  "id" | "joinCode" | "status" | "participantCount" | "winnersStatus" | "plannedEndsAt"
+  | "id"
+  | "joinCode"
+  | "status"
+  | "participantCount"
+  | "winnersStatus"
+  | "plannedEndsAt"
+  | keyof JoiningRules
 >;
 
 export function insertHunt(database: Queryable, hunt: NewHunt): Promise<Hunt> {
@@ -71,7 +78,8 @@ export async function updateHunt(transaction: Transaction, hunt: Hunt): Promise<
       background_key = ${hunt.backgroundKey}, join_code = ${hunt.joinCode},
       status = ${hunt.status}, team_mode = ${hunt.teamMode},
       planned_ends_at = ${hunt.plannedEndsAt}, has_leaderboard = ${hunt.hasLeaderboard},
-      has_photo_stream = ${hunt.hasPhotoStream}
+      has_photo_stream = ${hunt.hasPhotoStream}, is_joining_closed = ${hunt.isJoiningClosed},
+      max_team_size = ${hunt.maxTeamSize}, requires_prepared_team = ${hunt.requiresPreparedTeam}
     WHERE id = ${hunt.id}`);
 }
 

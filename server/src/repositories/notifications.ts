@@ -7,7 +7,14 @@ import type { Queryable } from "./database.js";
 const NOTIFICATION_COLUMNS = sql`
   notifications.id, notifications.kind, notifications.hunt_id, hunts.title AS hunt_title,
   hunts.starts_at AS hunt_starts_at, hunts.ends_at AS hunt_ends_at, comments.photo_id,
-  senders.display_name AS sender_name, announcements.announced_time,
+  coalesce(
+    (
+      SELECT assigned_name FROM participants
+      WHERE hunt_id = notifications.hunt_id AND user_id = sender_id
+    ),
+    senders.display_name
+  ) AS sender_name,
+  announcements.announced_time,
   coalesce(comments.body, announcements.text, notifications.text) AS text,
   notifications.created_at, read_at IS NOT NULL AS is_read`;
 

@@ -5,7 +5,7 @@ import type { Queryable, Transaction } from "./database.js";
 
 const SELECT_PARTICIPANTS = sql`
   SELECT participants.id, participants.hunt_id, user_id, competitor_id, team_name, score, status,
-    participants.joined_at
+    is_disqualified, participants.joined_at
   FROM participants JOIN competitors ON competitors.id = competitor_id`;
 
 /** Finds a user's participant row in a hunt, whatever its status. */

@@ -1,7 +1,7 @@
 import sql, { empty } from "sql-template-tag";
 
 import type { Report, ReportReason } from "../domain/photos.js";
-import { USER_AS_AUTHOR } from "./comments.js";
+import { selectUserAsAuthor } from "./comments.js";
 import type { Queryable, Transaction } from "./database.js";
 
 export interface NewReport {
@@ -51,7 +51,7 @@ export function listOpenReports(
   return database.queryRows(sql`
     SELECT reports.id, reports.photo_id, reports.comment_id, reports.created_at,
       photos.storage_key, media.thumbhash, coalesce(comments.body, photos.caption) AS text,
-      ${USER_AS_AUTHOR}, summary.reasons, summary.report_count
+      ${selectUserAsAuthor(sql`reports.hunt_id`)}, summary.reasons, summary.report_count
     FROM reports
     JOIN photos ON photos.id = reports.photo_id
     JOIN media ON media.key = photos.storage_key

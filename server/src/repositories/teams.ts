@@ -1,6 +1,7 @@
 import sql, { empty } from "sql-template-tag";
 
 import type { Team } from "../domain/participants.js";
+import type { RosterTeam } from "../domain/roster.js";
 import type { Queryable, Transaction } from "./database.js";
 
 const TEAM_COLUMNS = sql`
@@ -9,6 +10,8 @@ const TEAM_COLUMNS = sql`
     SELECT count(*)::int FROM participants
     WHERE competitor_id = competitors.id AND status = 'active'
   ) AS member_count`;
+
+const ROSTER_TEAM_COLUMNS = sql`${TEAM_COLUMNS}, score, is_prepared, is_disqualified`;
 
 export interface TeamMember {
   participantId: string;
@@ -21,10 +24,26 @@ export function findTeamByName(
   database: Queryable,
   huntId: string,
   normalizedName: string,
-): Promise<Team | undefined> {
+): Promise<RosterTeam | undefined> {
   return database.queryOptional(sql`
-    SELECT ${TEAM_COLUMNS} FROM competitors
+    SELECT ${ROSTER_TEAM_COLUMNS} FROM competitors
     WHERE hunt_id = ${huntId} AND normalized_team_name = ${normalizedName}`);
+}
+
+export function findTeam(
+  database: Queryable,
+  huntId: string,
+  teamId: string,
+): Promise<RosterTeam | undefined> {
+  return database.queryOptional(sql`
+    SELECT ${ROSTER_TEAM_COLUMNS} FROM competitors
+    WHERE hunt_id = ${huntId} AND id = ${teamId} AND team_name IS NOT NULL`);
+}
+
+export async function countPreparedTeams(database: Queryable, huntId: string): Promise<number> {
+  const { teamCount } = await database.queryOne<{ teamCount: number }>(sql`
+    SELECT count(*)::int AS team_count FROM competitors WHERE hunt_id = ${huntId} AND is_prepared`);
+  return teamCount;
 }
 
 /** Returns those of `competitorIds` that are teams. */
@@ -37,6 +56,7 @@ export function listTeamsById(database: Queryable, competitorIds: string[]): Pro
 interface TeamQuery {
   huntId: string;
   normalizedSearch: string;
+  isPreparedOnly: boolean;
   after: [normalizedName: string] | undefined;
   limit: number;
 }
@@ -44,12 +64,13 @@ interface TeamQuery {
 /** Lists a hunt's teams by name. */
 export function listTeams(
   database: Queryable,
-  { huntId, normalizedSearch, after, limit }: TeamQuery,
-): Promise<(Team & { normalizedTeamName: string })[]> {
+  { huntId, normalizedSearch, isPreparedOnly, after, limit }: TeamQuery,
+): Promise<(RosterTeam & { normalizedTeamName: string })[]> {
   return database.queryRows(sql`
-    SELECT ${TEAM_COLUMNS}, normalized_team_name FROM competitors
+    SELECT ${ROSTER_TEAM_COLUMNS}, normalized_team_name FROM competitors
     WHERE hunt_id = ${huntId} AND normalized_team_name > ${after?.[0] ?? ""}
       ${normalizedSearch ? sql`AND strpos(normalized_team_name, ${normalizedSearch}) > 0` : empty}
+      ${isPreparedOnly ? sql`AND is_prepared` : empty}
     ORDER BY normalized_team_name
     LIMIT ${limit}`);
 }

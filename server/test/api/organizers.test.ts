@@ -1,7 +1,12 @@
 import { describe, expect, test } from "vitest";
 
 import { createLaunchedHunt } from "../support/fixtures.js";
-import { addCoOrganizer, getLatestAuditEntry, inviteOrganizer, organize } from "../support/roster.js";
+import {
+  addCoOrganizer,
+  getLatestAuditEntry,
+  inviteOrganizer,
+  organize,
+} from "../support/roster.js";
 import { setUpTestServer } from "../support/test-server.js";
 import { subscribeToHunt } from "../support/test-socket.js";
 import { createUser, getOutcome, type TestUser } from "../support/test-user.js";
@@ -18,13 +23,22 @@ describe("an invitation code", () => {
     const game = await createLaunchedHunt(server);
     const { code } = await inviteOrganizer(game);
     await enterCode(` ${code.toLowerCase()}-`, await createUser(server, "Cora"));
-    expect(await organize(game, "GET", "/organizers")).toMatchObject({ items: [{ displayName: "Olga", isOwner: true }, { displayName: "Cora", isOwner: false }] });
+    expect(await organize(game, "GET", "/organizers")).toMatchObject({
+      items: [
+        { displayName: "Olga", isOwner: true },
+        { displayName: "Cora", isOwner: false },
+      ],
+    });
   });
 
   test("admits one of several concurrent users", async () => {
     const { code } = await inviteOrganizer(await createLaunchedHunt(server));
     const outcomes = await Promise.all([enterCode(code), enterCode(code), enterCode(code)]);
-    expect(outcomes.sort()).toEqual(["200", "404 unknown_invitation_code", "404 unknown_invitation_code"]);
+    expect(outcomes.sort()).toEqual([
+      "200",
+      "404 unknown_invitation_code",
+      "404 unknown_invitation_code",
+    ]);
   });
 
   test("is not used up by someone who already organizes the hunt", async () => {
@@ -77,7 +91,9 @@ test("a co-organizer can leave", async () => {
 
 test("the owner cannot leave", async () => {
   const game = await createLaunchedHunt(server);
-  await expect(organize(game, "DELETE", `/organizers/${game.organizer.id}`)).rejects.toThrow("forbidden");
+  await expect(organize(game, "DELETE", `/organizers/${game.organizer.id}`)).rejects.toThrow(
+    "forbidden",
+  );
 });
 
 describe("a transfer", () => {
@@ -99,6 +115,10 @@ describe("a transfer", () => {
   test("is recorded with the new owner's name", async () => {
     const game = await createLaunchedHunt(server);
     await organize(game, "POST", "/transfer", { ownerId: (await addCoOrganizer(game)).id });
-    expect(await getLatestAuditEntry(game)).toMatchObject({ action: "ownership_transferred", actorName: "Olga", playerName: "Cora" });
+    expect(await getLatestAuditEntry(game)).toMatchObject({
+      action: "ownership_transferred",
+      actorName: "Olga",
+      playerName: "Cora",
+    });
   });
 });

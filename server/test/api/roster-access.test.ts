@@ -1,7 +1,14 @@
 import { expect, test } from "vitest";
 
 import type { RosterTeam } from "../../src/gateways/schemas/roster.js";
-import { addCoOrganizer, createTeamGame, getLatestAuditEntry, inviteOrganizer, organize, type TeamGame } from "../support/roster.js";
+import {
+  addCoOrganizer,
+  createTeamGame,
+  getLatestAuditEntry,
+  inviteOrganizer,
+  organize,
+  type TeamGame,
+} from "../support/roster.js";
 import { setUpTestServer } from "../support/test-server.js";
 import { createUser, getOutcome, type JsonPage, type Method } from "../support/test-user.js";
 
@@ -32,11 +39,18 @@ async function createGame(): Promise<Game> {
 /** Returns the outcomes for a non-member, a player, a co-organizer and the owner. */
 async function sendAsEachRole(buildRequest: BuildRequest): Promise<string[]> {
   const game = await createGame();
-  const users = [await createUser(server), game.ben.user, await addCoOrganizer(game), game.organizer];
+  const users = [
+    await createUser(server),
+    game.ben.user,
+    await addCoOrganizer(game),
+    game.organizer,
+  ];
   const [method, path, payload] = buildRequest(game);
   const outcomes: string[] = [];
   for (const user of users) {
-    outcomes.push(getOutcome(await user.sendRequest(method, `/hunts/${game.hunt.id}${path}`, payload)));
+    outcomes.push(
+      getOutcome(await user.sendRequest(method, `/hunts/${game.hunt.id}${path}`, payload)),
+    );
   }
   return outcomes;
 }
@@ -46,10 +60,26 @@ const REQUESTS = {
   listTeams: () => ["GET", "/roster-teams"],
   listOrganizers: () => ["GET", "/organizers"],
   listInvitations: () => ["GET", "/organizer-invitations"],
-  renamePlayer: ({ ana }) => ["PUT", `/participants/${ana.participantId}/name`, { displayName: "A" }],
-  movePlayer: ({ ana, cy }) => ["PUT", `/participants/${ana.participantId}/team`, { teamId: cy.competitorId }],
-  removePlayer: ({ ana }) => ["PUT", `/participants/${ana.participantId}/removal`, { isRemoved: true }],
-  disqualify: ({ cy }) => ["PUT", `/competitors/${cy.competitorId}/disqualification`, { isDisqualified: true }],
+  renamePlayer: ({ ana }) => [
+    "PUT",
+    `/participants/${ana.participantId}/name`,
+    { displayName: "A" },
+  ],
+  movePlayer: ({ ana, cy }) => [
+    "PUT",
+    `/participants/${ana.participantId}/team`,
+    { teamId: cy.competitorId },
+  ],
+  removePlayer: ({ ana }) => [
+    "PUT",
+    `/participants/${ana.participantId}/removal`,
+    { isRemoved: true },
+  ],
+  disqualify: ({ cy }) => [
+    "PUT",
+    `/competitors/${cy.competitorId}/disqualification`,
+    { isDisqualified: true },
+  ],
   prepareTeam: () => ["POST", "/teams", { teamName: "Wolves" }],
   renameTeam: ({ cy }) => ["PUT", `/teams/${cy.competitorId}/name`, { teamName: "Hawks" }],
   deleteTeam: ({ emptyTeamId }) => ["DELETE", `/teams/${emptyTeamId}`],

@@ -1,9 +1,25 @@
 import { describe, expect, test } from "vitest";
 
 import { settleDueWinners } from "../../src/usecases/rewards/winners.js";
-import { completeTask, createLaunchedHunt, createReward, getProgress, getRanking, joinHunt, type LaunchedHunt } from "../support/fixtures.js";
+import {
+  completeTask,
+  createLaunchedHunt,
+  createReward,
+  getProgress,
+  getRanking,
+  joinHunt,
+  type LaunchedHunt,
+} from "../support/fixtures.js";
 import { uploadImage } from "../support/images.js";
-import { addPlayer, createTeamGame, getLatestAuditEntry, type JoinedPlayer, listGrantedRewardNames, listTeamSizes, organize } from "../support/roster.js";
+import {
+  addPlayer,
+  createTeamGame,
+  getLatestAuditEntry,
+  type JoinedPlayer,
+  listGrantedRewardNames,
+  listTeamSizes,
+  organize,
+} from "../support/roster.js";
 import { setUpTestServer } from "../support/test-server.js";
 import { subscribeToHunt } from "../support/test-socket.js";
 import { getOutcome } from "../support/test-user.js";
@@ -19,7 +35,11 @@ async function createSoloGame(): Promise<LaunchedHunt & { ana: JoinedPlayer }> {
   return { ...game, ana };
 }
 
-function renamePlayer(game: LaunchedHunt, player: JoinedPlayer, displayName: string | null): Promise<void> {
+function renamePlayer(
+  game: LaunchedHunt,
+  player: JoinedPlayer,
+  displayName: string | null,
+): Promise<void> {
   return organize(game, "PUT", `/participants/${player.participantId}/name`, { displayName });
 }
 
@@ -31,7 +51,11 @@ function setRemoved(game: LaunchedHunt, player: JoinedPlayer, isRemoved: boolean
   return organize(game, "PUT", `/participants/${player.participantId}/removal`, { isRemoved });
 }
 
-function setDisqualified(game: LaunchedHunt, { competitorId }: JoinedPlayer, isDisqualified: boolean): Promise<void> {
+function setDisqualified(
+  game: LaunchedHunt,
+  { competitorId }: JoinedPlayer,
+  isDisqualified: boolean,
+): Promise<void> {
   const path = `/competitors/${competitorId}/disqualification`;
   return organize(game, "PUT", path, { isDisqualified, reason: "Took a taxi" });
 }
@@ -70,7 +94,11 @@ describe("moving a player", () => {
     await completeTask(game.ana.user, game.task);
     await movePlayer(game, game.ana, game.cy.competitorId);
     expect(await getRanking(game.organizer, game.hunt)).toEqual([["Owls", 100]]);
-    expect(await Promise.all([game.ana, game.ben, game.cy].map(({ user }) => listGrantedRewardNames(user, game.hunt)))).toEqual([["Sticker"], [], ["Sticker"]]);
+    expect(
+      await Promise.all(
+        [game.ana, game.ben, game.cy].map(({ user }) => listGrantedRewardNames(user, game.hunt)),
+      ),
+    ).toEqual([["Sticker"], [], ["Sticker"]]);
   });
 
   test("keeps the cost of a hint that their completion used", async () => {
@@ -95,7 +123,9 @@ describe("moving a player", () => {
 
   test("is refused for a team of another hunt", async () => {
     const [game, otherGame] = [await createTeamGame(server), await createTeamGame(server)];
-    await expect(movePlayer(game, game.cy, otherGame.ana.competitorId)).rejects.toThrow("not_found");
+    await expect(movePlayer(game, game.cy, otherGame.ana.competitorId)).rejects.toThrow(
+      "not_found",
+    );
   });
 
   test("makes former teammates read the hunt again", async () => {
@@ -140,7 +170,9 @@ describe("removing a player", () => {
     await organize(game, "PATCH", "", { logoKey: key });
     expect(getOutcome(await game.ana.user.sendRequest("GET", `/media/${key}`))).toBe("200");
     await setRemoved(game, game.ana, true);
-    expect(getOutcome(await game.ana.user.sendRequest("GET", `/media/${key}`))).toBe("404 media_not_found");
+    expect(getOutcome(await game.ana.user.sendRequest("GET", `/media/${key}`))).toBe(
+      "404 media_not_found",
+    );
   });
 
   test("is undone with their score and rewards", async () => {
@@ -175,7 +207,12 @@ describe("disqualifying", () => {
   test("is recorded with its reason", async () => {
     const game = await createTeamGame(server);
     await setDisqualified(game, game.ana, true);
-    expect(await getLatestAuditEntry(game)).toMatchObject({ action: "competitor_disqualified", actorName: "Olga", subject: "Foxes", reason: "Took a taxi" });
+    expect(await getLatestAuditEntry(game)).toMatchObject({
+      action: "competitor_disqualified",
+      actorName: "Olga",
+      subject: "Foxes",
+      reason: "Took a taxi",
+    });
   });
 });
 
@@ -204,7 +241,9 @@ describe("leaving", () => {
   test("keeps team mode locked", async () => {
     const game = await createSoloGame();
     await leaveHunt(game, game.ana);
-    await expect(organize(game, "PATCH", "", { teamMode: true })).rejects.toThrow("team_mode_locked");
+    await expect(organize(game, "PATCH", "", { teamMode: true })).rejects.toThrow(
+      "team_mode_locked",
+    );
   });
 
   test("is refused after the end", async () => {

@@ -11,12 +11,17 @@ describe("renaming a team", () => {
   test("may change only the case of its name", async () => {
     const game = await createTeamGame(server);
     await organize(game, "PUT", `/teams/${game.ana.competitorId}/name`, { teamName: "FOXES" });
-    expect(await listTeamSizes(game)).toEqual([["FOXES", 2], ["Owls", 1]]);
+    expect(await listTeamSizes(game)).toEqual([
+      ["FOXES", 2],
+      ["Owls", 1],
+    ]);
   });
 
   test("refuses a name that equals another team's", async () => {
     const game = await createTeamGame(server);
-    await expect(organize(game, "PUT", `/teams/${game.ana.competitorId}/name`, { teamName: " ówls" })).rejects.toThrow("team_name_taken");
+    await expect(
+      organize(game, "PUT", `/teams/${game.ana.competitorId}/name`, { teamName: " ówls" }),
+    ).rejects.toThrow("team_name_taken");
   });
 });
 
@@ -25,7 +30,9 @@ describe("prepared teams", () => {
     const organizer = await createUser(server);
     const { id } = await createHunt(organizer, { teamMode: true });
     await organizer.fetchJson("POST", `/hunts/${id}/teams`, { teamName: "Bears" });
-    expect(await organizer.fetchJson("GET", `/hunts/${id}/roster-teams`)).toMatchObject({ items: [{ name: "Bears", isPrepared: true }] });
+    expect(await organizer.fetchJson("GET", `/hunts/${id}/roster-teams`)).toMatchObject({
+      items: [{ name: "Bears", isPrepared: true }],
+    });
   });
 
   test("stay when their last member switches teams", async () => {
@@ -49,7 +56,9 @@ describe("prepared teams", () => {
 
   test("a team with members cannot be deleted", async () => {
     const game = await createTeamGame(server);
-    await expect(organize(game, "DELETE", `/teams/${game.cy.competitorId}`)).rejects.toThrow("team_not_empty");
+    await expect(organize(game, "DELETE", `/teams/${game.cy.competitorId}`)).rejects.toThrow(
+      "team_not_empty",
+    );
   });
 });
 
@@ -57,7 +66,13 @@ test("the maximum team size holds under concurrent joins", async () => {
   const game = await createTeamGame(server);
   await organize(game, "PATCH", "/joining-rules", { maxTeamSize: 3 });
   const responses = await Promise.all(Array.from({ length: 5 }, () => sendJoin(game, "Owls")));
-  expect(responses.map(getOutcome).sort()).toEqual(["200", "200", "409 team_full", "409 team_full", "409 team_full"]);
+  expect(responses.map(getOutcome).sort()).toEqual([
+    "200",
+    "200",
+    "409 team_full",
+    "409 team_full",
+    "409 team_full",
+  ]);
 });
 
 describe("closed joining", () => {

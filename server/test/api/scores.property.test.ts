@@ -2,12 +2,11 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 
 import { requireFound } from "../../src/domain/errors.js";
-import type { RewardWithGrant } from "../../src/gateways/schemas/rewards.js";
+import type { RosterTeam } from "../../src/gateways/schemas/roster.js";
 import { settleDueWinners } from "../../src/usecases/rewards/winners.js";
 import {
   completeTask,
   createLaunchedHunt,
-  createPlayer,
   createReward,
   createTask,
   getRanking,
@@ -16,12 +15,19 @@ import {
   type TaskJson,
 } from "../support/fixtures.js";
 import {
+  addPlayer,
+  type JoinedPlayer,
+  listGrantedRewardNames,
+  organize,
+} from "../support/roster.js";
+import {
   computeRanking,
   listAcceptedCompletions,
+  moveCompletions,
   type ScoreModel,
 } from "../support/score-model.js";
 import { setUpTestServer, START_TIME } from "../support/test-server.js";
-import type { JsonPage, TestUser } from "../support/test-user.js";
+import type { JsonPage } from "../support/test-user.js";
 
 const server = await setUpTestServer();
 
@@ -35,6 +41,7 @@ const TASK_FIELDS = {
 const THRESHOLD_POINTS = 120;
 
 const playFields = { playerIndex: fc.nat(TEAM_NAMES.length - 1), taskIndex: fc.nat(1) };
+const teamNameArbitrary = fc.constantFrom(...TEAM_NAMES);
 const completeAction = fc.record({
   type: fc.constant("complete"),
   ...playFields,
@@ -62,12 +69,21 @@ const actionArbitrary = fc.oneof(
     arbitrary: fc.record({ type: fc.constant("toggleRejection"), completionIndex: fc.nat() }),
     weight: 2,
   },
+  {
+    arbitrary: fc.record({
+      type: fc.constant("move"),
+      memberIndex: playFields.playerIndex,
+      teamName: teamNameArbitrary,
+    }),
+    weight: 2,
+  },
+  fc.record({ type: fc.constant("toggleDisqualification"), teamName: teamNameArbitrary }),
 );
 type Action = typeof actionArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
 interface Game extends LaunchedHunt {
   tasks: TaskJson[];
-  players: { user: TestUser; teamName: string }[];
+  players: (JoinedPlayer & { teamName: string })[];
   model: ScoreModel;
 }
 
@@ -83,11 +99,15 @@ async function createGame(): Promise<Game> {
   const players = [];
   for (const [index, teamName] of TEAM_NAMES.entries()) {
     server.clock.setTime(`2030-06-01T09:4${index}:00Z`);
-    players.push({ teamName, user: await createPlayer(server, game.hunt, { teamName }) });
+    // A prepared team outlives its last member, so every team stays a target for moves.
+    if (TEAM_NAMES.indexOf(teamName) === index)
+      await organize(game, "POST", "/teams", { teamName });
+    players.push({ teamName, ...(await addPlayer(game, `Player ${index}`, teamName)) });
   }
   server.clock.setTime("2030-06-01T10:30:00Z");
   const model = {
     teamNames: [...new Set(TEAM_NAMES)],
+    disqualifiedTeamNames: new Set<string>(),
     tasks: tasks.map(() => ({ points: 100, hintCost: 20, incorrectChoiceCount: 3 })),
     completions: [],
     deductions: [],
@@ -99,8 +119,8 @@ async function applyPlayerAction(
   { players, tasks, model }: Game,
   action: Extract<Action, { playerIndex: number }>,
 ): Promise<void> {
-  const { taskIndex } = action;
-  const { user, teamName } = requireFound(players[action.playerIndex], "player");
+  const { playerIndex, taskIndex } = action;
+  const { user, teamName } = requireFound(players[playerIndex], "player");
   const task = requireFound(tasks[taskIndex], "task");
   if (action.type === "complete") {
     const completedAt = `2030-06-01T10:${action.minute}:00Z`;
@@ -108,6 +128,7 @@ async function applyPlayerAction(
     if (model.completions.some((completion) => completion.id === id)) return;
     model.completions.push({
       id,
+      playerIndex,
       teamName,
       taskIndex,
       completedAt,
@@ -125,9 +146,32 @@ async function applyPlayerAction(
   }
 }
 
+async function applyTeamAction(
+  game: Game,
+  action: Extract<Action, { teamName: string }>,
+): Promise<void> {
+  const { teamName } = action;
+  const { items } = await organize<JsonPage<typeof RosterTeam>>(game, "GET", "/roster-teams");
+  const teamId = requireFound(
+    items.find(({ name }) => name === teamName),
+    "team",
+  ).id;
+  if (action.type === "move") {
+    const player = requireFound(game.players[action.memberIndex], "player");
+    await organize(game, "PUT", `/participants/${player.participantId}/team`, { teamId });
+    moveCompletions(game.model, action.memberIndex, teamName);
+    player.teamName = teamName;
+    return;
+  }
+  const { disqualifiedTeamNames } = game.model;
+  const isDisqualified = !disqualifiedTeamNames.delete(teamName);
+  if (isDisqualified) disqualifiedTeamNames.add(teamName);
+  await organize(game, "PUT", `/competitors/${teamId}/disqualification`, { isDisqualified });
+}
+
 async function applyCorrection(
   { organizer, tasks, model }: Game,
-  action: Exclude<Action, { playerIndex: number }>,
+  action: Exclude<Action, { playerIndex: number } | { teamName: string }>,
 ): Promise<void> {
   if (action.type === "setPoints") {
     const { taskIndex, points } = action;
@@ -152,14 +196,6 @@ async function applyCorrection(
   if (statusCode === 200) completion.isRejected = !completion.isRejected;
 }
 
-async function listGrantedRewardNames({ hunt }: Game, user: TestUser): Promise<string[]> {
-  const { items } = await user.fetchJson<JsonPage<typeof RewardWithGrant>>(
-    "GET",
-    `/hunts/${hunt.id}/rewards`,
-  );
-  return items.filter(({ grant }) => grant !== null).map(({ name }) => name);
-}
-
 test("scores, ranks and grants equal a recomputation after any mix of play and corrections", async () => {
   await fc.assert(
     fc.asyncProperty(
@@ -167,9 +203,9 @@ test("scores, ranks and grants equal a recomputation after any mix of play and c
       async (actions) => {
         const game = await createGame();
         for (const action of actions) {
-          await ("playerIndex" in action
-            ? applyPlayerAction(game, action)
-            : applyCorrection(game, action));
+          if ("playerIndex" in action) await applyPlayerAction(game, action);
+          else if ("teamName" in action) await applyTeamAction(game, action);
+          else await applyCorrection(game, action);
         }
         server.clock.setTime("2030-06-01T11:00:00Z");
         await settleDueWinners(server.context);
@@ -178,7 +214,7 @@ test("scores, ranks and grants equal a recomputation after any mix of play and c
         expect(await getRanking(game.organizer, game.hunt)).toEqual(expectedRanking);
         for (const { user, teamName } of game.players) {
           const score = new Map(expectedRanking).get(teamName) ?? 0;
-          expect(await listGrantedRewardNames(game, user)).toEqual([
+          expect(await listGrantedRewardNames(user, game.hunt)).toEqual([
             ...(score >= THRESHOLD_POINTS ? ["Threshold"] : []),
             ...(expectedRanking[0]?.[0] === teamName ? ["First"] : []),
           ]);

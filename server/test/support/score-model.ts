@@ -8,6 +8,7 @@ export interface ModelTask {
 
 export interface ModelCompletion {
   id: string;
+  playerIndex: number;
   teamName: string;
   taskIndex: number;
   completedAt: string;
@@ -25,6 +26,7 @@ export interface ModelDeduction {
 export interface ScoreModel {
   /** In the order of joining. */
   teamNames: string[];
+  disqualifiedTeamNames: Set<string>;
   tasks: ModelTask[];
   /** In the order received. */
   completions: ModelCompletion[];
@@ -42,6 +44,19 @@ export function listAcceptedCompletions(
       completion.taskIndex === taskIndex &&
       !completion.isRejected,
   );
+}
+
+/** A player's completions follow them, with their deductions where the new team has not scored. */
+export function moveCompletions(model: ScoreModel, playerIndex: number, teamName: string): void {
+  const completions = model.completions.filter((other) => other.playerIndex === playerIndex);
+  const movedDeductions = model.deductions.filter(
+    (deduction) =>
+      completions.some(
+        (moved) => moved.teamName === deduction.teamName && moved.taskIndex === deduction.taskIndex,
+      ) && listAcceptedCompletions(model, teamName, deduction.taskIndex).length === 0,
+  );
+  model.deductions.push(...movedDeductions.map((deduction) => ({ ...deduction, teamName })));
+  for (const completion of completions) completion.teamName = teamName;
 }
 
 function computeTaskPoints(
@@ -81,6 +96,7 @@ function computeStanding(
 /** Returns the ranked teams as `[name, score]` pairs. */
 export function computeRanking(model: ScoreModel): [string, number][] {
   return model.teamNames
+    .filter((name) => !model.disqualifiedTeamNames.has(name))
     .map((name) => ({ name, ...computeStanding(model, name) }))
     .filter(({ score }) => score > 0)
     .sort(

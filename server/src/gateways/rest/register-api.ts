@@ -11,6 +11,7 @@ import { addHuntRoutes } from "./routes/hunts.js";
 import { addMediaRoutes } from "./routes/media.js";
 import { addNotificationRoutes } from "./routes/notifications.js";
 import { addOperatorLinkRoutes } from "./routes/operator-links.js";
+import { addOrganizerRoutes } from "./routes/organizers.js";
 import { addParticipantRoutes } from "./routes/participants.js";
 import { addPhotoRoutes } from "./routes/photos.js";
 import { addPrizeRoutes } from "./routes/prizes.js";
@@ -37,6 +38,7 @@ export function registerApi(api: Api, context: Context): void {
   addMediaRoutes(api, context);
   addNotificationRoutes(api, context);
   addOperatorLinkRoutes(api, context);
+  addOrganizerRoutes(api, context);
   addParticipantRoutes(api, context);
   addPhotoRoutes(api, context);
   addPrizeRoutes(api, context);

@@ -64,6 +64,7 @@ export const Progress = Type.Object(
     participantId: Id,
     competitorId: Id,
     score: Type.Integer(),
+    isDisqualified: Type.Boolean(),
     team: makeNullable(Team),
     completions: Type.Array(ProgressCompletion),
   },

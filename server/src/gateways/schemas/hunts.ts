@@ -27,6 +27,9 @@ const PUBLIC_FIELDS = {
   taskCount: Type.Integer(),
   totalPoints: Type.Integer(),
   participantCount: Type.Integer(),
+  isJoiningClosed: Type.Boolean(),
+  maxTeamSize: makeNullable(Type.Integer()),
+  requiresPreparedTeam: Type.Boolean(),
 };
 
 export const Hunt = Type.Object(

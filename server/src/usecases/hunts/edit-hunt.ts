@@ -3,6 +3,7 @@ import { assertTimeWindow, getPlannedEnd, type Hunt, type HuntView } from "../..
 import type { Transaction } from "../../repositories/database.js";
 import { insertHunt, updateHunt } from "../../repositories/hunts.js";
 import { insertOrganizer } from "../../repositories/memberships.js";
+import { hasParticipants } from "../../repositories/roster.js";
 import { lockEditableHunt } from "../access.js";
 import type { Actor, Context } from "../context.js";
 import { assertAttachable } from "../media/attach-media.js";
@@ -113,7 +114,7 @@ export function editHunt(
 ): Promise<HuntView> {
   return changeHunt(context, actor, huntId, async (previousHunt, transaction) => {
     const hunt = { ...previousHunt, ...changes };
-    if (hunt.teamMode !== previousHunt.teamMode && hunt.participantCount > 0) {
+    if (hunt.teamMode !== previousHunt.teamMode && (await hasParticipants(transaction, huntId))) {
       throw new DomainError("team_mode_locked", "teamMode cannot change once someone has joined");
     }
     await assertAttachable(transaction, actor, hunt.logoKey, previousHunt.logoKey);

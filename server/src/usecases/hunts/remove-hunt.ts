@@ -1,4 +1,4 @@
-import { DomainError } from "../../domain/errors.js";
+import { assertOwner } from "../../domain/organizers.js";
 import { lockCompetitors } from "../../repositories/competitors.js";
 import type { Transaction } from "../../repositories/database.js";
 import { deleteHunt } from "../../repositories/hunts.js";
@@ -21,10 +21,7 @@ export async function deleteLockedHunt(
 /** Deletes a hunt with all of its rows and files. */
 export async function removeHunt(context: Context, actor: Actor, huntId: string): Promise<void> {
   const mediaKeys = await context.database.runTransaction(async (transaction) => {
-    const hunt = await lockOrganizedHunt(transaction, actor, huntId);
-    if (hunt.ownerId !== actor.userId) {
-      throw new DomainError("forbidden", "Only the owner may delete a hunt");
-    }
+    assertOwner(await lockOrganizedHunt(transaction, actor, huntId), actor.userId);
     return deleteLockedHunt(transaction, huntId);
   });
   context.signals.publish({ topic: "access", huntId });

@@ -79,7 +79,10 @@ export function revokeInvitation(
 }
 
 function createUnknownCodeError(): DomainError {
-  return new DomainError("unknown_invitation_code", "No unused, unexpired invitation has this code");
+  return new DomainError(
+    "unknown_invitation_code",
+    "No unused, unexpired invitation has this code",
+  );
 }
 
 /** Makes the actor a co-organizer. Someone who already organizes the hunt leaves the code unused. */

@@ -1,16 +1,17 @@
 import { JOIN_CODE_LENGTH, normalizeCode } from "../../domain/codes.js";
 import { DomainError, requireFound } from "../../domain/errors.js";
 import { assertLaunched, assertOpen, type Hunt, type HuntSummary } from "../../domain/hunts.js";
-import { LIMITS } from "../../domain/limits.js";
-import type { Participant } from "../../domain/participants.js";
+import { assertHuntHasRoom, type Participant } from "../../domain/participants.js";
 import { insertCompetitor } from "../../repositories/competitors.js";
 import type { Queryable } from "../../repositories/database.js";
 import { findHuntByJoinCode, findHuntSummary, lockHunt } from "../../repositories/hunts.js";
 import { findParticipant, insertParticipant } from "../../repositories/participants.js";
+import { updateVacancies } from "../../repositories/roster-changes.js";
 import type { Actor, Context } from "../context.js";
 import { limitCodeLookup } from "../rate-limits.js";
 import { enterTeam } from "./enter-team.js";
 import { enqueueJoin } from "./join-queue.js";
+import { applyParticipantStatus } from "./participant-status.js";
 
 export async function requireHuntByJoinCode(
   { database, rateLimiters }: Context,
@@ -42,12 +43,10 @@ export async function checkAdmission(
   if (participant?.status === "removed") {
     throw new DomainError("participant_removed", "An organizer removed this participant");
   }
-  if (!participant && hunt.participantCount >= LIMITS.participantsPerHunt) {
-    throw new DomainError(
-      "participant_limit_reached",
-      `A hunt has at most ${LIMITS.participantsPerHunt} participants`,
-    );
+  if (!participant && hunt.isJoiningClosed) {
+    throw new DomainError("joining_closed", "An organizer closed the hunt to newcomers");
   }
+  if (participant?.status !== "active") assertHuntHasRoom(hunt);
   return participant;
 }
 
@@ -63,7 +62,7 @@ export async function previewHunt(
   return { ...summary, hasJoined: participant !== undefined };
 }
 
-/** Joins a hunt by its code. Joining again returns the same participant. */
+/** Joins a hunt by its code. Joining again, also after leaving, returns the same participant. */
 export async function joinHunt(
   context: Context,
   actor: Actor,
@@ -75,10 +74,14 @@ export async function joinHunt(
       const hunt = requireFound(await lockHunt(transaction, huntId), "hunt");
       const joinedAt = context.clock.getTime();
       const existingParticipant = await checkAdmission(transaction, actor, hunt, joinedAt);
+      if (existingParticipant?.status === "left") {
+        await applyParticipantStatus(transaction, hunt, existingParticipant, "active", joinedAt);
+        return { ...existingParticipant, status: "active" as const };
+      }
       if (existingParticipant) return existingParticipant;
 
       const competitorId = hunt.teamMode
-        ? await enterTeam(transaction, { huntId, teamName, joinedAt })
+        ? await enterTeam(transaction, { hunt, teamName, joinedAt })
         : await insertCompetitor(transaction, {
             huntId,
             teamName: null,
@@ -91,6 +94,7 @@ export async function joinHunt(
         competitorId,
         joinedAt,
       });
+      if (hunt.teamMode) await updateVacancies(transaction, [competitorId]);
       return requireFound(await findParticipant(transaction, huntId, actor.userId), "participant");
     }),
   );

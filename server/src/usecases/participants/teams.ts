@@ -3,14 +3,16 @@ import { Type } from "typebox";
 import { normalizeAnswer } from "../../domain/answers.js";
 import { DomainError, requireFound } from "../../domain/errors.js";
 import { assertNotEnded, type Hunt } from "../../domain/hunts.js";
-import type { Participant, Team } from "../../domain/participants.js";
+import { assertTeamMode, type Participant, type Team } from "../../domain/participants.js";
+import type { RosterTeam } from "../../domain/roster.js";
 import { createOptionalText, TimeAndIdKey } from "../../domain/value-schemas.js";
 import { deleteCompetitorIfEmpty, lockCompetitors } from "../../repositories/competitors.js";
 import { hasParticipantCompletions } from "../../repositories/completions.js";
 import type { Queryable, Transaction } from "../../repositories/database.js";
 import { deleteUncollectedGrantsOfParticipant } from "../../repositories/grants.js";
-import { lockHunt } from "../../repositories/hunts.js";
+import { findHunt, lockHunt } from "../../repositories/hunts.js";
 import { findParticipant, updateParticipantCompetitor } from "../../repositories/participants.js";
+import { updateVacancies } from "../../repositories/roster-changes.js";
 import {
   listTeamMembers,
   listTeams,
@@ -24,19 +26,28 @@ import { type Page, type PageRequest, readPage } from "../pagination.js";
 import { enterTeam } from "./enter-team.js";
 import { checkAdmission, publishParticipantChange, requireHuntByJoinCode } from "./join-hunt.js";
 
-type TeamPageRequest = PageRequest & { search?: string };
+export type TeamPageRequest = PageRequest & { search?: string };
 
 const TeamKey = Type.Tuple([createOptionalText(1000)]);
 
-function readTeamPage(
+export function readTeamPage(
   database: Queryable,
   huntId: string,
-  { search = "", ...pageRequest }: TeamPageRequest,
-): Promise<Page<Team>> {
+  {
+    search = "",
+    isPreparedOnly = false,
+    ...pageRequest
+  }: TeamPageRequest & { isPreparedOnly?: boolean },
+): Promise<Page<RosterTeam>> {
   return readPage(pageRequest, {
     keySchema: TeamKey,
     listRows: (range) =>
-      listTeams(database, { huntId, normalizedSearch: normalizeAnswer(search), ...range }),
+      listTeams(database, {
+        huntId,
+        normalizedSearch: normalizeAnswer(search),
+        isPreparedOnly,
+        ...range,
+      }),
     getKey: ({ normalizedTeamName }) => [normalizedTeamName],
   });
 }
@@ -47,8 +58,10 @@ export async function listHuntTeams(
   huntId: string,
   request: TeamPageRequest,
 ): Promise<Page<Team>> {
-  await requireMember(database, actor, huntId);
-  return readTeamPage(database, huntId, request);
+  const { isOrganizer } = await requireMember(database, actor, huntId);
+  const { requiresPreparedTeam } = requireFound(await findHunt(database, huntId), "hunt");
+  const isPreparedOnly = requiresPreparedTeam && !isOrganizer;
+  return readTeamPage(database, huntId, { ...request, isPreparedOnly });
 }
 
 export async function listJoinableTeams(
@@ -59,7 +72,10 @@ export async function listJoinableTeams(
 ): Promise<Page<Team>> {
   const hunt = await requireHuntByJoinCode(context, actor, joinCode);
   await checkAdmission(context.database, actor, hunt, context.clock.getTime());
-  return readTeamPage(context.database, hunt.id, request);
+  return readTeamPage(context.database, hunt.id, {
+    ...request,
+    isPreparedOnly: hunt.requiresPreparedTeam,
+  });
 }
 
 export async function listTeammates(
@@ -84,7 +100,7 @@ async function lockOwnTeam(
 ): Promise<[hunt: Hunt, membership: PlayerMembership]> {
   const hunt = requireFound(await lockHunt(transaction, huntId), "hunt");
   const membership = await requirePlayer(transaction, actor, huntId);
-  if (!hunt.teamMode) throw new DomainError("invalid_request", "The hunt is not in team mode");
+  assertTeamMode(hunt);
   await lockCompetitors(transaction, huntId, [membership.competitorId]);
   return [hunt, membership];
 }
@@ -99,13 +115,14 @@ export async function switchTeam(
   await context.database.runTransaction(async (transaction) => {
     const [hunt, { participantId, competitorId }] = await lockOwnTeam(transaction, actor, huntId);
     assertNotEnded(hunt, now);
-    const choice = { huntId, teamName, joinedAt: now, currentTeamId: competitorId };
+    const choice = { hunt, teamName, joinedAt: now, currentTeamId: competitorId };
     const teamId = await enterTeam(transaction, choice);
     if (teamId === competitorId) return;
     if (await hasParticipantCompletions(transaction, participantId)) {
       throw new DomainError("team_switch_locked", "The participant has already completed a task");
     }
     await updateParticipantCompetitor(transaction, participantId, teamId);
+    await updateVacancies(transaction, [competitorId, teamId]);
     await deleteUncollectedGrantsOfParticipant(transaction, participantId);
     await deleteCompetitorIfEmpty(transaction, competitorId);
   });

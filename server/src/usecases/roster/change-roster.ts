@@ -22,7 +22,8 @@ export function publishRosterChange(
 ): void {
   const { signals } = context;
   if (userId) signals.publish({ topic: "access", huntId, subjectId: userId });
-  for (const subjectId of competitorIds) signals.publish({ topic: "competitor", huntId, subjectId });
+  for (const subjectId of competitorIds)
+    signals.publish({ topic: "competitor", huntId, subjectId });
   signals.publish({ topic: "scores", huntId });
   signals.publish({ topic: "hunt", huntId });
   void publishNotifications(context);

@@ -11,6 +11,7 @@ export interface Progress {
   participantId: string;
   competitorId: string;
   score: number;
+  isDisqualified: boolean;
   team: Team | null;
   completions: ProgressCompletion[];
 }
@@ -35,10 +36,12 @@ export async function getProgress(
     listTeamsById(database, [competitorId]),
     listProgressCompletions(database, [{ id: competitorId, afterVersion: 0 }]),
   ]);
+  const { score, isDisqualified } = requireFound(participant, "participant");
   return {
     participantId,
     competitorId,
-    score: requireFound(participant, "participant").score,
+    score,
+    isDisqualified,
     team: team ?? null,
     completions: completions.filter((completion) => isShownInProgress(completion, participantId)),
   };

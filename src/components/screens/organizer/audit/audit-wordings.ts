@@ -21,19 +21,22 @@ import type { AuditEntry } from "@/shared/api/audit-log.queries";
 import { formatAdjustment } from "@/shared/domain/format-adjustment";
 import { formatCount } from "@/shared/domain/format-number";
 
+import { rosterAuditWordings } from "./roster-audit-wordings";
+
 interface AuditFields {
   player: string;
   subject: string;
   detail: string;
 }
 
-interface AuditWording {
+export interface AuditWording {
   icon: IconComponent;
   tone?: Tone;
   formatText: (fields: AuditFields) => string;
 }
 
 export const auditWordings: Record<AuditEntry["action"], AuditWording> = {
+  ...rosterAuditWordings,
   completion_rejected: {
     icon: CircleX,
     tone: "danger",
