@@ -72,6 +72,6 @@ export async function buildApp(config: Config, context: Context): Promise<Api> {
     },
     { prefix: API_PREFIX },
   );
-  await registerPages(app);
+  await registerPages(app, context);
   return app;
 }

@@ -44,6 +44,8 @@ export const AUDIT_ACTIONS = [
   "organizer_left",
   "organizer_removed",
   "ownership_transferred",
+  "display_created",
+  "display_revoked",
 ] as const;
 export type AuditAction = (typeof AUDIT_ACTIONS)[number];
 

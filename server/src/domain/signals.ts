@@ -11,6 +11,7 @@ export type SignalTopic =
   | "photo"
   | "photoCounts"
   | "comment"
+  | "display"
   | "reports";
 
 export interface HuntSignal {

@@ -4,9 +4,9 @@ import type { LeaderboardEntry, RankedEntry, Standing } from "../domain/leaderbo
 import type { Queryable } from "./database.js";
 
 /** The leaderboard's condition and order. Both match the index `competitors_ranking`. */
-const IS_RANKED = sql`
+export const IS_RANKED = sql`
   (competitors.score > 0 AND NOT competitors.is_disqualified AND NOT competitors.is_vacant)`;
-const RANK_KEY = sql`-competitors.score, competitors.reached_at, competitors.joined_at, competitors.id`;
+export const RANK_KEY = sql`-competitors.score, competitors.reached_at, competitors.joined_at, competitors.id`;
 const REVERSED_RANK_KEY = sql`
   -competitors.score DESC, competitors.reached_at DESC, competitors.joined_at DESC,
   competitors.id DESC`;

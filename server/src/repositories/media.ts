@@ -25,13 +25,13 @@ const IS_UNREFERENCED = sql`
 
 export function insertMedia(
   database: Queryable,
-  media: Omit<Media, "key"> & { createdAt: Date },
+  media: Omit<Media, "key"> & { byteCount: number; createdAt: Date },
 ): Promise<Media> {
   return database.queryOne(sql`
-    INSERT INTO media (uploader_id, format, width, height, thumbhash, created_at)
+    INSERT INTO media (uploader_id, format, width, height, thumbhash, byte_count, created_at)
     VALUES (
       ${media.uploaderId}, ${media.format}, ${media.width}, ${media.height}, ${media.thumbhash},
-      ${media.createdAt}
+      ${media.byteCount}, ${media.createdAt}
     )
     RETURNING ${MEDIA_COLUMNS}`);
 }

@@ -4,7 +4,9 @@ import { fileURLToPath } from "node:url";
 
 import fastifyStatic from "@fastify/static";
 
+import type { Context } from "../../usecases/context.js";
 import type { Api } from "../rest/api.js";
+import { addDisplayPageRoutes } from "./display/routes.js";
 
 const PUBLIC_DIRECTORY = fileURLToPath(new URL("../../../public", import.meta.url));
 const FONT_NAMES = ["onest", "unbounded"];
@@ -23,6 +25,7 @@ async function registerAssets(app: Api): Promise<void> {
 }
 
 /** Adds the pages for browsers, outside the API prefix. Their schemas set `hide: true`. */
-export async function registerPages(app: Api): Promise<void> {
+export async function registerPages(app: Api, context: Context): Promise<void> {
   await registerAssets(app);
+  addDisplayPageRoutes(app, context);
 }

@@ -19,7 +19,7 @@ interface Page {
   title: string;
   /** A file name in `public/styles`. It loads after `base.css`. */
   stylesheet: string;
-  /** The name of a module in `browser/`, with the extension `.js`. */
+  /** A file name in `public/scripts`, which `npm run build:pages` writes. */
   script?: string;
   body: Html;
 }

@@ -8,7 +8,7 @@ import { ClientMessage } from "../schemas/events.js";
 import { CLOSE_CODES, Connection } from "./connection.js";
 import type { EventHub } from "./event-hub.js";
 
-const AUTHENTICATION_TIMEOUT_MS = 20_000;
+export const AUTHENTICATION_TIMEOUT_MS = 20_000;
 const PING_INTERVAL_MS = 30_000;
 const MAX_QUEUED_MESSAGES = 100;
 
@@ -28,7 +28,7 @@ function isOpen(socket: WebSocket): boolean {
 }
 
 /** Terminates `socket` when it leaves a protocol-level ping unanswered. */
-function watchLiveness(socket: WebSocket): void {
+export function watchLiveness(socket: WebSocket): void {
   let isPongPending = false;
   const timer = setInterval(() => {
     if (isPongPending) socket.terminate();

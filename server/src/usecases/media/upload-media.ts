@@ -10,6 +10,7 @@ export async function uploadMedia(context: Context, actor: Actor, upload: Buffer
   // The row comes first, so that the cleanup job finds the files of an interrupted upload.
   const media = await insertMedia(database, {
     ...properties,
+    byteCount: full.length,
     uploaderId: actor.userId,
     createdAt: clock.getTime(),
   });

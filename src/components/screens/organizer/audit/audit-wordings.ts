@@ -9,6 +9,8 @@ import FlagOff from "lucide-react-native/icons/flag-off";
 import FlagTriangleRight from "lucide-react-native/icons/flag-triangle-right";
 import Gift from "lucide-react-native/icons/gift";
 import Lightbulb from "lucide-react-native/icons/lightbulb";
+import Monitor from "lucide-react-native/icons/monitor";
+import MonitorOff from "lucide-react-native/icons/monitor-off";
 import PackageCheck from "lucide-react-native/icons/package-check";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
@@ -124,6 +126,8 @@ export const auditWordings: Record<AuditEntry["action"], AuditWording> = {
     icon: Undo,
     formatText: ({ player, subject }) => `Undid ${player}’s collection of “${subject}”`,
   },
+  display_created: { icon: Monitor, formatText: () => "Created a big screen link" },
+  display_revoked: { icon: MonitorOff, formatText: () => "Turned off the big screen link" },
   winners_updated: { icon: Trophy, tone: "warning", formatText: () => "Updated the winners" },
   reward_added: { icon: Gift, formatText: ({ subject }) => `Added the reward “${subject}”` },
   reward_threshold_changed: {
