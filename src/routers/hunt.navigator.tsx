@@ -42,7 +42,7 @@ function HuntTabs({ hunt }: { hunt: Hunt }): ReactElement {
     <CurrentHuntProvider value={hunt}>
       <Tabs.Navigator
         screenOptions={{ headerShown: false }}
-        tabBar={(props) => <HuntTabBar {...props} tabs={tabs} />}
+        tabBar={(props) => <HuntTabBar {...props} hunt={hunt} tabs={tabs} />}
       >
         {tabs.map(({ name, component }) => (
           <Tabs.Screen key={name} name={name} component={component} />
@@ -55,8 +55,9 @@ function HuntTabs({ hunt }: { hunt: Hunt }): ReactElement {
 function HuntTabBar({
   state,
   navigation,
+  hunt,
   tabs,
-}: BottomTabBarProps & { tabs: HuntTab[] }): ReactElement {
+}: BottomTabBarProps & { hunt: Hunt; tabs: HuntTab[] }): ReactElement {
   const { haptics } = useDevice();
 
   function selectTab(name: string): void {
@@ -66,7 +67,11 @@ function HuntTabBar({
 
   return (
     <TabBar
-      tabs={tabs.map(({ name, icon }) => ({ value: name, label: name, icon }))}
+      tabs={tabs.map(({ name, icon, getLabel }) => ({
+        value: name,
+        label: getLabel?.(hunt) ?? name,
+        icon,
+      }))}
       value={state.routeNames[state.index] ?? ""}
       onChange={selectTab}
     />

@@ -1,4 +1,5 @@
 import { TaskResultOverlay } from "@/components/overlays/task-result.overlay";
+import { HuntMapScreen } from "@/components/screens/hunt/hunt-map.screen";
 import { TaskDetailScreen } from "@/components/screens/hunt/task-detail.screen";
 import { UploadsScreen } from "@/components/screens/hunt/uploads.screen";
 import { JoinHuntScreen } from "@/components/screens/play/join-hunt.screen";
@@ -13,6 +14,7 @@ export const playRoutes: StackRoute[] = [
   defineRoute("JoinTeam", "join/:joinCode/team", JoinTeamScreen),
   defineRoute("Team", "hunts/:huntId/team", TeamScreen),
   defineRoute("SwitchTeam", "hunts/:huntId/team/switch", SwitchTeamScreen),
+  defineRoute("HuntMap", "hunts/:huntId/map", HuntMapScreen),
   defineRoute("TaskDetail", "hunts/:huntId/play/:taskId", TaskDetailScreen),
   defineRoute("TaskResult", "hunts/:huntId/play/:taskId/result", TaskResultOverlay, {
     animation: "fade",

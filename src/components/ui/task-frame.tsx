@@ -13,6 +13,8 @@ interface TaskFrameProps extends Omit<ScreenHeaderProps, "isFrosted"> {
   media: ReactNode;
   /** Keeps room for a scanner or a map, however long the panel's content is. */
   isMediaEssential?: boolean;
+  /** Makes the panel only as high as its content, which leaves the rest to a map. */
+  isPanelCompact?: boolean;
   children: ReactNode;
   footer?: ReactNode;
 }
@@ -21,6 +23,7 @@ interface TaskFrameProps extends Omit<ScreenHeaderProps, "isFrosted"> {
 export function TaskFrame({
   media,
   isMediaEssential = false,
+  isPanelCompact = false,
   children,
   footer,
   ...headerProps
@@ -36,7 +39,12 @@ export function TaskFrame({
           <View className="absolute inset-x-0 -bottom-10 top-0 overflow-hidden">{media}</View>
           <ScreenHeader {...headerProps} isFrosted />
         </View>
-        <InverseSurface className="min-h-[42%] shrink justify-between overflow-hidden rounded-t-panel">
+        <InverseSurface
+          className={mergeClasses(
+            "shrink justify-between overflow-hidden rounded-t-panel",
+            !isPanelCompact && "min-h-[42%]",
+          )}
+        >
           <FormScrollView style={{ flexGrow: 0 }}>
             <View
               className="gap-3 px-6 pt-7"

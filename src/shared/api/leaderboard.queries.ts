@@ -12,6 +12,7 @@ import {
 import { useCallback } from "react";
 
 import { SECOND_MS } from "@/shared/domain/duration";
+import { canSeeLeaderboard } from "@/shared/domain/hunt-visibility";
 import {
   applyLeaderboardMessage,
   getLeaderboardSummary,
@@ -24,7 +25,7 @@ import {
 import { useUserServices } from "@/shared/providers/user-services.provider";
 
 import { type ApiClient, getData } from "./client";
-import { huntKeys } from "./hunts.queries";
+import { huntKeys, useHunt } from "./hunts.queries";
 import { API_LIMITS } from "./limits.generated";
 import type { MessageOf } from "./types";
 
@@ -109,12 +110,20 @@ export interface OwnStanding extends OwnEntry {
   rankedCount: number;
 }
 
-/** The live standing of the player or their team. Undefined until loaded, and for a non-player. */
+/**
+ * The live standing of the player or their team. Undefined until loaded, for a non-player, and
+ * while the leaderboard is withheld.
+ */
 export function useOwnStanding(huntId: string): OwnStanding | undefined {
   const live = useLiveLeaderboard(huntId).data;
-  const { data } = useInfiniteQuery(getLeaderboardQueryOptions(useUserServices().api, huntId));
+  const hunt = useHunt(huntId).data;
+  const isWithheld = !hunt || !canSeeLeaderboard(hunt);
+  const { data } = useInfiniteQuery({
+    ...getLeaderboardQueryOptions(useUserServices().api, huntId),
+    ...(isWithheld && { enabled: false }),
+  });
   const firstPage = data?.pages[0];
-  if (!firstPage) return undefined;
+  if (isWithheld || !firstPage) return undefined;
   const { ownEntry, rankedCount } = getLeaderboardSummary(firstPage, live);
   return ownEntry ? { ...ownEntry, rankedCount } : undefined;
 }

@@ -17,9 +17,10 @@ export const photoKeys = {
   /** `authorId` is the user's id for their own photos, and null for all photos. */
   list: (huntId: string, authorId: string | null) =>
     [...photoKeys.lists(huntId), authorId] as const,
+  /** The prefix of every photo's queries. */
+  details: (huntId: string) => [...huntKeys.scope(huntId), "photo"] as const,
   /** The prefix of one photo's queries. */
-  scope: (huntId: string, photoId: string) =>
-    [...huntKeys.scope(huntId), "photo", photoId] as const,
+  scope: (huntId: string, photoId: string) => [...photoKeys.details(huntId), photoId] as const,
   detail: (huntId: string, photoId: string) =>
     [...photoKeys.scope(huntId, photoId), "detail"] as const,
   comments: (huntId: string, photoId: string) =>

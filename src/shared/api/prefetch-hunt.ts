@@ -24,8 +24,10 @@ export async function prefetchHunt(
       queryClient.prefetchQuery(getTasksQueryOptions(api, huntId)),
     ]);
     const thumbnailKeys = [hunt.logoKey, ...rewards.map((reward) => reward.imageKey)];
+    if (hunt.isParticipant) await queryClient.prefetchQuery(getProgressQueryOptions(api, huntId));
+    // `useTourDownload` stores a tour's images as files.
+    if (hunt.format === "tour") return;
     await Promise.all([
-      hunt.isParticipant ? queryClient.prefetchQuery(getProgressQueryOptions(api, huntId)) : null,
       media.prefetchImages(omitNulls(thumbnailKeys), "thumbnail"),
       media.prefetchImages(omitNulls([hunt.backgroundKey]), "full"),
     ]);

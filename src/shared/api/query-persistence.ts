@@ -1,9 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import type { InfiniteData } from "@tanstack/react-query";
-import type {
-  PersistedClient,
-  PersistQueryClientProviderProps,
+import { hashKey, type InfiniteData, type QueryClient, type QueryKey } from "@tanstack/react-query";
+import {
+  type PersistedClient,
+  type PersistQueryClientProviderProps,
+  persistQueryClientSave,
 } from "@tanstack/react-query-persist-client";
 
 type PersistedQuery = PersistedClient["clientState"]["queries"][number];
@@ -76,4 +77,19 @@ export function createPersistOptions(
         query.state.data !== undefined && query.meta?.persistence !== "none",
     },
   };
+}
+
+/** Writes the cache now, without the usual delay. Rejects unless each of `queryKeys` is stored. */
+export async function persistQueries(
+  queryClient: QueryClient,
+  userId: string,
+  queryKeys: QueryKey[],
+): Promise<void> {
+  const options = createPersistOptions(userId);
+  await persistQueryClientSave({ ...options, queryClient });
+  // The persister ignores a failed write, and `serializeCache` leaves out what does not fit.
+  const storedClient = await options.persister.restoreClient();
+  const storedHashes = new Set(storedClient?.clientState.queries.map(({ queryHash }) => queryHash));
+  const missingHashes = queryKeys.map(hashKey).filter((hash) => !storedHashes.has(hash));
+  if (missingHashes.length > 0) throw new Error(`Queries not stored: ${missingHashes.join(", ")}`);
 }

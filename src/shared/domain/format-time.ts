@@ -33,12 +33,22 @@ export function formatDateTime(time: Timestamp, timeZone?: string): string {
   return `${formatDate(time, timeZone)}, ${formatTime(time, timeZone)}`;
 }
 
+function formatYear(time: Timestamp, timeZone?: string): string {
+  return formatFields(time, { year: "numeric" }, timeZone);
+}
+
+/** `5 Feb, 10:00`, or `5 Feb 2028, 10:00` in another year. */
+export function formatScheduleTime(time: Timestamp, now: number): string {
+  if (formatYear(time) === formatYear(now)) return formatDateTime(time);
+  return `${formatDay(time, now)}, ${formatTime(time)}`;
+}
+
 /** `Today`, `Fri 5 Feb`, or `5 Feb 2028` in another year. */
 export function formatDay(time: Timestamp, now: number, timeZone?: string): string {
   if (isSameDay(time, now, timeZone)) return "Today";
   const date = formatDate(time, timeZone);
-  const year = formatFields(time, { year: "numeric" }, timeZone);
-  if (year !== formatFields(now, { year: "numeric" }, timeZone)) return `${date} ${year}`;
+  const year = formatYear(time, timeZone);
+  if (year !== formatYear(now, timeZone)) return `${date} ${year}`;
   return `${formatFields(time, { weekday: "short" }, timeZone)} ${date}`;
 }
 

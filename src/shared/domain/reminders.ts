@@ -30,9 +30,10 @@ export function toReminder(values: ReminderValues): Reminder | undefined {
   return { id, dueAt, kind, huntId, huntTitle, huntStartsAt, huntEndsAt };
 }
 
-function listHuntReminders({ id, title, startsAt, endsAt }: Hunt): Reminder[] {
+function listHuntReminders({ id, title, format, startsAt, endsAt }: Hunt): Reminder[] {
   const values = { huntId: id, huntTitle: title, huntStartsAt: startsAt, huntEndsAt: endsAt };
-  const hasEndReminder = Date.parse(endsAt) - Date.parse(startsAt) > END_LEAD_MS;
+  const hasEndReminder =
+    format === "hunt" && Date.parse(endsAt) - Date.parse(startsAt) > END_LEAD_MS;
   return [
     toReminder({ ...values, kind: "hunt_started" }),
     hasEndReminder ? toReminder({ ...values, kind: "hunt_ending" }) : undefined,

@@ -8,13 +8,15 @@ export interface PlayerResult {
   score: number;
   /** Null while unranked or unknown. */
   rank: number | null;
+  /** True while the leaderboard is switched off, when a null `rank` says nothing. */
+  isRankWithheld?: boolean;
   hasEnded: boolean;
 }
 
 export interface RewardProgress {
   label: string;
-  /** From 0 to 1. */
-  fraction: number;
+  /** From 0 to 1, or null if the player may not know it. */
+  fraction: number | null;
 }
 
 /** `100 points`, `Top 3`, `1st place` */
@@ -26,10 +28,14 @@ export function formatRewardCondition({ thresholdPoints, topRank }: Condition): 
 /** Returns how near a player is to a reward that they have not been granted. */
 export function getRewardProgress(
   reward: Condition,
-  { score, rank, hasEnded }: PlayerResult,
+  { score, rank, isRankWithheld, hasEnded }: PlayerResult,
 ): RewardProgress {
   if (reward.topRank !== null) {
     const condition = formatRewardCondition(reward);
+    if (isRankWithheld) {
+      const outcome = hasEnded ? "not won" : "decided at the end";
+      return { label: `${condition} · ${outcome}`, fraction: null };
+    }
     if (rank === null) return { label: `${condition} · not ranked`, fraction: 0 };
     return {
       label: `${condition} · you ${hasEnded ? "came" : "are"} ${formatOrdinal(rank)}`,

@@ -97,7 +97,7 @@ export function summarizeProgress(items: TaskWithState[]): ProgressSummary {
   };
 }
 
-export function filterTasks(items: TaskWithState[], filter: TaskFilter): TaskWithState[] {
+export function filterTasks<Item extends TaskWithState>(items: Item[], filter: TaskFilter): Item[] {
   if (filter === "all") return items;
   return items.filter(({ state }) => (state.status === "done") === (filter === "done"));
 }

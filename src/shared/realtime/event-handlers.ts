@@ -10,6 +10,7 @@ import { applyGrants, applyRewardsEvent } from "@/shared/api/rewards.queries";
 import { applyTaskChanges } from "@/shared/api/tasks.queries";
 import { refetchChangedTeamMembers } from "@/shared/api/teams.queries";
 import type { MessageOf, MessageType } from "@/shared/api/types";
+import { removeWithheldData } from "@/shared/api/withheld-data";
 
 import type { RealtimeClient } from "./realtime-client";
 
@@ -32,6 +33,7 @@ export function registerEventHandlers(realtime: RealtimeClient, queryClient: Que
   register("unsubscribed", refetchHunt);
   register("unsubscribed", invalidateHuntLists);
 
+  register("hunt", (_, { hunt }) => removeWithheldData(queryClient, hunt));
   register("hunt", (_, { hunt }) => storeHunt(queryClient, hunt));
   register("tasks", applyTaskChanges);
   register("tasks", removeDeletedCompletions);

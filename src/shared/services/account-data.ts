@@ -3,6 +3,7 @@ import { Image } from "expo-image";
 
 import { CACHE_STORAGE_KEY } from "@/shared/api/query-persistence";
 import type { DeviceServices } from "@/shared/interfaces/device-services";
+import { deleteTourImages } from "@/shared/offline/tour-images";
 import { type OutboxFiles, OutboxStorage } from "@/shared/outbox/outbox-storage";
 
 /** Counts a user's outbox entries, whether or not the user is signed in. */
@@ -21,12 +22,13 @@ async function clearStorage(userId: string): Promise<void> {
   await AsyncStorage.multiRemove([CACHE_STORAGE_KEY, ...userKeys]);
 }
 
-/** Removes a user's outbox with its photos, their caches and their reminders from the phone. */
+/** Removes a user's outbox with its photos, their tours, caches and reminders from the phone. */
 export async function clearAccountData(
   userId: string,
   { files, notifications }: Pick<DeviceServices, "files" | "notifications">,
 ): Promise<void> {
   await new OutboxStorage(userId, files).remove(() => true);
+  await deleteTourImages(userId, files);
   await clearStorage(userId);
   const reminderIds = await notifications.listScheduledIds();
   await Promise.all(reminderIds.map((reminderId) => notifications.cancel(reminderId)));

@@ -2,6 +2,7 @@ import { focusManager, onlineManager } from "@tanstack/react-query";
 import { AppState } from "react-native";
 
 import type { Network } from "@/shared/interfaces/network";
+import { startTourCleanup } from "@/shared/offline/tour-cleanup";
 
 import type { AppServices } from "./app-services";
 import type { UserServices } from "./user-services";
@@ -11,10 +12,12 @@ import type { UserServices } from "./user-services";
  * the foreground or the connection returns. Returns a function that stops everything.
  */
 export function startSynchronization(
-  { realtime, outbox }: UserServices,
+  services: UserServices,
   { clock, connectionStore }: AppServices,
   network: Network,
 ): () => void {
+  const { realtime, outbox, tourImages } = services;
+
   function resume(): void {
     realtime.checkConnection();
     outbox.flush();
@@ -36,6 +39,7 @@ export function startSynchronization(
       onlineManager.setOnline(!isOffline);
       if (previous.isOffline && !isOffline) resume();
     }),
+    startTourCleanup(services),
     realtime.onMessage("authenticated", () => setOffline(false)),
     realtime.onMessage("pong", ({ serverTime }) => {
       clock.synchronize(serverTime);
@@ -46,10 +50,12 @@ export function startSynchronization(
   onlineManager.setOnline(!connectionStore.getState().isOffline);
   realtime.start();
   outbox.start().catch((error: unknown) => console.error("Failed to restore the outbox", error));
+  tourImages.start().catch((error: unknown) => console.error("Failed to list tour images", error));
 
   return () => {
     removeListeners.forEach((removeListener) => removeListener());
     realtime.stop();
     outbox.stop();
+    tourImages.stop();
   };
 }

@@ -11,6 +11,7 @@ import { createMediaClient, type MediaClient } from "@/shared/api/media-client";
 import { createQueryClient } from "@/shared/api/query-client";
 import type { Session } from "@/shared/api/types";
 import type { DeviceServices } from "@/shared/interfaces/device-services";
+import { TourImages } from "@/shared/offline/tour-images";
 import { Outbox } from "@/shared/outbox/outbox";
 import { createOutboxSenders } from "@/shared/outbox/outbox-kinds";
 import { OutboxStorage } from "@/shared/outbox/outbox-storage";
@@ -30,6 +31,7 @@ export interface UserServices {
   queryClient: QueryClient;
   realtime: RealtimeClient;
   outbox: Outbox;
+  tourImages: TourImages;
   notificationStore: NotificationStore;
 }
 
@@ -79,6 +81,7 @@ export function createUserServices(
     queryClient,
     realtime,
     outbox,
+    tourImages: new TourImages(user.id, files, media.downloadImage),
     notificationStore: createNotificationStore(user.id),
   };
 }

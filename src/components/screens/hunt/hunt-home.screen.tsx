@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import ChartColumn from "lucide-react-native/icons/chart-column";
-import { type ReactElement, useState } from "react";
+import MapIcon from "lucide-react-native/icons/map";
+import { type ComponentProps, type ReactElement, useMemo, useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { ChipRow } from "@/components/ui/chip";
+import { Chip, ChipRow } from "@/components/ui/chip";
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
 import { PagedList } from "@/components/ui/paged-list";
@@ -18,16 +19,20 @@ import { HuntOverview } from "@/components/widgets/play/hunt-overview";
 import { TaskRow } from "@/components/widgets/play/task-row";
 import { QueryFallback } from "@/components/widgets/query/query-content";
 import { QueryOfflineBanner } from "@/components/widgets/query/query-offline-banner";
+import { RouteCard } from "@/components/widgets/tour/route-card";
 import { refetchQueries } from "@/shared/api/cache-updates";
 import { huntKeys } from "@/shared/api/hunts.queries";
 import type { Hunt } from "@/shared/api/types";
 import { MINUTE_MS } from "@/shared/domain/duration";
+import { listMappedTasks } from "@/shared/domain/hunt-map";
 import {
   filterTasks,
   type ProgressSummary,
   summarizeProgress,
   type TaskFilter,
 } from "@/shared/domain/task-state";
+import { numberTasks } from "@/shared/domain/tour";
+import { getVocabulary, type Vocabulary } from "@/shared/domain/vocabulary";
 import { useMenuButton } from "@/shared/hooks/use-header-buttons";
 import { useHuntPlay } from "@/shared/hooks/use-hunt-play";
 import { useHuntPrefetch } from "@/shared/hooks/use-hunt-prefetch";
@@ -36,12 +41,6 @@ import { useCurrentHunt } from "@/shared/providers/current-hunt.provider";
 import { useUserServices } from "@/shared/providers/user-services.provider";
 
 const COVER_HEIGHT = 250;
-
-const emptyStates = {
-  all: { illustration: "memo", title: "No tasks yet", message: "New tasks will appear here." },
-  todo: { illustration: "trophy", title: "All done!", message: "You’ve finished every task." },
-  done: { illustration: "map", title: "Nothing done yet", message: "Finished tasks go here." },
-} as const;
 
 const skeleton = (
   <View className="gap-6">
@@ -96,8 +95,12 @@ function TaskList({ hunt }: { hunt: Hunt }): ReactElement {
 
   const isPaused = hunt.status === "draft" && !hunt.isOrganizer;
   const play = isPaused ? undefined : playQuery.data;
-  const items = play?.items ?? [];
+  const items = useMemo(() => numberTasks(play?.items ?? []), [play]);
   const summary = summarizeProgress(items);
+  const mappedTasks = listMappedTasks(hunt, items);
+  const hasMap = mappedTasks.length > 0;
+  const isTour = hunt.format === "tour";
+  const words = getVocabulary(hunt);
 
   function renderEmptyList(): ReactElement {
     if (isPaused) {
@@ -105,12 +108,12 @@ function TaskList({ hunt }: { hunt: Hunt }): ReactElement {
         <EmptyState
           illustration="hourglass"
           title="Back on the drawing board"
-          message="The organizer is still working on this hunt. You’re in as soon as it launches."
+          message={`The organizer is still working on this ${words.hunt}. You’re in as soon as it launches.`}
         />
       );
     }
     if (!play) return <QueryFallback query={playQuery} skeleton={skeleton} />;
-    return <EmptyState {...emptyStates[filter]} />;
+    return <EmptyState {...getEmptyStates(words)[filter]} />;
   }
 
   return (
@@ -118,7 +121,9 @@ function TaskList({ hunt }: { hunt: Hunt }): ReactElement {
       hasTabBar
       data={filterTasks(items, filter)}
       keyExtractor={({ task }) => task.id}
-      renderItem={({ item }) => <TaskRow item={item} />}
+      renderItem={({ item }) => (
+        <TaskRow item={item} stopNumber={isTour ? item.number : undefined} />
+      )}
       onRefresh={() => refetchQueries(queryClient, huntKeys.scope(hunt.id))}
       ListEmptyComponent={renderEmptyList()}
       ListHeaderComponent={
@@ -126,17 +131,48 @@ function TaskList({ hunt }: { hunt: Hunt }): ReactElement {
           <HuntHeading hunt={hunt} team={play?.progress?.team} />
           {play && <HuntOverview hunt={hunt} play={play} summary={summary} />}
           {play && <QueryOfflineBanner query={playQuery} />}
-          {play?.progress && Date.parse(hunt.endsAt) > now && <NotificationPermissionCard />}
-          {play && hunt.description ? <HuntDescription description={hunt.description} /> : null}
-          {play?.progress && (
-            <View className="-my-1.5">
-              <ChipRow options={getFilterOptions(summary)} value={filter} onChange={setFilter} />
-            </View>
+          {isTour && hasMap && <RouteCard hunt={hunt} mappedStops={mappedTasks} />}
+          {!isTour && play?.progress && Date.parse(hunt.endsAt) > now && (
+            <NotificationPermissionCard />
           )}
+          {play && hunt.description ? <HuntDescription description={hunt.description} /> : null}
+          <View className="-my-1.5 flex-row justify-end">
+            {play?.progress && (
+              <View className="flex-1">
+                <ChipRow options={getFilterOptions(summary)} value={filter} onChange={setFilter} />
+              </View>
+            )}
+            {!isTour && hasMap && <MapChip huntId={hunt.id} />}
+          </View>
         </View>
       }
     />
   );
+}
+
+function MapChip({ huntId }: { huntId: string }): ReactElement {
+  const navigation = useNavigation();
+  return (
+    // The filters scroll through their gutter, so the margin keeps them clear of this chip.
+    <View className="ml-6">
+      <Chip icon={MapIcon} label="Map" onPress={() => navigation.navigate("HuntMap", { huntId })} />
+    </View>
+  );
+}
+
+function getEmptyStates({
+  task,
+  tasks,
+}: Vocabulary): Record<TaskFilter, ComponentProps<typeof EmptyState>> {
+  return {
+    all: {
+      illustration: "memo",
+      title: `No ${tasks} yet`,
+      message: `New ${tasks} will appear here.`,
+    },
+    todo: { illustration: "trophy", title: "All done!", message: `You’ve finished every ${task}.` },
+    done: { illustration: "map", title: "Nothing done yet", message: `Finished ${tasks} go here.` },
+  };
 }
 
 function getFilterOptions({

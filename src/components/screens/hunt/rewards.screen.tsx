@@ -14,6 +14,7 @@ import { useOwnStanding } from "@/shared/api/leaderboard.queries";
 import { getProgressQueryOptions } from "@/shared/api/progress.queries";
 import { type RewardWithGrant, useRewards } from "@/shared/api/rewards.queries";
 import type { Hunt } from "@/shared/api/types";
+import { canSeeLeaderboard } from "@/shared/domain/hunt-visibility";
 import {
   getGrantStatus,
   getRewardProgress,
@@ -64,7 +65,9 @@ function usePlayerResult(hunt: Hunt): PlayerResult | undefined {
   const rank = useOwnStanding(hunt.id)?.rank ?? null;
   const phase = useHuntPhase(hunt);
   const hasEnded = phase === "ended" || phase === "archived";
-  return progress && { score: progress.score, rank, hasEnded };
+  return (
+    progress && { score: progress.score, rank, isRankWithheld: !canSeeLeaderboard(hunt), hasEnded }
+  );
 }
 
 interface RewardSectionsProps {

@@ -6,8 +6,7 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import type { Hunt, HuntRole } from "@/shared/api/types";
 import { MINUTE_MS } from "@/shared/domain/duration";
-import { formatTimeWindow } from "@/shared/domain/format-time";
-import { formatHuntStatus } from "@/shared/domain/hunt-phase";
+import { formatHuntSchedule, formatHuntStatus } from "@/shared/domain/hunt-phase";
 import { useHuntPhase, useNow } from "@/shared/hooks/use-now";
 import { useOpenHunt } from "@/shared/hooks/use-open-hunt";
 import { mergeClasses } from "@/shared/theme/merge-classes";
@@ -25,7 +24,7 @@ export const HuntCard = memo(function HuntCard({ hunt, huntRole }: HuntCardProps
   const openHunt = useOpenHunt();
   const phase = useHuntPhase(hunt);
   const now = useNow(MINUTE_MS);
-  const timeWindow = formatTimeWindow(hunt, now);
+  const timeWindow = formatHuntSchedule(hunt, now);
   return (
     <Pressable
       role="button"

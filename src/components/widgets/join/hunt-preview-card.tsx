@@ -12,7 +12,8 @@ import { HuntStatusPill } from "@/components/widgets/hunt/hunt-status-pill";
 import type { HuntPreview } from "@/shared/api/join.queries";
 import { MINUTE_MS } from "@/shared/domain/duration";
 import { formatCount } from "@/shared/domain/format-number";
-import { formatTimeWindow } from "@/shared/domain/format-time";
+import { formatHuntSchedule } from "@/shared/domain/hunt-phase";
+import { getVocabulary } from "@/shared/domain/vocabulary";
 import { useNow } from "@/shared/hooks/use-now";
 
 interface HuntPreviewCardProps {
@@ -23,10 +24,11 @@ interface HuntPreviewCardProps {
 
 export function HuntPreviewCard({ hunt, joinCode }: HuntPreviewCardProps): ReactElement {
   const now = useNow(MINUTE_MS);
+  const words = getVocabulary(hunt);
   const players =
     hunt.participantCount === 0
       ? "Be the first to join"
-      : formatCount(hunt.participantCount, "player");
+      : formatCount(hunt.participantCount, words.player);
   return (
     <View className="overflow-hidden rounded-card bg-background">
       <View className="h-32 flex-row items-end justify-between gap-3 p-4">
@@ -40,10 +42,10 @@ export function HuntPreviewCard({ hunt, joinCode }: HuntPreviewCardProps): React
             {hunt.description}
           </Text>
         ) : null}
-        <DetailRow icon={CalendarClock} text={formatTimeWindow(hunt, now)} />
+        <DetailRow icon={CalendarClock} text={formatHuntSchedule(hunt, now)} />
         <DetailRow
           icon={ListChecks}
-          text={`${formatCount(hunt.taskCount, "task")} · ${formatCount(hunt.totalPoints, "point")}`}
+          text={`${formatCount(hunt.taskCount, words.task)} · ${formatCount(hunt.totalPoints, "point")}`}
         />
         <DetailRow icon={Users} text={`${players} · ${hunt.teamMode ? "In teams" : "Solo"}`} />
       </View>

@@ -7,24 +7,26 @@ import { InverseSurface } from "@/components/ui/surface";
 import { Text } from "@/components/ui/text";
 import { useOwnStanding } from "@/shared/api/leaderboard.queries";
 import { useRewards } from "@/shared/api/rewards.queries";
-import type { Progress } from "@/shared/api/types";
+import type { Hunt, Progress } from "@/shared/api/types";
 import { formatNumber, formatOrdinal } from "@/shared/domain/format-number";
 import type { ProgressSummary } from "@/shared/domain/task-state";
+import { getVocabulary } from "@/shared/domain/vocabulary";
 
 import { EarnedRewardRow } from "./earned-reward-row";
 
 const PODIUM_SIZE = 3;
 
 interface FinishSummaryProps {
-  huntId: string;
+  hunt: Hunt;
   progress: Progress;
   summary: ProgressSummary;
 }
 
 /** The player's rank, points, tasks and rewards after the hunt has ended. */
-export function FinishSummary({ huntId, progress, summary }: FinishSummaryProps): ReactElement {
-  const rank = useOwnStanding(huntId)?.rank;
-  const earnedRewards = (useRewards(huntId).data ?? []).filter((reward) => reward.grant);
+export function FinishSummary({ hunt, progress, summary }: FinishSummaryProps): ReactElement {
+  const rank = useOwnStanding(hunt.id)?.rank;
+  const earnedRewards = (useRewards(hunt.id).data ?? []).filter((reward) => reward.grant);
+  const words = getVocabulary(hunt);
   const subject = progress.team ? "Your team" : "You";
   return (
     <InverseSurface className="gap-3 rounded-card p-3">
@@ -32,10 +34,10 @@ export function FinishSummary({ huntId, progress, summary }: FinishSummaryProps)
         <Illustration name={rank && rank <= PODIUM_SIZE ? "trophy" : "flag"} size={64} />
         <View className="flex-1 gap-0.5">
           <Text variant="detail" tone="secondary">
-            This hunt has ended
+            This {words.hunt} has ended
           </Text>
           <Text role="heading" variant="heading">
-            {rank ? `${subject} finished ${formatOrdinal(rank)}` : "Thanks for playing"}
+            {rank ? `${subject} finished ${formatOrdinal(rank)}` : words.farewell}
           </Text>
         </View>
       </View>
@@ -44,7 +46,11 @@ export function FinishSummary({ huntId, progress, summary }: FinishSummaryProps)
           value={formatNumber(progress.score)}
           label={progress.score === 1 ? "point" : "points"}
         />
-        <StatTile value={summary.doneCount} suffix={`/ ${summary.totalCount}`} label="tasks done" />
+        <StatTile
+          value={summary.doneCount}
+          suffix={`/ ${summary.totalCount}`}
+          label={`${words.tasks} done`}
+        />
       </StatTiles>
       {earnedRewards.map((reward) => (
         <EarnedRewardRow key={reward.id} reward={reward} />

@@ -9,7 +9,8 @@ import { HuntLogo } from "@/components/widgets/hunt/hunt-logo";
 import type { Hunt, Schemas } from "@/shared/api/types";
 import { MINUTE_MS } from "@/shared/domain/duration";
 import { formatCount } from "@/shared/domain/format-number";
-import { formatTimeWindow } from "@/shared/domain/format-time";
+import { formatHuntSchedule } from "@/shared/domain/hunt-phase";
+import { getVocabulary } from "@/shared/domain/vocabulary";
 import { useNow } from "@/shared/hooks/use-now";
 
 /** About two lines. A longer description starts collapsed. */
@@ -30,26 +31,26 @@ export function HuntHeading({ hunt, team }: HuntHeadingProps): ReactElement {
         <Text role="heading" variant={hunt.title.length > LONG_TITLE_LENGTH ? "label" : "heading"}>
           {hunt.title}
         </Text>
-        {team ? <TeamLink huntId={hunt.id} team={team} /> : <TimeWindow hunt={hunt} />}
+        {team ? <TeamLink hunt={hunt} team={team} /> : <TimeWindow hunt={hunt} />}
       </View>
     </View>
   );
 }
 
 function TimeWindow({ hunt }: { hunt: Hunt }): ReactElement {
-  return <Text variant="detail">{formatTimeWindow(hunt, useNow(MINUTE_MS))}</Text>;
+  return <Text variant="detail">{formatHuntSchedule(hunt, useNow(MINUTE_MS))}</Text>;
 }
 
-function TeamLink({ huntId, team }: { huntId: string; team: Schemas["Team"] }): ReactElement {
+function TeamLink({ hunt, team }: { hunt: Hunt; team: Schemas["Team"] }): ReactElement {
   const navigation = useNavigation();
   return (
     <Pressable
       role="button"
-      onPress={() => navigation.navigate("Team", { huntId })}
+      onPress={() => navigation.navigate("Team", { huntId: hunt.id })}
       className="-my-3 min-h-11 max-w-full flex-row items-center gap-1 self-start py-3 active:opacity-60"
     >
       <Text variant="detail" className="shrink">
-        Team {team.name} · {formatCount(team.memberCount, "player")}
+        Team {team.name} · {formatCount(team.memberCount, getVocabulary(hunt).player)}
       </Text>
       <Icon icon={ChevronRight} size={16} />
     </Pressable>

@@ -5,10 +5,14 @@ import type { ReactElement } from "react";
 import { Notice } from "@/components/ui/notice";
 import { StatTile, StatTiles } from "@/components/ui/stat-tiles";
 import { UploadsLink } from "@/components/widgets/outbox/uploads-link";
+import { DownloadStatus } from "@/components/widgets/tour/download-status";
+import { NextStopCard } from "@/components/widgets/tour/next-stop-card";
 import type { Hunt } from "@/shared/api/types";
 import { formatNumber } from "@/shared/domain/format-number";
 import { formatDateTime } from "@/shared/domain/format-time";
 import type { ProgressSummary } from "@/shared/domain/task-state";
+import { numberTasks } from "@/shared/domain/tour";
+import { capitalize, getVocabulary } from "@/shared/domain/vocabulary";
 import type { HuntPlay } from "@/shared/hooks/use-hunt-play";
 
 import { FinishSummary } from "./finish-summary";
@@ -22,19 +26,24 @@ interface HuntOverviewProps {
 
 /** The figures and notices above the task list, for the user's role and the hunt's phase. */
 export function HuntOverview({ hunt, play, summary }: HuntOverviewProps): ReactElement {
-  const { phase, progress } = play;
+  const { phase, progress, items } = play;
   if (!progress) return <OrganizerOverview hunt={hunt} />;
   const hasEnded = phase === "ended" || phase === "archived";
+  const isTour = hunt.format === "tour";
+  const tasksTitle = capitalize(getVocabulary(hunt).tasks);
   return (
     <>
-      {hasEnded ? (
-        <FinishSummary huntId={hunt.id} progress={progress} summary={summary} />
-      ) : (
+      {hasEnded && <FinishSummary hunt={hunt} progress={progress} summary={summary} />}
+      {!hasEnded && !isTour && (
         <ScoreTiles huntId={hunt.id} score={progress.score} summary={summary} />
       )}
-      {phase === "upcoming" && (
-        <Notice icon={Lock} message={`Tasks unlock on ${formatDateTime(hunt.startsAt)}.`} />
+      {phase === "live" && isTour && (
+        <NextStopCard stops={numberTasks(items)} score={progress.score} />
       )}
+      {phase === "upcoming" && (
+        <Notice icon={Lock} message={`${tasksTitle} unlock on ${formatDateTime(hunt.startsAt)}.`} />
+      )}
+      {!hasEnded && isTour && <DownloadStatus hunt={hunt} tasks={items.map(({ task }) => task)} />}
       <UploadsLink huntId={hunt.id} pendingPoints={summary.pendingPoints} />
     </>
   );
@@ -42,16 +51,17 @@ export function HuntOverview({ hunt, play, summary }: HuntOverviewProps): ReactE
 
 function OrganizerOverview({ hunt }: { hunt: Hunt }): ReactElement {
   const { participantCount, totalPoints } = hunt;
+  const words = getVocabulary(hunt);
   return (
     <>
       <StatTiles>
         <StatTile
           value={formatNumber(participantCount)}
-          label={participantCount === 1 ? "player" : "players"}
+          label={participantCount === 1 ? words.player : words.players}
         />
         <StatTile value={formatNumber(totalPoints)} label="points to win" />
       </StatTiles>
-      <Notice icon={Eye} message="You’re viewing this hunt as its organizer." />
+      <Notice icon={Eye} message={`You’re viewing this ${words.hunt} as its organizer.`} />
     </>
   );
 }

@@ -10,6 +10,7 @@ import { isRefusal } from "@/shared/api/api-error";
 import { useHunt } from "@/shared/api/hunts.queries";
 import type { Hunt } from "@/shared/api/types";
 import type { TaskWithState } from "@/shared/domain/task-state";
+import { getVocabulary } from "@/shared/domain/vocabulary";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import { type HuntPlay, useHuntPlay } from "@/shared/hooks/use-hunt-play";
 import { useOpenHuntTab } from "@/shared/hooks/use-open-hunt-tab";
@@ -18,6 +19,11 @@ import { useHuntSubscription } from "@/shared/realtime/use-hunt-subscription";
 export interface LoadedTask extends TaskWithState {
   hunt: Hunt;
   play: HuntPlay;
+}
+
+interface PlayLoaderProps {
+  huntId: string;
+  children: (hunt: Hunt, play: HuntPlay) => ReactElement;
 }
 
 interface TaskLoaderProps {
@@ -33,11 +39,12 @@ const skeleton = (
   </>
 );
 
-/** Renders `children` with a task that stays live, or else its loading, error or deleted state. */
-export function TaskLoader({ huntId, ...props }: TaskLoaderProps): ReactElement {
+/** Renders `children` with a hunt and its tasks, which stay live, or else their loading or error state. */
+export function PlayLoader({ huntId, children }: PlayLoaderProps): ReactElement {
   const huntQuery = useHunt(huntId);
   const isRefused = isRefusal(huntQuery.error);
-  if (huntQuery.data && !isRefused) return <HuntTaskLoader hunt={huntQuery.data} {...props} />;
+  if (huntQuery.data && !isRefused)
+    return <TasksLoader hunt={huntQuery.data}>{children}</TasksLoader>;
   return (
     <FallbackScreen>
       {isRefused ? <HuntUnavailable /> : <QueryFallback query={huntQuery} skeleton={skeleton} />}
@@ -45,31 +52,48 @@ export function TaskLoader({ huntId, ...props }: TaskLoaderProps): ReactElement 
   );
 }
 
-function HuntTaskLoader({
+function TasksLoader({
   hunt,
-  taskId,
   children,
-}: Omit<TaskLoaderProps, "huntId"> & { hunt: Hunt }): ReactElement {
+}: Omit<PlayLoaderProps, "huntId"> & { hunt: Hunt }): ReactElement {
   useHuntSubscription(hunt.id);
-  const openHuntTab = useOpenHuntTab(hunt.id);
   const playQuery = useHuntPlay(hunt);
-  const play = playQuery.data;
-  const item = play?.items.find(({ task }) => task.id === taskId);
-
-  if (play && item) return children({ ...item, hunt, play });
+  if (playQuery.data) return children(hunt, playQuery.data);
   return (
     <FallbackScreen>
-      {play ? (
-        <EmptyState
-          illustration="magnifier"
-          title="This task was removed"
-          message="The organizer took it out of the hunt."
-        >
-          <Button label="Back to tasks" variant="secondary" onPress={() => openHuntTab("Tasks")} />
-        </EmptyState>
-      ) : (
-        <QueryFallback query={playQuery} skeleton={skeleton} />
-      )}
+      <QueryFallback query={playQuery} skeleton={skeleton} />
+    </FallbackScreen>
+  );
+}
+
+/** Renders `children` with a task that stays live, or else its loading, error or deleted state. */
+export function TaskLoader({ huntId, taskId, children }: TaskLoaderProps): ReactElement {
+  return (
+    <PlayLoader huntId={huntId}>
+      {(hunt, play) => {
+        const item = play.items.find(({ task }) => task.id === taskId);
+        return item ? children({ ...item, hunt, play }) : <RemovedTask hunt={hunt} />;
+      }}
+    </PlayLoader>
+  );
+}
+
+function RemovedTask({ hunt }: { hunt: Hunt }): ReactElement {
+  const openHuntTab = useOpenHuntTab(hunt.id);
+  const words = getVocabulary(hunt);
+  return (
+    <FallbackScreen>
+      <EmptyState
+        illustration="magnifier"
+        title={`This ${words.task} was removed`}
+        message={`The organizer took it out of the ${words.hunt}.`}
+      >
+        <Button
+          label={`Back to ${words.tasks}`}
+          variant="secondary"
+          onPress={() => openHuntTab("Tasks")}
+        />
+      </EmptyState>
     </FallbackScreen>
   );
 }

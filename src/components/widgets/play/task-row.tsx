@@ -11,11 +11,12 @@ import type { Tone } from "@/components/ui/surface";
 import { Text } from "@/components/ui/text";
 import { TaskTypeIcon } from "@/components/widgets/task/task-type-icon";
 import { taskTypeAppearances } from "@/components/widgets/task/task-types";
+import { StopNumber } from "@/components/widgets/tour/stop-number";
 import { formatCount, formatNumber } from "@/shared/domain/format-number";
 import type { TaskWithState } from "@/shared/domain/task-state";
 import { colors } from "@/shared/theme/tokens";
 
-function describeTask({ task, state }: TaskWithState): { text: string; tone: Tone } {
+export function describeTask({ task, state }: TaskWithState): { text: string; tone: Tone } {
   switch (state.status) {
     case "done": {
       const label = state.teammateName ? `Done by ${state.teammateName}` : "Done";
@@ -59,10 +60,23 @@ function TaskMark({ task, state }: TaskWithState): ReactElement {
   }
 }
 
-export const TaskRow = memo(function TaskRow({ item }: { item: TaskWithState }): ReactElement {
+interface TaskRowProps {
+  item: TaskWithState;
+  /** Replaces the type's icon, in a tour. */
+  stopNumber?: number;
+  /** Follows the task's state. */
+  distance?: string;
+}
+
+export const TaskRow = memo(function TaskRow({
+  item,
+  stopNumber,
+  distance,
+}: TaskRowProps): ReactElement {
   const navigation = useNavigation();
   const { task } = item;
-  const { text, tone } = describeTask(item);
+  const { text: stateText, tone } = describeTask(item);
+  const text = distance ? `${stateText} · ${distance}` : stateText;
   return (
     <Pressable
       role="button"
@@ -71,7 +85,7 @@ export const TaskRow = memo(function TaskRow({ item }: { item: TaskWithState }):
       onPress={() => navigation.navigate("TaskDetail", { huntId: task.huntId, taskId: task.id })}
       className="min-h-[72px] flex-row items-center gap-3.5 rounded-row bg-surface p-3 pr-4 active:opacity-80"
     >
-      <TaskTypeIcon type={task.type} />
+      {stopNumber ? <StopNumber number={stopNumber} /> : <TaskTypeIcon type={task.type} />}
       <View className="flex-1">
         <Text variant="bodyStrong" numberOfLines={2}>
           {task.title}

@@ -64,7 +64,11 @@ interface RewardProgressBarProps {
   progress: RewardProgress;
 }
 
-export function RewardProgressBar({ reward, progress }: RewardProgressBarProps): ReactElement {
+export function RewardProgressBar({
+  reward,
+  progress,
+}: RewardProgressBarProps): ReactElement | null {
+  if (progress.fraction === null) return null;
   return (
     <ProgressBar
       label={`Progress toward ${reward.name}`}

@@ -14,7 +14,9 @@ import { useOwnStanding } from "@/shared/api/leaderboard.queries";
 import { useSetTeamClosed } from "@/shared/api/teams.queries";
 import type { Hunt, Progress } from "@/shared/api/types";
 import { formatNumber, formatOrdinal } from "@/shared/domain/format-number";
+import { canSeeLeaderboard } from "@/shared/domain/hunt-visibility";
 import { hasOwnCompletion, type Team } from "@/shared/domain/team";
+import { getVocabulary } from "@/shared/domain/vocabulary";
 import { useHuntPhase } from "@/shared/hooks/use-now";
 
 interface TeamSummaryProps {
@@ -36,8 +38,14 @@ export function TeamSummary({ hunt, team, progress }: TeamSummaryProps): ReactEl
       </View>
       <StatTiles>
         <StatTile value={formatNumber(progress.score)} label="points" />
-        <StatTile value={rank ? formatOrdinal(rank) : "–"} label="place" />
-        <StatTile value={doneCount} suffix={`/ ${hunt.taskCount}`} label="tasks" />
+        {canSeeLeaderboard(hunt) && (
+          <StatTile value={rank ? formatOrdinal(rank) : "–"} label="place" />
+        )}
+        <StatTile
+          value={doneCount}
+          suffix={`/ ${hunt.taskCount}`}
+          label={getVocabulary(hunt).tasks}
+        />
       </StatTiles>
       <TeamSettings
         hunt={hunt}

@@ -1,6 +1,8 @@
+import type { Hunt } from "@/shared/api/types";
+
 export type EditorParams = {
-  /** Without `huntId`, the editor creates a hunt. */
-  HuntEditor: { huntId?: string } | undefined;
+  /** Without `huntId`, the editor creates a hunt of `format`, by default a scavenger hunt. */
+  HuntEditor: { huntId?: string; format?: Hunt["format"] } | undefined;
   Invitation: { huntId: string };
   TaskList: { huntId: string };
   /** Without `taskId`, the editor creates a task. */

@@ -3,6 +3,7 @@ export type PlayParams = {
   JoinTeam: { joinCode: string };
   Team: { huntId: string };
   SwitchTeam: { huntId: string };
+  HuntMap: { huntId: string };
   TaskDetail: { huntId: string; taskId: string };
   TaskResult: { huntId: string; taskId: string; previousRank?: number; earnedRewardIds?: string[] };
   Uploads: undefined;

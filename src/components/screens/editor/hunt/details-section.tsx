@@ -2,22 +2,24 @@ import type { ReactElement } from "react";
 import type { Control } from "react-hook-form";
 
 import { FormTextField } from "@/components/widgets/form/form-fields";
+import type { Vocabulary } from "@/shared/domain/vocabulary";
 
 import { HUNT_LIMITS, type HuntFormValues } from "./hunt-form.schema";
 
 interface DetailsSectionProps {
   control: Control<HuntFormValues>;
+  words: Vocabulary;
   isDisabled: boolean;
 }
 
-export function DetailsSection({ control, isDisabled }: DetailsSectionProps): ReactElement {
+export function DetailsSection({ control, words, isDisabled }: DetailsSectionProps): ReactElement {
   return (
     <>
       <FormTextField
         control={control}
         name="title"
         label="Title"
-        placeholder="Name your hunt"
+        placeholder={`Name your ${words.hunt}`}
         characterLimit={HUNT_LIMITS.title.maxLength}
         isDisabled={isDisabled}
       />
@@ -25,7 +27,7 @@ export function DetailsSection({ control, isDisabled }: DetailsSectionProps): Re
         control={control}
         name="description"
         label="Description"
-        placeholder="What should players know before they join?"
+        placeholder={`What should ${words.players} know before they join?`}
         characterLimit={HUNT_LIMITS.description.maxLength}
         multiline
         inputClassName="min-h-20"

@@ -11,6 +11,7 @@ import { useImageField } from "@/components/widgets/media/use-image-field";
 import { getErrorCodeMessage } from "@/shared/api/error-messages";
 import type { Hunt } from "@/shared/api/types";
 import { formatCount } from "@/shared/domain/format-number";
+import { capitalize, getVocabulary } from "@/shared/domain/vocabulary";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
 
@@ -22,13 +23,14 @@ import { HuntMenu } from "./hunt-menu";
 import { ScheduleSection } from "./schedule-section";
 import { TeamModeRow } from "./team-mode-row";
 import { useHuntForm } from "./use-hunt-form";
+import { VisibilitySection } from "./visibility-section";
 
 export function HuntEditorScreen({ route }: RootScreenProps<"HuntEditor">): ReactElement {
   const huntId = route.params?.huntId;
-  if (!huntId) return <HuntEditor />;
+  if (!huntId) return <HuntEditor format={route.params?.format === "tour" ? "tour" : "hunt"} />;
   return (
     <EditorGate key={huntId} huntId={huntId} title="Edit hunt">
-      {(hunt) => <HuntEditor hunt={hunt} />}
+      {(hunt) => <HuntEditor hunt={hunt} format={hunt.format} />}
     </EditorGate>
   );
 }
@@ -38,9 +40,10 @@ function formatTaskSummary(hunt?: Hunt): string {
   return `${hunt.taskCount} · ${formatCount(hunt.totalPoints, "point")}`;
 }
 
-function HuntEditor({ hunt }: { hunt?: Hunt }): ReactElement {
+function HuntEditor({ hunt, format }: { hunt?: Hunt; format: Hunt["format"] }): ReactElement {
+  const words = getVocabulary({ format });
   const backButton = useBackButton();
-  const { form, action, saveHunt, launchHunt, openList } = useHuntForm(hunt);
+  const { form, action, saveHunt, launchHunt, openList } = useHuntForm(hunt, format);
   const { control } = form;
   const logo = useImageField({ control, name: "logoKey", label: "logo", format: "logo" });
   const background = useImageField({
@@ -62,7 +65,7 @@ function HuntEditor({ hunt }: { hunt?: Hunt }): ReactElement {
 
   return (
     <Screen
-      title={hunt ? "Edit hunt" : "New hunt"}
+      title={`${hunt ? "Edit" : "New"} ${words.hunt}`}
       subtitle={isLaunched && <HuntStatusPill hunt={hunt} variant="plain" />}
       left={backButton}
       right={hunt && <HuntMenu hunt={hunt} action={action} leaveScreen={leaveScreen} />}
@@ -87,12 +90,12 @@ function HuntEditor({ hunt }: { hunt?: Hunt }): ReactElement {
         background={background}
         isDisabled={isArchived}
       />
-      <DetailsSection control={control} isDisabled={isArchived} />
+      <DetailsSection control={control} words={words} isDisabled={isArchived} />
       <ScheduleSection form={form} isDisabled={isArchived} />
       <ListGroup className="mt-1">
         <TeamModeRow control={control} hunt={hunt} />
         <ListRow
-          label="Tasks"
+          label={capitalize(words.tasks)}
           icon={ListChecks}
           value={formatTaskSummary(hunt)}
           isDisabled={areListsDisabled}
@@ -106,6 +109,7 @@ function HuntEditor({ hunt }: { hunt?: Hunt }): ReactElement {
           onPress={() => void openList("RewardList")}
         />
       </ListGroup>
+      <VisibilitySection control={control} words={words} isDisabled={isArchived} />
     </Screen>
   );
 }

@@ -15,6 +15,8 @@ export const huntFormSchema = z
     startsAt: z.string(),
     endsAt: z.string(),
     teamMode: z.boolean(),
+    hasLeaderboard: z.boolean(),
+    hasPhotoStream: z.boolean(),
     logoKey: z.string().nullable(),
     backgroundKey: z.string().nullable(),
   })
@@ -25,18 +27,29 @@ export const huntFormSchema = z
 
 export type HuntFormValues = z.infer<typeof huntFormSchema>;
 
-export function getNewHuntValues(now: number): HuntFormValues {
+export function getNewHuntValues(now: number, format: Hunt["format"]): HuntFormValues {
   return {
     title: "",
     description: "",
-    ...getDefaultTimeWindow(now),
+    ...getDefaultTimeWindow(now, format),
     teamMode: false,
+    hasLeaderboard: format === "hunt",
+    hasPhotoStream: true,
     logoKey: null,
     backgroundKey: null,
   };
 }
 
 export function getHuntValues(hunt: Hunt): HuntFormValues {
-  const { title, description, startsAt, endsAt, teamMode, logoKey, backgroundKey } = hunt;
-  return { title, description, startsAt, endsAt, teamMode, logoKey, backgroundKey };
+  return {
+    title: hunt.title,
+    description: hunt.description,
+    startsAt: hunt.startsAt,
+    endsAt: hunt.endsAt,
+    teamMode: hunt.teamMode,
+    hasLeaderboard: hunt.hasLeaderboard,
+    hasPhotoStream: hunt.hasPhotoStream,
+    logoKey: hunt.logoKey,
+    backgroundKey: hunt.backgroundKey,
+  };
 }

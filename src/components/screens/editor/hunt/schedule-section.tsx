@@ -3,8 +3,10 @@ import { useFormState, type UseFormReturn, useWatch } from "react-hook-form";
 import { Keyboard, View } from "react-native";
 
 import { PressableField } from "@/components/ui/pressable-field";
-import { formatDateTime } from "@/shared/domain/format-time";
+import { HOUR_MS } from "@/shared/domain/duration";
+import { formatScheduleTime } from "@/shared/domain/format-time";
 import { moveTimeWindow } from "@/shared/domain/time-window";
+import { useNow } from "@/shared/hooks/use-now";
 import { useDevice } from "@/shared/providers/device.provider";
 
 import type { HuntFormValues } from "./hunt-form.schema";
@@ -20,6 +22,7 @@ interface ScheduleSectionProps {
 
 export function ScheduleSection({ form, isDisabled }: ScheduleSectionProps): ReactElement {
   const { DateTimePicker } = useDevice();
+  const now = useNow(HOUR_MS);
   const { control, setValue } = form;
   const [startsAt, endsAt] = useWatch({ control, name: ["startsAt", "endsAt"] });
   const { errors } = useFormState({ control });
@@ -45,14 +48,14 @@ export function ScheduleSection({ form, isDisabled }: ScheduleSectionProps): Rea
     <View className="flex-row gap-2">
       <PressableField
         label="Starts"
-        value={formatDateTime(startsAt)}
+        value={formatScheduleTime(startsAt, now)}
         className="flex-1"
         isDisabled={isDisabled}
         onPress={() => openPicker("startsAt")}
       />
       <PressableField
         label="Ends"
-        value={formatDateTime(endsAt)}
+        value={formatScheduleTime(endsAt, now)}
         error={errors.endsAt?.message}
         className="flex-1"
         isDisabled={isDisabled}

@@ -4,6 +4,7 @@ import { type Control, useController } from "react-hook-form";
 
 import { SwitchRow } from "@/components/ui/list";
 import type { Hunt } from "@/shared/api/types";
+import { getVocabulary } from "@/shared/domain/vocabulary";
 
 import type { HuntFormValues } from "./hunt-form.schema";
 
@@ -20,7 +21,9 @@ export function TeamModeRow({ control, hunt }: TeamModeRowProps): ReactElement {
   return (
     <SwitchRow
       label="Team mode"
-      description={hasPlayers ? "Locked because players have joined" : undefined}
+      description={
+        hunt && hasPlayers ? `Locked because ${getVocabulary(hunt).players} have joined` : undefined
+      }
       icon={Users}
       isOn={field.value}
       isDisabled={isLocked || hunt?.status === "archived"}

@@ -4,9 +4,9 @@ import { useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 
 import { useToast } from "@/components/ui/toast.provider";
-import { getErrorCodeMessage } from "@/shared/api/error-messages";
 import { useCreateHunt, useLaunchHunt, useUpdateHunt } from "@/shared/api/hunts.queries";
 import type { Hunt } from "@/shared/api/types";
+import { getVocabulary } from "@/shared/domain/vocabulary";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
 import { useAppServices } from "@/shared/providers/app-services.provider";
 import { useDevice } from "@/shared/providers/device.provider";
@@ -30,7 +30,7 @@ interface HuntForm {
 }
 
 /** The Hunt Editor's form and its actions. `hunt` is undefined until the draft is created. */
-export function useHuntForm(hunt: Hunt | undefined): HuntForm {
+export function useHuntForm(hunt: Hunt | undefined, format: Hunt["format"]): HuntForm {
   const navigation = useNavigation<RootScreenProps<"HuntEditor">["navigation"]>();
   const { clock } = useAppServices();
   const { haptics } = useDevice();
@@ -40,7 +40,7 @@ export function useHuntForm(hunt: Hunt | undefined): HuntForm {
   const updateMutation = useUpdateHunt();
   const launchMutation = useLaunchHunt();
 
-  const [newHuntValues] = useState(() => getNewHuntValues(clock.getNow()));
+  const [newHuntValues] = useState(() => getNewHuntValues(clock.getNow(), format));
   const form = useForm({
     resolver: zodResolver(huntFormSchema),
     mode: "onTouched",
@@ -50,7 +50,7 @@ export function useHuntForm(hunt: Hunt | undefined): HuntForm {
   });
 
   async function sendValues(values: HuntFormValues): Promise<Hunt> {
-    if (!hunt) return createMutation.mutateAsync(values);
+    if (!hunt) return createMutation.mutateAsync({ ...values, format });
     const changes = getChangedFields(values, hunt);
     if (Object.keys(changes).length === 0) return hunt;
     return updateMutation.mutateAsync({ huntId: hunt.id, ...changes });
@@ -75,7 +75,8 @@ export function useHuntForm(hunt: Hunt | undefined): HuntForm {
   }
 
   async function launchHunt(): Promise<void> {
-    if (!hunt?.taskCount) return action.setErrorMessage(getErrorCodeMessage("no_tasks"));
+    if (!hunt?.taskCount)
+      return action.setErrorMessage(`Add at least one ${getVocabulary({ format }).task}`);
     await submitForm(async ({ id: huntId, endsAt }) => {
       if (Date.parse(endsAt) <= clock.getNow()) {
         return action.setErrorMessage("The end has passed. Pick a later time.");
