@@ -1,8 +1,11 @@
+import { AnnounceScreen } from "@/components/screens/organizer/announce/announce.screen";
 import { WrongAnswersScreen } from "@/components/screens/organizer/answers/wrong-answers.screen";
 import { AuditLogScreen } from "@/components/screens/organizer/audit/audit-log.screen";
 import { DashboardScreen } from "@/components/screens/organizer/dashboard/dashboard.screen";
 import { CreditTaskScreen } from "@/components/screens/organizer/review/credit-task.screen";
 import { ReviewScreen } from "@/components/screens/organizer/review/review.screen";
+import { PrizeScannerScreen } from "@/components/screens/organizer/winners/prize-scanner.screen";
+import { WinnersScreen } from "@/components/screens/organizer/winners/winners.screen";
 
 import { defineRoute, MODAL_OPTIONS, type StackRoute } from "./root-stack";
 
@@ -10,6 +13,9 @@ export const organizerRoutes: StackRoute[] = [
   defineRoute("Dashboard", "organizer/:huntId", DashboardScreen),
   defineRoute("Review", "organizer/:huntId/review", ReviewScreen),
   defineRoute("CreditTask", "organizer/:huntId/credit", CreditTaskScreen, MODAL_OPTIONS),
+  defineRoute("Announce", "organizer/:huntId/announce", AnnounceScreen),
+  defineRoute("Winners", "organizer/:huntId/winners", WinnersScreen),
+  defineRoute("PrizeScanner", "organizer/:huntId/winners/scan", PrizeScannerScreen),
   defineRoute("WrongAnswers", "organizer/:huntId/wrong-answers", WrongAnswersScreen),
   defineRoute("AuditLog", "organizer/:huntId/audit-log", AuditLogScreen),
 ];

@@ -1,4 +1,5 @@
 import { TaskResultOverlay } from "@/components/overlays/task-result.overlay";
+import { AnnouncementsScreen } from "@/components/screens/hunt/announcements.screen";
 import { HuntMapScreen } from "@/components/screens/hunt/hunt-map.screen";
 import { TaskDetailScreen } from "@/components/screens/hunt/task-detail.screen";
 import { UploadsScreen } from "@/components/screens/hunt/uploads.screen";
@@ -19,5 +20,6 @@ export const playRoutes: StackRoute[] = [
   defineRoute("TaskResult", "hunts/:huntId/play/:taskId/result", TaskResultOverlay, {
     animation: "fade",
   }),
+  defineRoute("Announcements", "hunts/:huntId/announcements", AnnouncementsScreen),
   defineRoute("Uploads", "uploads", UploadsScreen),
 ];

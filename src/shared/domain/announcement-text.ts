@@ -19,9 +19,9 @@ export function describeAnnouncement(
     ? `at ${formatTime(announcedTime, timeZone)}`
     : `on ${formatDateTime(announcedTime, timeZone)}`;
   const { title, body } = {
-    start_delayed: { title: "Start delayed", body: `The hunt now starts ${time}.` },
-    hunt_extended: { title: "More time", body: `The hunt now ends ${time}.` },
-    hunt_ended_early: { title: "That’s a wrap", body: `The organizer ended the hunt ${time}.` },
+    start_delayed: { title: "Start delayed", body: `We now start ${time}.` },
+    hunt_extended: { title: "More time", body: `We now finish ${time}.` },
+    hunt_ended_early: { title: "That’s a wrap", body: `We finished early, ${time}.` },
   }[kind];
   return { title, body: text ? `${body} ${text}` : body };
 }

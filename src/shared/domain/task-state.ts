@@ -1,5 +1,5 @@
 import type { Progress, ProgressCompletion, Task, TaskType } from "@/shared/api/types";
-import type { OutboxEntry } from "@/shared/outbox/outbox-entry";
+import { isHeld, type OutboxEntry } from "@/shared/outbox/outbox-entry";
 
 import type { HuntPhase } from "./hunt-phase";
 
@@ -12,6 +12,7 @@ export type TaskState =
       /** Set if an organizer rejected the latest completion of the player or their team. */
       rejectionReason?: string;
     }
+  | { status: "held" }
   | { status: "waiting"; entries: CompletionEntry[] }
   | { status: "refused"; entry: CompletionEntry }
   | {
@@ -68,9 +69,10 @@ export function getTaskState(task: Task, { phase, progress, entries }: PlayConte
 
   if (phase === "draft" || phase === "upcoming") return { status: "locked" };
   const rejectionReason = findRejectionReason(completions);
+  if (phase !== "live" && taskEntries.some(isHeld)) return { status: "held" };
   if (phase !== "live") return { status: "closed", rejectionReason };
 
-  const refusedEntry = taskEntries.at(-1);
+  const refusedEntry = taskEntries.filter((entry) => !isHeld(entry)).at(-1);
   return refusedEntry
     ? { status: "refused", entry: refusedEntry }
     : { status: "open", rejectionReason };

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useCallback } from "react";
 
 import { useMarkRead } from "@/shared/api/notifications.queries";
+import { isAnnouncementKind } from "@/shared/domain/announcement-text";
 
 import type { NotificationTarget } from "./notification-target";
 
@@ -16,6 +17,7 @@ export function useOpenNotification(): (target: NotificationTarget) => void {
 
       if (!huntId) navigation.navigate("Inbox");
       else if (photoId) navigation.navigate("PhotoDetail", { huntId, photoId });
+      else if (isAnnouncementKind(kind)) navigation.navigate("Announcements", { huntId });
       else if (kind === "content_reported")
         navigation.navigate("Review", { huntId, tab: "reports" });
       else if (kind === "winners_outdated") navigation.navigate("Dashboard", { huntId });

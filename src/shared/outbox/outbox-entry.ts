@@ -68,3 +68,8 @@ export type OutboxSenders = { [Kind in OutboxKind]: OutboxSender<Kind> };
 export function hasSameSubject(first: OutboxEntry, second: OutboxEntry): boolean {
   return first.kind === second.kind && first.subjectId === second.subjectId;
 }
+
+/** The server keeps a completion made after an early end, for an organizer to decide on. */
+export function isHeld({ lastError }: OutboxEntry): boolean {
+  return lastError?.code === "completion_held";
+}

@@ -1,5 +1,6 @@
 import type { QueryClient } from "@tanstack/react-query";
 
+import { storeAnnouncement } from "@/shared/api/announcements.queries";
 import { refetchQueries } from "@/shared/api/cache-updates";
 import { huntKeys, invalidateHuntLists, storeHunt } from "@/shared/api/hunts.queries";
 import { applyLeaderboardEvent } from "@/shared/api/leaderboard.queries";
@@ -40,6 +41,7 @@ export function registerEventHandlers(realtime: RealtimeClient, queryClient: Que
   register("progress", refetchChangedTeamMembers);
   register("progress", applyProgressEvent);
   register("progress", applyGrants);
+  register("announcement", (_, { announcement }) => storeAnnouncement(queryClient, announcement));
   register("rewards", applyRewardsEvent);
   register("leaderboard", applyLeaderboardEvent);
   register("photo", applyPhotoChanges);

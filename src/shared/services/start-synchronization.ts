@@ -3,6 +3,7 @@ import { AppState } from "react-native";
 
 import type { Network } from "@/shared/interfaces/network";
 import { startTourCleanup } from "@/shared/offline/tour-cleanup";
+import { watchHeldCompletions } from "@/shared/outbox/held-completions";
 
 import type { AppServices } from "./app-services";
 import type { UserServices } from "./user-services";
@@ -40,6 +41,7 @@ export function startSynchronization(
       if (previous.isOffline && !isOffline) resume();
     }),
     startTourCleanup(services),
+    watchHeldCompletions(outbox, queryClient),
     realtime.onMessage("authenticated", () => setOffline(false)),
     realtime.onMessage("pong", ({ serverTime }) => {
       clock.synchronize(serverTime);

@@ -11,6 +11,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { PagedList } from "@/components/ui/paged-list";
 import { Screen } from "@/components/ui/screen";
 import { Skeleton, SkeletonList } from "@/components/ui/skeleton";
+import { AnnouncementsButton } from "@/components/widgets/announcement/announcements-button";
 import { Countdown } from "@/components/widgets/hunt/countdown";
 import { HuntCover } from "@/components/widgets/hunt/hunt-cover";
 import { NotificationPermissionCard } from "@/components/widgets/notification/notification-permission-card";
@@ -61,13 +62,15 @@ export function HuntHomeScreen(): ReactElement {
       left={useMenuButton()}
       title={<Countdown hunt={hunt} />}
       right={
-        hunt.isOrganizer && (
+        hunt.isOrganizer ? (
           <IconButton
             icon={ChartColumn}
             label="Dashboard"
             variant="frosted"
             onPress={() => navigation.navigate("Dashboard", { huntId: hunt.id })}
           />
+        ) : (
+          <AnnouncementsButton huntId={hunt.id} />
         )
       }
     >

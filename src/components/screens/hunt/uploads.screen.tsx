@@ -4,8 +4,10 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { PagedList } from "@/components/ui/paged-list";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
+import { HeldUploadCard } from "@/components/widgets/outbox/held-upload-card";
 import { UploadCard } from "@/components/widgets/outbox/upload-card";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
+import { isHeld } from "@/shared/outbox/outbox-entry";
 import { useOutboxEntries } from "@/shared/outbox/use-outbox";
 import { useUserServices } from "@/shared/providers/user-services.provider";
 
@@ -24,7 +26,9 @@ export function UploadsScreen(): ReactElement {
         <PagedList
           data={entries}
           keyExtractor={(entry) => entry.clientId}
-          renderItem={({ item }) => <UploadCard entry={item} />}
+          renderItem={({ item }) =>
+            isHeld(item) ? <HeldUploadCard entry={item} /> : <UploadCard entry={item} />
+          }
           onRefresh={() => outbox.flush()}
           ListHeaderComponent={
             <Text variant="detail" tone="secondary" className="px-4 pb-5 text-center">

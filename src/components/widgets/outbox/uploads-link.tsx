@@ -10,14 +10,16 @@ import { Icon, IconTile } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { DRAWER_TILE_SIZE, DrawerItem } from "@/components/widgets/navigation/drawer-item";
 import { formatCount } from "@/shared/domain/format-number";
-import type { OutboxEntry } from "@/shared/outbox/outbox-entry";
+import { isHeld, type OutboxEntry } from "@/shared/outbox/outbox-entry";
 import { useOutboxEntries } from "@/shared/outbox/use-outbox";
 
 function summarizeEntries(entries: OutboxEntry[]): { text: string; hasRefusals: boolean } {
-  const refusedCount = entries.filter((entry) => entry.status === "refused").length;
-  const pendingCount = entries.length - refusedCount;
+  const pendingCount = entries.filter((entry) => entry.status === "pending").length;
+  const heldCount = entries.filter(isHeld).length;
+  const refusedCount = entries.length - pendingCount - heldCount;
   const parts = [
     pendingCount > 0 && `${formatCount(pendingCount, "upload")} queued`,
+    heldCount > 0 && `${heldCount} with the organizer`,
     refusedCount > 0 && `${refusedCount} not accepted`,
   ];
   return { text: parts.filter(Boolean).join(" · "), hasRefusals: refusedCount > 0 };

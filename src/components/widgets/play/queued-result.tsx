@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { EmptyState } from "@/components/ui/empty-state";
 import { StatusPill } from "@/components/ui/status-pill";
 import { UploadProgress } from "@/components/widgets/outbox/upload-progress";
+import { getErrorCodeMessage } from "@/shared/api/error-messages";
 import type { TaskType } from "@/shared/api/types";
 import { formatCount } from "@/shared/domain/format-number";
 import type { TaskWithState } from "@/shared/domain/task-state";
@@ -20,6 +21,10 @@ const headlines: Record<TaskType, string> = {
 
 /** A completion that the server has not accepted: still in the outbox, or refused since. */
 export function QueuedResult({ task, state }: TaskWithState): ReactElement {
+  if (state.status === "held") {
+    const message = getErrorCodeMessage("completion_held");
+    return <EmptyState illustration="hourglass" title="With the organizer" message={message} />;
+  }
   if (state.status !== "waiting") {
     const message = state.status === "refused" ? describeRefusal(state.entry) : undefined;
     return <EmptyState illustration="thinkingFace" title="That didn’t count" message={message} />;

@@ -8,6 +8,7 @@ import { Button } from "@/components/ui/button";
 import type { IllustrationName } from "@/components/ui/illustrations";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
+import { HeldNotice } from "@/components/widgets/outbox/held-upload-card";
 import { UploadProgress } from "@/components/widgets/outbox/upload-progress";
 import type { Hunt, Task } from "@/shared/api/types";
 import { formatCount } from "@/shared/domain/format-number";
@@ -25,6 +26,7 @@ const statusIllustrations: Record<TaskState["status"], IllustrationName> = {
   refused: "map",
   locked: "lock",
   closed: "flag",
+  held: "hourglass",
   waiting: "satellite",
   done: "partyPopper",
 };
@@ -89,6 +91,8 @@ function StatusNotice({ hunt, state }: { hunt: Hunt; state: TaskState }): ReactE
           <UploadProgress clientId={state.entries[0]?.clientId} />
         </>
       );
+    case "held":
+      return <HeldNotice />;
     case "locked":
       return (
         <Notice

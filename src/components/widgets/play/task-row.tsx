@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import Check from "lucide-react-native/icons/check";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
+import Hourglass from "lucide-react-native/icons/hourglass";
 import Lock from "lucide-react-native/icons/lock";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import { memo, type ReactElement } from "react";
@@ -24,6 +25,8 @@ export function describeTask({ task, state }: TaskWithState): { text: string; to
     }
     case "waiting":
       return { text: "Waiting to upload", tone: "warning" };
+    case "held":
+      return { text: "An organizer may still credit this", tone: "warning" };
     case "refused":
       return { text: "Try again", tone: "danger" };
     case "locked":
@@ -46,6 +49,8 @@ function TaskMark({ task, state }: TaskWithState): ReactElement {
       );
     case "waiting":
       return <Icon icon={CloudUpload} tone="warning" />;
+    case "held":
+      return <Icon icon={Hourglass} tone="warning" size={20} />;
     case "refused":
       return <Icon icon={RotateCw} tone="danger" size={20} />;
     case "locked":

@@ -1,7 +1,7 @@
 import { LinearGradient } from "expo-linear-gradient";
-import Check from "lucide-react-native/icons/check";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import PackageCheck from "lucide-react-native/icons/package-check";
+import Ticket from "lucide-react-native/icons/ticket";
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
@@ -21,10 +21,10 @@ import { applyOpacity, colors, gradients } from "@/shared/theme/tokens";
 
 import { RewardImage } from "./reward-image";
 
-const GRANT_CHIPS = {
-  earned: { label: "Earned", icon: Check },
-  provisional: { label: "Provisional", icon: Hourglass },
-  collected: { label: "Collected", icon: PackageCheck },
+const GRANT_DESCRIPTIONS: Record<GrantStatus, string> = {
+  earned: "Earned. Show to collect",
+  provisional: "Provisional. Show to collect",
+  collected: "Collected",
 };
 
 interface RewardCardProps {
@@ -37,10 +37,9 @@ export function EarnedRewardCard({
   status,
   onPress,
 }: RewardCardProps & { status: GrantStatus }): ReactElement {
-  const chip = GRANT_CHIPS[status];
   return (
     <Card
-      accessibilityLabel={`${reward.name}, ${chip.label}`}
+      accessibilityLabel={`${reward.name}, ${GRANT_DESCRIPTIONS[status]}`}
       onPress={onPress}
       className="flex-row items-center gap-4 overflow-hidden rounded-card bg-accentFill px-5"
     >
@@ -53,7 +52,14 @@ export function EarnedRewardCard({
         <Text variant="detail" numberOfLines={2} className="max-w-full pb-1">
           {reward.description || formatRewardCondition(reward)}
         </Text>
-        <Chip {...chip} isSelected />
+        <View className="max-w-full flex-row flex-wrap gap-1.5">
+          {status === "collected" ? (
+            <Chip label="Collected" icon={PackageCheck} isFrosted />
+          ) : (
+            <Chip label="Show to collect" icon={Ticket} isSelected />
+          )}
+          {status === "provisional" && <Chip label="Provisional" icon={Hourglass} isFrosted />}
+        </View>
       </View>
     </Card>
   );

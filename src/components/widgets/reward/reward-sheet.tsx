@@ -14,6 +14,7 @@ import {
   type RewardProgress,
 } from "@/shared/domain/reward-status";
 
+import { ClaimCard } from "./claim-card";
 import { RewardProgressBar } from "./reward-cards";
 import { RewardImage } from "./reward-image";
 
@@ -50,9 +51,13 @@ interface RewardSheetProps {
 export function RewardSheet({ reward, hunt, progress, onClose }: RewardSheetProps): ReactElement {
   return (
     <Sheet isOpen title={reward.name} message={reward.description} onClose={onClose}>
-      <View className="items-center">
-        <RewardImage reward={reward} size={150} />
-      </View>
+      {reward.grant?.collectedAt === null ? (
+        <ClaimCard claimCode={reward.grant.claimCode} />
+      ) : (
+        <View className="items-center">
+          <RewardImage reward={reward} size={150} />
+        </View>
+      )}
       {progress && !reward.grant && (
         <View className="gap-2.5">
           <Text variant="label" className="text-center">

@@ -4,6 +4,9 @@ export type OrganizerParams = {
   Review: { huntId: string; tab?: "completions" | "reports"; filter?: "pending"; taskId?: string };
   CreditTask: { huntId: string };
   /** Without `taskId`, it lists every question. */
+  Announce: { huntId: string };
+  Winners: { huntId: string };
+  PrizeScanner: { huntId: string };
   WrongAnswers: { huntId: string; taskId?: string };
   AuditLog: { huntId: string };
 };

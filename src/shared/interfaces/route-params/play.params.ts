@@ -6,5 +6,6 @@ export type PlayParams = {
   HuntMap: { huntId: string };
   TaskDetail: { huntId: string; taskId: string };
   TaskResult: { huntId: string; taskId: string; previousRank?: number; earnedRewardIds?: string[] };
+  Announcements: { huntId: string };
   Uploads: undefined;
 };

@@ -5,6 +5,7 @@ import Play from "lucide-react-native/icons/play";
 import ScrollText from "lucide-react-native/icons/scroll-text";
 import type { ReactElement } from "react";
 
+import { WinnersRow } from "@/components/screens/organizer/winners/winners-row";
 import { ListGroup, ListRow } from "@/components/ui/list";
 import type { Hunt } from "@/shared/api/types";
 import { useHuntPhase } from "@/shared/hooks/use-now";
@@ -29,6 +30,7 @@ export function DashboardLinks({ hunt }: { hunt: Hunt }): ReactElement {
         icon={BadgeCheck}
         onPress={() => navigation.navigate("Review", { huntId })}
       />
+      {hunt.rewardCount > 0 && <WinnersRow huntId={huntId} />}
       <ListRow
         label="Wrong answers"
         icon={Lightbulb}

@@ -3,6 +3,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactElement } from "react";
 
 import { EditorGate } from "@/components/screens/editor/common/editor-gate";
+import { DashboardFooter } from "@/components/screens/organizer/announce/dashboard-footer";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
@@ -72,6 +73,7 @@ function LaunchedDashboard({ hunt }: { hunt: Hunt }): ReactElement {
       subtitle={<HuntStatusPill hunt={hunt} variant="plain" />}
       left={useBackButton()}
       right={<IconButton icon={Pencil} label="Edit hunt" onPress={useOpenEditor(hunt.id)} />}
+      footer={hunt.status === "launched" && <DashboardFooter hunt={hunt} />}
       contentClassName="gap-2 pt-0"
       onRefresh={() => refetchQueries(queryClient, huntKeys.scope(hunt.id))}
     >

@@ -1,0 +1,126 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import Send from "lucide-react-native/icons/send";
+import { type ReactElement, useRef, useState } from "react";
+import { useForm } from "react-hook-form";
+import { Keyboard, View } from "react-native";
+import { z } from "zod";
+
+import { EditorGate } from "@/components/screens/editor/common/editor-gate";
+import { useEditorAction } from "@/components/screens/editor/common/use-editor-action";
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Notice } from "@/components/ui/notice";
+import { Screen } from "@/components/ui/screen";
+import { SectionHeader } from "@/components/ui/section-header";
+import { useToast } from "@/components/ui/toast.provider";
+import { AnnouncementList } from "@/components/widgets/announcement/announcement-list";
+import { FormTextField } from "@/components/widgets/form/form-fields";
+import { useDiscardGuard } from "@/components/widgets/form/use-discard-guard";
+import { useCreateAnnouncement } from "@/shared/api/announcements.queries";
+import { getErrorCodeMessage } from "@/shared/api/error-messages";
+import { createRequiredTextSchema } from "@/shared/api/field-schemas";
+import { REQUEST_LIMITS } from "@/shared/api/limits.generated";
+import type { Hunt } from "@/shared/api/types";
+import type { Team } from "@/shared/domain/team";
+import { useBackButton } from "@/shared/hooks/use-header-buttons";
+import type { RootScreenProps } from "@/shared/interfaces/routes";
+import { useDevice } from "@/shared/providers/device.provider";
+
+import { AudienceField } from "./audience-field";
+
+const TITLE = "Announce";
+const TEXT_LIMITS = REQUEST_LIMITS.createAnnouncement.text;
+const announcementSchema = z.object({
+  text: createRequiredTextSchema(TEXT_LIMITS, "Write a message"),
+});
+
+const UNAVAILABLE_REASONS = {
+  draft: "Launch the hunt to send announcements",
+  launched: undefined,
+  archived: getErrorCodeMessage("hunt_archived"),
+};
+
+export function AnnounceScreen({ route }: RootScreenProps<"Announce">): ReactElement {
+  return (
+    <EditorGate huntId={route.params.huntId} title={TITLE}>
+      {(hunt) => <Announce hunt={hunt} />}
+    </EditorGate>
+  );
+}
+
+function Announce({ hunt }: { hunt: Hunt }): ReactElement {
+  const { random } = useDevice();
+  const showToast = useToast();
+  const action = useEditorAction();
+  const createMutation = useCreateAnnouncement(hunt.id);
+  const [team, setTeam] = useState<Team | null>(null);
+  const { control, handleSubmit, reset, formState } = useForm({
+    resolver: zodResolver(announcementSchema),
+    defaultValues: { text: "" },
+  });
+  useDiscardGuard(formState.isDirty);
+
+  // A request that failed may still have arrived, so the same message keeps its clientId.
+  const unconfirmedRef = useRef<{ clientId: string; text: string; teamId?: string }>(null);
+
+  async function sendAnnouncement(text: string): Promise<void> {
+    if (unconfirmedRef.current?.text !== text || unconfirmedRef.current.teamId !== team?.id) {
+      unconfirmedRef.current = { clientId: random.createUuid(), text, teamId: team?.id };
+    }
+    await createMutation.mutateAsync(unconfirmedRef.current);
+    unconfirmedRef.current = null;
+    reset();
+    Keyboard.dismiss();
+    showToast({ tone: "success", message: `Sent to ${team?.name ?? "everyone"}` });
+  }
+
+  function submitForm(): Promise<void> {
+    return handleSubmit(({ text }) => action.runAction(() => sendAnnouncement(text)))();
+  }
+
+  return (
+    <Screen
+      title={TITLE}
+      left={useBackButton()}
+      layout="fill"
+      footer={
+        <>
+          {action.errorMessage && <Notice tone="danger" message={action.errorMessage} />}
+          <Button
+            label="Send"
+            icon={Send}
+            isDisabled={hunt.status !== "launched"}
+            disabledReason={UNAVAILABLE_REASONS[hunt.status]}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <AnnouncementList
+        huntId={hunt.id}
+        header={
+          <View className="gap-4 pb-3">
+            {hunt.teamMode && <AudienceField huntId={hunt.id} team={team} onChange={setTeam} />}
+            <FormTextField
+              control={control}
+              name="text"
+              label="Message"
+              placeholder="Prizes are at the fountain at 17:15"
+              multiline
+              characterLimit={TEXT_LIMITS.maxLength}
+            />
+            <SectionHeader title="Sent" />
+          </View>
+        }
+        emptyState={
+          <EmptyState
+            illustration="megaphone"
+            title="Nothing sent yet"
+            message="Players see an announcement at once, and it stays in their inbox."
+            className="px-0"
+          />
+        }
+      />
+    </Screen>
+  );
+}
