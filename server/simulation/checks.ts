@@ -58,6 +58,7 @@ async function recomputeRanking(
     tasks: tasks.map(({ points }) => ({ points, hintCost: 0, incorrectChoiceCount: 1 })),
     completions: rows.map((row) => ({ ...row, completedAt: row.completedAt.toISOString() })),
     deductions: [],
+    disqualifiedTeamNames: new Set(),
   });
 }
 

@@ -1,5 +1,6 @@
 import sql, { empty } from "sql-template-tag";
 
+import { selectTieBreakTime, type TotalsChange } from "./completions.js";
 import type { Queryable, Transaction } from "./database.js";
 
 export interface NewCompetitor {
@@ -52,10 +53,33 @@ export function updateCompetitorTotals(
   return transaction.queryRows(sql`
     UPDATE competitors SET (score, task_count, reached_at) = (
       SELECT coalesce(sum(points_awarded), 0), count(scored_at),
-        max(coalesce(scored_at, completed_at)) FILTER (WHERE points_awarded > 0)
+        max(${selectTieBreakTime(sql`completions`)})
       FROM completions WHERE competitor_id = competitors.id
     )
     WHERE id = ANY (${competitorIds})
+    RETURNING id, score`);
+}
+
+/** Like `updateCompetitorTotals`, but reads completions only to replace a lost tie-break time. */
+export function applyTotalsChanges(
+  transaction: Transaction,
+  changes: TotalsChange[],
+): Promise<CompetitorScore[]> {
+  return transaction.queryRows(sql`
+    UPDATE competitors SET
+      score = score + "scoreChange", task_count = task_count + "taskCountChange",
+      reached_at = CASE
+        WHEN "lostTime" >= reached_at THEN (
+          SELECT max(${selectTieBreakTime(sql`completions`)}) FROM completions
+          WHERE competitor_id = competitors.id
+        )
+        ELSE greatest(reached_at, "latestTime")
+      END
+    FROM json_to_recordset(${JSON.stringify(changes)}) AS change (
+      "competitorId" uuid, "scoreChange" int, "taskCountChange" int, "lostTime" timestamptz,
+      "latestTime" timestamptz
+    )
+    WHERE id = "competitorId"
     RETURNING id, score`);
 }
 

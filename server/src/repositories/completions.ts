@@ -1,4 +1,4 @@
-import sql from "sql-template-tag";
+import sql, { type Sql } from "sql-template-tag";
 
 import type { Completion, ProgressCompletion } from "../domain/completions.js";
 import type { Deductions, PricedTask } from "../domain/deductions.js";
@@ -51,22 +51,59 @@ export function listScorableCompletions(
     ORDER BY sequence_number`);
 }
 
-export async function updateCompletionScores(
+/** A completion's tie-break time, which it has only while it carries points. */
+export function selectTieBreakTime(row: Sql): Sql {
+  return sql`
+    CASE WHEN ${row}.points_awarded > 0 THEN coalesce(${row}.scored_at, ${row}.completed_at) END`;
+}
+
+/** How a competitor's totals differ after some of its completions were scored again. */
+export interface TotalsChange {
+  competitorId: string;
+  scoreChange: number;
+  taskCountChange: number;
+  /** The latest tie-break time that one of those completions no longer has. */
+  lostTime: Date | null;
+  latestTime: Date | null;
+}
+
+export function updateCompletionScores(
   transaction: Transaction,
   scores: (CompletionScore & { id: string })[],
+): Promise<TotalsChange[]> {
+  return transaction.queryRows(sql`
+    WITH changes AS (
+      UPDATE completions SET
+        points_awarded = score.points_awarded, scored_at = score.scored_at,
+        competitor_version = (SELECT version FROM competitors WHERE id = completions.competitor_id)
+      FROM unnest(
+        ${scores.map(({ id }) => id)}::uuid[],
+        ${scores.map(({ pointsAwarded }) => pointsAwarded)}::int[],
+        ${scores.map(({ scoredAt }) => scoredAt)}::timestamptz[]
+      ) AS score (id, points_awarded, scored_at)
+      JOIN completions AS previous USING (id)
+      WHERE completions.id = score.id
+        AND (previous.points_awarded, previous.scored_at)
+          IS DISTINCT FROM (score.points_awarded, score.scored_at)
+      RETURNING previous.competitor_id, score.points_awarded - previous.points_awarded AS points,
+        num_nonnulls(score.scored_at) - num_nonnulls(previous.scored_at) AS task_count,
+        ${selectTieBreakTime(sql`previous`)} AS previous_time,
+        ${selectTieBreakTime(sql`completions`)} AS current_tie_break_time
+    )
+    SELECT competitor_id, sum(points)::int AS score_change, sum(task_count)::int AS task_count_change,
+      max(nullif(previous_time, current_tie_break_time)) AS lost_time,
+      max(current_tie_break_time) AS latest_time
+    FROM changes GROUP BY competitor_id`);
+}
+
+/** Takes a task's completions out of the scores, which must be recomputed next. */
+export async function rejectCompletionsOfTask(
+  transaction: Transaction,
+  taskId: string,
 ): Promise<void> {
-  await transaction.execute(sql`
-    UPDATE completions SET
-      points_awarded = score.points_awarded, scored_at = score.scored_at,
-      competitor_version = (SELECT version FROM competitors WHERE id = competitor_id)
-    FROM unnest(
-      ${scores.map(({ id }) => id)}::uuid[],
-      ${scores.map(({ pointsAwarded }) => pointsAwarded)}::int[],
-      ${scores.map(({ scoredAt }) => scoredAt)}::timestamptz[]
-    ) AS score (id, points_awarded, scored_at)
-    WHERE completions.id = score.id
-      AND (completions.points_awarded, completions.scored_at)
-        IS DISTINCT FROM (score.points_awarded, score.scored_at)`);
+  await transaction.execute(
+    sql`UPDATE completions SET status = 'rejected' WHERE task_id = ${taskId}`,
+  );
 }
 
 /** Lists each competitor's completions that changed after its given version. */

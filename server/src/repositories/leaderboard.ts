@@ -86,6 +86,7 @@ export interface CompetitorState {
   id: string;
   score: number;
   version: number;
+  isTeam: boolean;
   isRanked: boolean;
 }
 
@@ -95,7 +96,8 @@ export function listCompetitorStates(
   huntId: string,
 ): Promise<CompetitorState[]> {
   return database.queryRows(sql`
-    SELECT id, score, version, ${IS_RANKED} AS is_ranked FROM competitors
+    SELECT id, score, version, team_name IS NOT NULL AS is_team, ${IS_RANKED} AS is_ranked
+    FROM competitors
     WHERE hunt_id = ${huntId}
     ORDER BY is_ranked DESC, ${RANK_KEY}`);
 }

@@ -84,6 +84,22 @@ describe("ties", () => {
     ]);
   });
 
+  test("deleting the task that set a tie-break time restores the earlier time", async () => {
+    const { hunt, task, organizer } = await createLaunchedHunt(server);
+    const laterTask = await createTask(organizer, hunt);
+    const ana = await createPlayer(server, hunt, { name: "Ana" });
+    const ben = await createPlayer(server, hunt, { name: "Ben" });
+    server.clock.setTime("2030-06-01T10:30:00Z");
+    await completeTask(ana, task, { completedAt: "2030-06-01T10:00:00Z" });
+    await completeTask(ben, task, { completedAt: "2030-06-01T10:05:00Z" });
+    await completeTask(ana, laterTask, { completedAt: "2030-06-01T10:10:00Z" });
+    await organizer.fetchJson("DELETE", `/tasks/${laterTask.id}`);
+    expect(await getRanking(ana, hunt)).toEqual([
+      ["Ana", 100],
+      ["Ben", 100],
+    ]);
+  });
+
   test("equal times go to whoever joined first", async () => {
     const { hunt, task } = await createLaunchedHunt(server);
     const ana = await createPlayer(server, hunt, { name: "Ana" });

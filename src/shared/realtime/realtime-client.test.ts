@@ -33,6 +33,7 @@ describe("subscriptions", () => {
     expect(socket.sentMessages).toEqual([
       { type: "authenticate", token: "t1" },
       { type: "watchPhotos", isStreamOpen: false, photoId: null },
+      { type: "watchLeaderboard", isOpen: false },
       { type: "subscribe", huntId: "hunt-1" },
     ]);
   });

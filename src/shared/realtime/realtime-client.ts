@@ -34,6 +34,7 @@ export class RealtimeClient {
   /** The one scheduled step: the next ping, the response timeout or the next connection attempt. */
   private timer: ReturnType<typeof setTimeout> | undefined;
   private readonly subscriberCounts = new Map<string, number>();
+  private isLeaderboardOpen = false;
   private readonly photoWatches = new Set<PhotoWatch>();
   private readonly listeners = new Set<(message: ServerMessage) => void>();
 
@@ -93,6 +94,12 @@ export class RealtimeClient {
     };
   }
 
+  /** In a large hunt, the top rows arrive only while the leaderboard is open. */
+  setLeaderboardOpen(isOpen: boolean): void {
+    this.isLeaderboardOpen = isOpen;
+    this.send({ type: "watchLeaderboard", isOpen });
+  }
+
   /** The server follows one photo per connection: the one watched last. */
   private sendPhotoWatch(): void {
     const message: ClientMessage = { type: "watchPhotos", isStreamOpen: false, photoId: null };
@@ -125,6 +132,7 @@ export class RealtimeClient {
       this.isAuthenticated = true;
       this.failureCount = 0;
       this.sendPhotoWatch();
+      this.setLeaderboardOpen(this.isLeaderboardOpen);
       for (const huntId of this.subscriberCounts.keys()) this.send({ type: "subscribe", huntId });
     }
     if (message.type === "authenticated" || message.type === "pong") {

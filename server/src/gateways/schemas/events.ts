@@ -34,6 +34,11 @@ export const ClientMessage = Type.Union(
       "Names what is on screen: the stream receives new photos, and the open photo its likes and comments. A new connection watches the stream.",
       PHOTO_WATCH,
     ),
+    createMessage(
+      "watchLeaderboard",
+      "Says whether the leaderboard is on screen. In a large hunt, a client that has closed it receives only its own standing, and a snapshot when it opens it again. A new connection has it open.",
+      { isOpen: Type.Boolean() },
+    ),
     createMessage("ping", "The client's heartbeat.", {}),
   ],
   { title: "ClientMessage" },

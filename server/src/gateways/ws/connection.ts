@@ -21,6 +21,7 @@ export interface PhotoWatch {
 /** An authenticated socket. */
 export class Connection {
   readonly huntIds = new Set<string>();
+  isLeaderboardOpen = true;
   photoWatch: PhotoWatch = { isStreamOpen: true, photoId: null };
 
   constructor(

@@ -50,6 +50,14 @@ export class EventHub {
     connection.send({ type: "unsubscribed", huntId });
   }
 
+  watchLeaderboard(connection: Connection, isOpen: boolean): void {
+    connection.isLeaderboardOpen = isOpen;
+    if (!isOpen) return;
+    // The next tick sends a snapshot if the client has missed rows.
+    for (const huntId of connection.huntIds)
+      this.channels.get(huntId)?.markChanged({ topic: "scores" });
+  }
+
   disconnect(connection: Connection): void {
     this.connections.remove(connection);
     for (const huntId of connection.huntIds) this.unsubscribe(connection, huntId);

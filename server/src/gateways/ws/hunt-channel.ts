@@ -123,7 +123,7 @@ export class HuntChannel {
           connection,
           membership,
           isSynchronized: false,
-          hasLeaderboardSnapshot: false,
+          leaderboardState: "none",
         });
       }
     }

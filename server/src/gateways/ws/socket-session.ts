@@ -73,6 +73,8 @@ export function serveSocket(
     } else if (message.type === "watchPhotos") {
       connection.photoWatch = { isStreamOpen: message.isStreamOpen, photoId: message.photoId };
       connection.send({ type: "watchingPhotos", ...connection.photoWatch });
+    } else if (message.type === "watchLeaderboard") {
+      hub.watchLeaderboard(connection, message.isOpen);
     } else if (message.type === "subscribe") {
       hub.subscribe(connection, message.huntId);
     } else {

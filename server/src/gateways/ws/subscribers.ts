@@ -8,8 +8,8 @@ export interface Subscriber {
   membership: Membership;
   /** False until it has been sent `subscribed`. */
   isSynchronized: boolean;
-  /** True from its leaderboard snapshot for as long as it receives every change to it. */
-  hasLeaderboardSnapshot: boolean;
+  /** What it holds of the last tick's leaderboard: nothing, its own standing, or the rows too. */
+  leaderboardState: "none" | "standing" | "rows";
 }
 
 /** Sends `message` to `subscribers`, serializing it once. */

@@ -3,7 +3,11 @@ import { getPointsAfterDeductions } from "../../domain/deductions.js";
 import type { Hunt } from "../../domain/hunts.js";
 import { getRewardIdsBetween } from "../../domain/rewards.js";
 import { scoreCompletions } from "../../domain/scoring.js";
-import { lockCompetitors, updateCompetitorTotals } from "../../repositories/competitors.js";
+import {
+  applyTotalsChanges,
+  lockCompetitors,
+  updateCompetitorTotals,
+} from "../../repositories/competitors.js";
 import { listScorableCompletions, updateCompletionScores } from "../../repositories/completions.js";
 import type { Transaction } from "../../repositories/database.js";
 import { type Award, deleteUncollectedGrants, insertGrants } from "../../repositories/grants.js";
@@ -13,7 +17,10 @@ import { settleWinners } from "../rewards/winners.js";
 export interface ScoreScope {
   /** The tasks whose completions are scored again. */
   taskIds: string[];
-  /** The competitors whose totals and grants follow. Defaults to all of the hunt's. */
+  /**
+   * The competitors whose totals are summed anew. Without it, every competitor's totals follow by
+   * the difference in those tasks, so no completion may have been moved or deleted.
+   */
   competitorIds?: string[];
 }
 
@@ -34,8 +41,13 @@ export async function recomputeScores(
     taskPoints: getPointsAfterDeductions(row, row),
   }));
   const groups = groupBy(completions, ({ competitorId, taskId }) => `${competitorId}:${taskId}`);
-  await updateCompletionScores(transaction, [...groups.values()].flatMap(scoreCompletions));
-  const totals = await updateCompetitorTotals(transaction, competitorIds);
+  const changes = await updateCompletionScores(
+    transaction,
+    [...groups.values()].flatMap(scoreCompletions),
+  );
+  const totals = scope.competitorIds
+    ? await updateCompetitorTotals(transaction, competitorIds)
+    : await applyTotalsChanges(transaction, changes);
 
   const rewards = await listRewards(transaction, huntId);
   const earnedAwards: Award[] = [];

@@ -2,6 +2,8 @@ import { NO_DEDUCTIONS } from "../../domain/deductions.js";
 import { requireFound } from "../../domain/errors.js";
 import {
   dependsOnState,
+  INITIAL_TASK_STATE,
+  type TaskState,
   type TaskView,
   toOrganizerView,
   toPlayerView,
@@ -37,12 +39,21 @@ export async function loadTaskPresenter(
     deductionRows.map((row) => [`${row.competitorId} ${row.taskId}`, row]),
   );
 
-  return (task, { isOrganizer, competitorId }) => {
-    const state = {
-      ...(deductions.get(`${competitorId} ${task.id}`) ?? NO_DEDUCTIONS),
-      isCompleted: scoredKeys.has(`${competitorId} ${task.id}`),
-      isPrerequisiteCompleted: scoredKeys.has(`${competitorId} ${task.prerequisiteTaskId}`),
+  function getState(task: Task, competitorId: string | null): TaskState {
+    if (!dependsOnState(task)) return INITIAL_TASK_STATE;
+    const key = `${competitorId} ${task.id}`;
+    const { isHintOpened, wrongChoices } = deductions.get(key) ?? NO_DEDUCTIONS;
+    const isPrerequisiteCompleted = scoredKeys.has(`${competitorId} ${task.prerequisiteTaskId}`);
+    return {
+      isHintOpened,
+      wrongChoices,
+      isCompleted: scoredKeys.has(key),
+      isPrerequisiteCompleted,
     };
+  }
+
+  return (task, { isOrganizer, competitorId }) => {
+    const state = getState(task, competitorId);
     return isOrganizer ? toOrganizerView(task, state) : toPlayerView(task, format, state);
   };
 }

@@ -1,6 +1,7 @@
 import { DomainError } from "../../domain/errors.js";
 import { insertAuditEntry } from "../../repositories/audit.js";
 import { lockCompetitors } from "../../repositories/competitors.js";
+import { rejectCompletionsOfTask } from "../../repositories/completions.js";
 import { deleteTask, findTask, listTasks, updateTaskOrder } from "../../repositories/tasks.js";
 import { lockEditablePart } from "../access.js";
 import type { Actor, Context } from "../context.js";
@@ -25,8 +26,9 @@ export async function removeTask(context: Context, actor: Actor, taskId: string)
     }
     // A completion locks its competitor and then its task; the same order avoids a deadlock.
     await lockCompetitors(transaction, hunt.id);
+    await rejectCompletionsOfTask(transaction, taskId);
+    await applyCorrection(transaction, hunt, { taskIds: [taskId] }, now);
     await deleteTask(transaction, taskId);
-    await applyCorrection(transaction, hunt, { taskIds: [] }, now);
 
     const movedIds = await updateTaskOrder(
       transaction,

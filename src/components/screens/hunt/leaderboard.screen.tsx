@@ -21,6 +21,7 @@ import { useMenuButton } from "@/shared/hooks/use-header-buttons";
 import { useIsOffline } from "@/shared/hooks/use-is-offline";
 import { useHuntPhase } from "@/shared/hooks/use-now";
 import { useCurrentHunt } from "@/shared/providers/current-hunt.provider";
+import { useLeaderboardWatch } from "@/shared/realtime/use-leaderboard-watch";
 
 const EMPTY_MESSAGES: Record<HuntPhase, string> = {
   draft: "Scores appear here once the hunt is launched.",
@@ -34,7 +35,9 @@ export function LeaderboardScreen(): ReactElement {
   const navigation = useNavigation();
   const hunt = useCurrentHunt();
   const phase = useHuntPhase(hunt);
-  const query = useLeaderboard(hunt.id, { isPolling: useIsFocused() && phase === "live" });
+  const isFocused = useIsFocused();
+  useLeaderboardWatch(isFocused);
+  const query = useLeaderboard(hunt.id, { isPolling: isFocused && phase === "live" });
   const dataUpdatedAt = Math.max(query.dataUpdatedAt, useLiveLeaderboardUpdatedAt(hunt.id));
 
   return (

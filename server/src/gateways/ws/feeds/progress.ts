@@ -11,6 +11,7 @@ export interface CompetitorChange {
   id: string;
   /** The version that the competitor's subscribers have already received. */
   afterVersion: number;
+  isTeam: boolean;
   score: number;
 }
 
@@ -28,12 +29,10 @@ export async function pushProgress(
   const participantIds = changes
     .flatMap(({ id }) => members.get(id) ?? [])
     .flatMap(({ membership }) => membership.participantId ?? []);
+  const teamIds = changes.filter(({ isTeam }) => isTeam).map(({ id }) => id);
   const [completionRows, teamRows, grantRows, deductionRows] = await Promise.all([
     listProgressCompletions(database, changes),
-    listTeamsById(
-      database,
-      changes.map(({ id }) => id),
-    ),
+    teamIds.length > 0 ? listTeamsById(database, teamIds) : [],
     listGrants(database, participantIds),
     listChangedDeductions(database, changes),
   ]);

@@ -1,0 +1,82 @@
+import { diffLeaderboard, type Standing, toLeaderboardEntry } from "../../../domain/leaderboard.js";
+import type { ServerMessage } from "../../schemas/events.js";
+import type { Subscriber } from "../subscribers.js";
+import type { Ranking } from "./ranking.js";
+
+/** With more subscribers, the top rows reach only the clients that have the leaderboard open. */
+const MAX_SUBSCRIBERS_FOR_UNWATCHED_ROWS = 200;
+
+type SharedFields = Omit<
+  Extract<ServerMessage, { type: "leaderboard" }>,
+  "type" | "huntId" | "own"
+>;
+
+/** Returns the message with a subscriber's `own` standing, or undefined if it would be empty. */
+type MessageBuilder = (own: Standing | undefined) => string | undefined;
+
+/** Serializes the part that all subscribers share once. */
+function createMessageBuilder(huntId: string, fields: SharedFields): MessageBuilder {
+  const json = JSON.stringify({ type: "leaderboard", huntId, ...fields } satisfies ServerMessage);
+  const unclosedJson = json.slice(0, -1);
+  const sharedMessage = Object.keys(fields).length > 0 ? json : undefined;
+  return (own) => (own ? `${unclosedJson},"own":${JSON.stringify(own)}}` : sharedMessage);
+}
+
+function getStanding({ competitors }: Ranking, { membership }: Subscriber): Standing | undefined {
+  return competitors.get(membership.competitorId ?? "")?.standing;
+}
+
+function getChangedStanding(
+  previous: Ranking,
+  current: Ranking,
+  subscriber: Subscriber,
+): Standing | undefined {
+  const before = getStanding(previous, subscriber);
+  const after = getStanding(current, subscriber);
+  const isSame =
+    before?.rank === after?.rank &&
+    before?.score === after?.score &&
+    before?.pointsBehind === after?.pointsBehind;
+  return isSame ? undefined : after;
+}
+
+/** Sends a snapshot or the changes to each subscriber who may see the leaderboard. */
+export function pushLeaderboard(
+  huntId: string,
+  subscribers: Subscriber[],
+  previous: Ranking,
+  current: Ranking,
+): void {
+  const { rankedCount, topEntries } = current;
+  const { entries, removedIds } = diffLeaderboard(previous.topEntries, topEntries);
+  const countChange = rankedCount === previous.rankedCount ? {} : { rankedCount };
+  const buildStandingChange = createMessageBuilder(huntId, countChange);
+  const buildRowChange = createMessageBuilder(huntId, {
+    ...countChange,
+    ...(entries.length > 0 && { entries }),
+    ...(removedIds.length > 0 && { removedIds }),
+  });
+  const buildSnapshot = createMessageBuilder(huntId, {
+    isSnapshot: true,
+    entries: topEntries.map(toLeaderboardEntry),
+    rankedCount,
+  });
+
+  const isSmallAudience = subscribers.length <= MAX_SUBSCRIBERS_FOR_UNWATCHED_ROWS;
+  for (const subscriber of subscribers) {
+    const { connection, membership, leaderboardState } = subscriber;
+    if (!membership.canSeeLeaderboard) {
+      subscriber.leaderboardState = "none";
+      continue;
+    }
+    const receivesRows = isSmallAudience || connection.isLeaderboardOpen;
+    const needsSnapshot =
+      leaderboardState === "none" || (receivesRows && leaderboardState === "standing");
+    const buildChange = receivesRows ? buildRowChange : buildStandingChange;
+    const json = needsSnapshot
+      ? buildSnapshot(getStanding(current, subscriber))
+      : buildChange(getChangedStanding(previous, current, subscriber));
+    if (json) connection.sendSerialized(json);
+    subscriber.leaderboardState = receivesRows ? "rows" : "standing";
+  }
+}
