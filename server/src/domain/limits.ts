@@ -7,6 +7,7 @@ export const LIMITS = {
   organizersPerHunt: 20,
   organizerInvitationDays: 7,
   uploadBytes: 10 * 1024 * 1024,
+  importBytes: 1024 * 1024,
   uploadPixels: 50_000_000,
   imageEdgePixels: 2048,
   accuracyAllowanceM: 50,

@@ -8,6 +8,8 @@ export interface RewardContent {
   topRank: number | null;
 }
 
+export type RewardInput = Pick<RewardContent, "name"> & Partial<RewardContent>;
+
 export interface Reward extends RewardContent {
   id: string;
   huntId: string;
@@ -23,6 +25,10 @@ export interface RewardGrant {
 }
 
 export type Threshold = Pick<Reward, "id" | "thresholdPoints">;
+
+export function buildRewardContent(input: RewardInput): RewardContent {
+  return { description: "", imageKey: null, thresholdPoints: null, topRank: null, ...input };
+}
 
 export function assertSingleCondition({ thresholdPoints, topRank }: RewardContent): void {
   if ((thresholdPoints === null) === (topRank === null)) {

@@ -1,7 +1,7 @@
 import { generateCode } from "./codes.js";
-import { DomainError, requireField } from "./errors.js";
+import { DomainError } from "./errors.js";
 import type { HuntFormat } from "./hunts.js";
-import { assertConsistentTask } from "./task-rules.js";
+import { listTaskViolations } from "./task-rules.js";
 
 export const TASK_TYPES = ["photo", "question", "qr", "gps", "info"] as const;
 export type TaskType = (typeof TASK_TYPES)[number];
@@ -57,31 +57,20 @@ const DEFAULT_CONTENT: Omit<TaskContent, "type" | "title" | "points"> = {
   radiusM: null,
 };
 
-const FIELD_NAMES_BY_TYPE: Record<TaskType, (keyof TypeFields)[]> = {
-  photo: [],
-  info: [],
-  question: ["question", "answers"],
-  qr: ["qrSecret"],
-  gps: ["lat", "lng", "radiusM"],
-};
+export function applyTaskDefaults<Input extends TaskInput>(input: Input): Input & TaskContent {
+  const content = { ...DEFAULT_CONTENT, ...input };
+  if (content.type === "qr") content.qrSecret ??= generateCode(QR_SECRET_LENGTH);
+  return content;
+}
 
-/** Fills in defaults, and throws unless `input` has exactly the fields of its type. */
+/** Fills in defaults, and throws if the task violates a rule. */
 export function buildTaskContent<Input extends TaskInput>(
   input: Input,
   format: HuntFormat,
 ): Input & TaskContent {
-  const content = { ...DEFAULT_CONTENT, ...input };
-  if (content.type === "qr") content.qrSecret ??= generateCode(QR_SECRET_LENGTH);
-
-  const ownFieldNames = FIELD_NAMES_BY_TYPE[content.type];
-  for (const fieldName of Object.values(FIELD_NAMES_BY_TYPE).flat()) {
-    if (ownFieldNames.includes(fieldName)) {
-      requireField(content[fieldName], fieldName);
-    } else if (content[fieldName] !== null) {
-      throw new DomainError("invalid_request", `A ${content.type} task has no ${fieldName}`);
-    }
-  }
-  assertConsistentTask(content, format);
+  const content = applyTaskDefaults(input);
+  const [violation] = listTaskViolations(content, format);
+  if (violation) throw new DomainError("invalid_request", violation.message);
   return content;
 }
 

@@ -1,20 +1,22 @@
 import sql from "sql-template-tag";
 
-import type { Reward } from "../domain/rewards.js";
+import type { Reward, RewardContent } from "../domain/rewards.js";
 import type { Queryable, Transaction } from "./database.js";
 
 const REWARD_COLUMNS = sql`id, hunt_id, name, description, image_key, threshold_points, top_rank`;
 
-export function insertReward(
+export function insertRewards(
   transaction: Transaction,
-  reward: Omit<Reward, "id"> & { createdAt: Date },
-): Promise<Reward> {
-  return transaction.queryOne(sql`
+  { huntId, createdAt }: { huntId: string; createdAt: Date },
+  contents: RewardContent[],
+): Promise<Reward[]> {
+  return transaction.queryRows(sql`
     INSERT INTO rewards (
-      hunt_id, name, description, image_key, threshold_points, top_rank, created_at
-    ) VALUES (
-      ${reward.huntId}, ${reward.name}, ${reward.description}, ${reward.imageKey},
-      ${reward.thresholdPoints}, ${reward.topRank}, ${reward.createdAt}
+      hunt_id, created_at, name, description, image_key, threshold_points, top_rank
+    )
+    SELECT ${huntId}, ${createdAt}, content.*
+    FROM json_to_recordset(${JSON.stringify(contents)}) AS content (
+      name text, description text, "imageKey" uuid, "thresholdPoints" integer, "topRank" integer
     )
     RETURNING ${REWARD_COLUMNS}`);
 }

@@ -1,6 +1,6 @@
 import sql from "sql-template-tag";
 
-import type { Task, TaskContent } from "../domain/tasks.js";
+import type { Task } from "../domain/tasks.js";
 import type { Queryable, Transaction } from "./database.js";
 
 export const TASK_COLUMNS = sql`
@@ -9,21 +9,19 @@ export const TASK_COLUMNS = sql`
   tasks.radius_m, tasks.image_key, tasks.reveal_text, tasks.hint, tasks.hint_cost, tasks.choices,
   tasks.prerequisite_task_id`;
 
-export function insertTask(
-  transaction: Transaction,
-  task: TaskContent & Pick<Task, "huntId" | "order">,
-): Promise<Task> {
-  return transaction.queryOne(sql`
+/** Inserts in one statement, so a task may require a later one of `tasks`. */
+export async function insertTasks(transaction: Transaction, tasks: Task[]): Promise<void> {
+  await transaction.execute(sql`
     INSERT INTO tasks (
-      hunt_id, "order", type, title, instructions, points, question, answers, qr_secret, lat, lng,
-      radius_m, image_key, reveal_text, hint, hint_cost, choices, prerequisite_task_id
-    ) VALUES (
-      ${task.huntId}, ${task.order}, ${task.type}, ${task.title}, ${task.instructions},
-      ${task.points}, ${task.question}, ${task.answers}, ${task.qrSecret}, ${task.lat},
-      ${task.lng}, ${task.radiusM}, ${task.imageKey}, ${task.revealText}, ${task.hint},
-      ${task.hintCost}, ${task.choices}, ${task.prerequisiteTaskId}
+      id, hunt_id, "order", type, title, instructions, points, question, answers, qr_secret, lat,
+      lng, radius_m, image_key, reveal_text, hint, hint_cost, choices, prerequisite_task_id
     )
-    RETURNING ${TASK_COLUMNS}`);
+    SELECT * FROM json_to_recordset(${JSON.stringify(tasks)}) AS task (
+      id uuid, "huntId" uuid, "order" integer, type text, title text, instructions text,
+      points integer, question text, answers text[], "qrSecret" text, lat float8, lng float8,
+      "radiusM" integer, "imageKey" uuid, "revealText" text, hint text, "hintCost" integer,
+      choices text[], "prerequisiteTaskId" uuid
+    )`);
 }
 
 export function findTask(database: Queryable, taskId: string): Promise<Task | undefined> {

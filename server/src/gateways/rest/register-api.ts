@@ -23,7 +23,9 @@ import { addRewardRoutes } from "./routes/rewards.js";
 import { addRosterRoutes } from "./routes/roster.js";
 import { addScoreRoutes } from "./routes/scores.js";
 import { addSessionRoutes } from "./routes/sessions.js";
+import { addTaskImportRoutes } from "./routes/task-imports.js";
 import { addTaskRoutes } from "./routes/tasks.js";
+import { addTemplateRoutes } from "./routes/templates.js";
 import { addUserRoutes } from "./routes/users.js";
 
 /** Adds every route under the API prefix. */
@@ -52,6 +54,8 @@ export function registerApi(api: Api, context: Context): void {
   addRosterRoutes(api, context);
   addScoreRoutes(api, context);
   addSessionRoutes(api, context);
+  addTaskImportRoutes(api, context);
   addTaskRoutes(api, context);
+  addTemplateRoutes(api, context);
   addUserRoutes(api, context);
 }

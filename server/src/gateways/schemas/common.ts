@@ -55,6 +55,10 @@ export const HuntParams = Type.Object({ huntId: Id });
 /** An id that the app generates, so that a retried request applies once. */
 export const ClientId = Type.String({ format: "uuid" });
 
+export const REPEATABLE_FIELDS = { clientId: Type.Optional(ClientId) };
+
+export const CopyRequest = createBody("CopyRequest", REPEATABLE_FIELDS);
+
 export const NoContent = Type.Unsafe<undefined>({ type: "null", description: "No content" });
 
 export const ErrorResponse = Type.Object(

@@ -1,5 +1,6 @@
 import { Type } from "typebox";
 
+import { MAX_HUNT_TITLE_LENGTH } from "../../domain/drafts.js";
 import { HUNT_FORMATS, HUNT_STATUSES, WINNERS_STATUSES } from "../../domain/hunts.js";
 import {
   createOptionalText,
@@ -7,9 +8,16 @@ import {
   Id,
   TimeText,
 } from "../../domain/value-schemas.js";
-import { createBody, createEnum, makeNullable, PAGE_PARAMETERS, Time } from "./common.js";
+import {
+  createBody,
+  createEnum,
+  makeNullable,
+  PAGE_PARAMETERS,
+  REPEATABLE_FIELDS,
+  Time,
+} from "./common.js";
 
-const HuntFormat = createEnum("HuntFormat", HUNT_FORMATS);
+export const HuntFormat = createEnum("HuntFormat", HUNT_FORMATS);
 
 const PUBLIC_FIELDS = {
   id: Id,
@@ -55,7 +63,7 @@ export const HuntPreview = Type.Object(
 );
 
 const EditableFields = Type.Object({
-  title: createRequiredText(80),
+  title: createRequiredText(MAX_HUNT_TITLE_LENGTH),
   description: Type.Optional(createOptionalText(1000)),
   startsAt: TimeText,
   endsAt: TimeText,
@@ -67,6 +75,7 @@ const EditableFields = Type.Object({
 });
 
 export const CreateHuntRequest = createBody("CreateHuntRequest", {
+  ...REPEATABLE_FIELDS,
   ...EditableFields.properties,
   format: Type.Optional(HuntFormat),
 });

@@ -2,7 +2,7 @@ import { Type } from "typebox";
 
 import { LIMITS } from "../../domain/limits.js";
 import { createOptionalText, createRequiredText, Id } from "../../domain/value-schemas.js";
-import { createBody, makeNullable, Time } from "./common.js";
+import { createBody, makeNullable, REPEATABLE_FIELDS, Time } from "./common.js";
 
 export const RewardParams = Type.Object({ rewardId: Id });
 
@@ -35,7 +35,7 @@ export const RewardWithGrant = Type.Object(
   { title: "RewardWithGrant" },
 );
 
-export const CreateRewardRequest = createBody("CreateRewardRequest", {
+const EditableFields = Type.Object({
   name: createRequiredText(80),
   description: Type.Optional(createOptionalText(1000)),
   imageKey: Type.Optional(makeNullable(Id)),
@@ -45,7 +45,12 @@ export const CreateRewardRequest = createBody("CreateRewardRequest", {
   ),
 });
 
+export const CreateRewardRequest = createBody("CreateRewardRequest", {
+  ...REPEATABLE_FIELDS,
+  ...EditableFields.properties,
+});
+
 export const UpdateRewardRequest = createBody(
   "UpdateRewardRequest",
-  Type.Partial(CreateRewardRequest).properties,
+  Type.Partial(EditableFields).properties,
 );

@@ -1,9 +1,10 @@
 import { Type } from "typebox";
 
+import { MAX_TASK_TITLE_LENGTH } from "../../domain/drafts.js";
 import { LIMITS } from "../../domain/limits.js";
 import { TASK_TYPES } from "../../domain/tasks.js";
 import { createOptionalText, createRequiredText, Id } from "../../domain/value-schemas.js";
-import { createBody, createEnum, makeNullable } from "./common.js";
+import { createBody, createEnum, makeNullable, REPEATABLE_FIELDS } from "./common.js";
 
 export const TaskType = createEnum("TaskType", TASK_TYPES);
 export const Latitude = Type.Number({ minimum: -90, maximum: 90 });
@@ -48,7 +49,7 @@ export const Task = Type.Object(
 );
 
 const EditableFields = Type.Object({
-  title: createRequiredText(120),
+  title: createRequiredText(MAX_TASK_TITLE_LENGTH),
   instructions: Type.Optional(createOptionalText(4000)),
   points: Type.Integer({ minimum: 1, maximum: 1000 }),
   imageKey: Type.Optional(makeNullable(Id)),
@@ -64,7 +65,14 @@ const EditableFields = Type.Object({
   radiusM: Type.Optional(Type.Integer({ minimum: 20, maximum: 500 })),
 });
 
+/** A new task that refers to no other row, as in a template or an imported file. */
+export const PortableTask = createBody("PortableTask", {
+  type: TaskType,
+  ...Type.Omit(EditableFields, ["imageKey", "prerequisiteTaskId"]).properties,
+});
+
 export const CreateTaskRequest = createBody("CreateTaskRequest", {
+  ...REPEATABLE_FIELDS,
   type: TaskType,
   ...EditableFields.properties,
   qrSecret: Type.Optional(

@@ -1,8 +1,7 @@
 import { DomainError } from "../../domain/errors.js";
 import { assertTimeWindow, getPlannedEnd, type Hunt, type HuntView } from "../../domain/hunts.js";
 import type { Transaction } from "../../repositories/database.js";
-import { insertHunt, updateHunt } from "../../repositories/hunts.js";
-import { insertOrganizer } from "../../repositories/memberships.js";
+import { updateHunt } from "../../repositories/hunts.js";
 import { hasParticipants } from "../../repositories/roster.js";
 import { lockEditableHunt } from "../access.js";
 import type { Actor, Context } from "../context.js";
@@ -13,7 +12,7 @@ import { scheduleReminderJobs, sendReminderIfDue } from "../notifications/remind
 import { scheduleWinnerJobs, settleWinners } from "../rewards/winners.js";
 import { getHunt } from "./read-hunts.js";
 
-type HuntContent = Pick<
+export type HuntContent = Pick<
   Hunt,
   | "title"
   | "description"
@@ -26,36 +25,6 @@ type HuntContent = Pick<
   | "hasLeaderboard"
   | "hasPhotoStream"
 >;
-
-export async function createHunt(
-  context: Context,
-  actor: Actor,
-  input: Pick<HuntContent, "title" | "startsAt" | "endsAt"> & Partial<HuntContent>,
-): Promise<HuntView> {
-  const now = context.clock.getTime();
-  const content = {
-    description: "",
-    format: "hunt" as const,
-    teamMode: false,
-    hasLeaderboard: true,
-    hasPhotoStream: true,
-    logoKey: null,
-    backgroundKey: null,
-    ...input,
-  };
-  const hunt = await context.database.runTransaction(async (transaction) => {
-    await assertAttachable(transaction, actor, content.logoKey);
-    await assertAttachable(transaction, actor, content.backgroundKey);
-    const hunt = await insertHunt(transaction, {
-      ...content,
-      ownerId: actor.userId,
-      createdAt: now,
-    });
-    await insertOrganizer(transaction, { huntId: hunt.id, userId: actor.userId, joinedAt: now });
-    return hunt;
-  });
-  return getHunt(context, actor, hunt.id);
-}
 
 /** Returns whether the time at which winners are due differs between two states of a hunt. */
 function hasEndChanged(previousHunt: Hunt, hunt: Hunt): boolean {

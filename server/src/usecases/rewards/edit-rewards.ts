@@ -1,12 +1,14 @@
 import type { AuditEvent } from "../../domain/audit.js";
-import { DomainError } from "../../domain/errors.js";
+import { DomainError, requireFound } from "../../domain/errors.js";
 import type { Hunt } from "../../domain/hunts.js";
 import { LIMITS } from "../../domain/limits.js";
 import {
   assertSingleCondition,
+  buildRewardContent,
   isThresholdMet,
   type Reward,
   type RewardContent,
+  type RewardInput,
 } from "../../domain/rewards.js";
 import { insertAuditEntry } from "../../repositories/audit.js";
 import { lockCompetitors } from "../../repositories/competitors.js";
@@ -15,12 +17,13 @@ import { deleteUncollectedGrantsExcept, insertGrants } from "../../repositories/
 import {
   deleteReward,
   findReward,
-  insertReward,
+  insertRewards,
   listRewards,
   updateReward,
 } from "../../repositories/rewards.js";
 import { lockEditableHunt, lockEditablePart } from "../access.js";
 import type { Actor, Context } from "../context.js";
+import { createOnce, type RepeatableRequest } from "../create-once.js";
 import { assertAttachable } from "../media/attach-media.js";
 import { removeUnusedMedia } from "../media/remove-media.js";
 import { publishScoreChange } from "../scores/publish-scores.js";
@@ -68,35 +71,47 @@ function publishRewardChange(context: Context, { huntId }: Reward): void {
   publishScoreChange(context, huntId);
 }
 
+async function addReward(
+  transaction: Transaction,
+  actor: Actor,
+  hunt: Hunt,
+  content: RewardContent,
+  now: Date,
+): Promise<Reward> {
+  assertSingleCondition(content);
+  if ((await listRewards(transaction, hunt.id)).length >= LIMITS.rewardsPerHunt) {
+    throw new DomainError(
+      "reward_limit_reached",
+      `A hunt has at most ${LIMITS.rewardsPerHunt} rewards`,
+    );
+  }
+  await assertAttachable(transaction, actor, content.imageKey);
+  const rewards = await insertRewards(transaction, { huntId: hunt.id, createdAt: now }, [content]);
+  const reward = requireFound(rewards[0], "reward");
+  await applyCondition(transaction, hunt, reward, now);
+  const event = { action: "reward_added", subject: reward.name } as const;
+  await recordRewardChange(transaction, actor, hunt, event, now);
+  return reward;
+}
+
 export async function createReward(
   context: Context,
   actor: Actor,
   huntId: string,
-  input: Pick<RewardContent, "name"> & Partial<RewardContent>,
+  { clientId, ...input }: RewardInput & RepeatableRequest,
 ): Promise<Reward> {
   const now = context.clock.getTime();
-  const content = {
-    description: "",
-    imageKey: null,
-    thresholdPoints: null,
-    topRank: null,
-    ...input,
-  };
   const reward = await context.database.runTransaction(async (transaction) => {
     const hunt = await lockEditableHunt(transaction, actor, huntId);
-    assertSingleCondition(content);
-    if ((await listRewards(transaction, huntId)).length >= LIMITS.rewardsPerHunt) {
-      throw new DomainError(
-        "reward_limit_reached",
-        `A hunt has at most ${LIMITS.rewardsPerHunt} rewards`,
-      );
-    }
-    await assertAttachable(transaction, actor, content.imageKey);
-    const reward = await insertReward(transaction, { ...content, huntId, createdAt: now });
-    await applyCondition(transaction, hunt, reward, now);
-    const event = { action: "reward_added", subject: reward.name } as const;
-    await recordRewardChange(transaction, actor, hunt, event, now);
-    return reward;
+    const { resourceIds } = await createOnce(transaction, actor, clientId, async () => {
+      const { id } = await addReward(transaction, actor, hunt, buildRewardContent(input), now);
+      return { huntId, resourceIds: [id] };
+    });
+    const rewards = await listRewards(transaction, huntId);
+    return requireFound(
+      rewards.find(({ id }) => resourceIds.includes(id)),
+      "reward",
+    );
   });
   publishRewardChange(context, reward);
   return reward;

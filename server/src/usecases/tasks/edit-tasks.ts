@@ -1,5 +1,4 @@
-import { DomainError } from "../../domain/errors.js";
-import { LIMITS } from "../../domain/limits.js";
+import { requireFound } from "../../domain/errors.js";
 import { assertValidPrerequisite } from "../../domain/task-rules.js";
 import { type TaskView, toOrganizerView } from "../../domain/task-views.js";
 import {
@@ -9,20 +8,15 @@ import {
   type TaskInput,
 } from "../../domain/tasks.js";
 import type { Transaction } from "../../repositories/database.js";
-import {
-  countTasks,
-  findTask,
-  insertTask,
-  listTasks,
-  updateTask,
-  updateTaskOrder,
-} from "../../repositories/tasks.js";
+import { findTask, listTasks, updateTask, updateTaskOrder } from "../../repositories/tasks.js";
 import { lockEditableHunt, lockEditablePart } from "../access.js";
 import type { Actor, Context } from "../context.js";
+import { createOnce, type RepeatableRequest } from "../create-once.js";
 import { assertAttachable } from "../media/attach-media.js";
 import { removeUnusedMedia } from "../media/remove-media.js";
 import type { Page } from "../pagination.js";
 import { publishScoreChange } from "../scores/publish-scores.js";
+import { appendTasks } from "./append-tasks.js";
 import { applyTaskEdit } from "./apply-task-edit.js";
 import { listHuntTasks } from "./read-tasks.js";
 
@@ -34,7 +28,7 @@ export function publishTaskChanges(context: Context, huntId: string, taskIds: st
 async function assertValidReferences(
   transaction: Transaction,
   actor: Actor,
-  { huntId, imageKey, prerequisiteTaskId }: Omit<Task, "id">,
+  { huntId, imageKey, prerequisiteTaskId }: Omit<Task, "id" | "order">,
   previousTask?: Task,
 ): Promise<void> {
   await assertAttachable(transaction, actor, imageKey, previousTask?.imageKey);
@@ -50,20 +44,20 @@ export async function createTask(
   context: Context,
   actor: Actor,
   huntId: string,
-  input: TaskInput,
+  { clientId, ...input }: TaskInput & RepeatableRequest,
 ): Promise<TaskView> {
   const task = await context.database.runTransaction(async (transaction) => {
     const hunt = await lockEditableHunt(transaction, actor, huntId);
-    const taskCount = await countTasks(transaction, huntId);
-    if (taskCount >= LIMITS.tasksPerHunt) {
-      throw new DomainError(
-        "task_limit_reached",
-        `A hunt has at most ${LIMITS.tasksPerHunt} tasks`,
-      );
-    }
-    const task = { ...buildTaskContent(input, hunt.format), huntId, order: taskCount };
-    await assertValidReferences(transaction, actor, task);
-    return insertTask(transaction, task);
+    const { resourceIds } = await createOnce(transaction, actor, clientId, async () => {
+      const content = buildTaskContent(input, hunt.format);
+      await assertValidReferences(transaction, actor, { ...content, huntId });
+      return { huntId, resourceIds: await appendTasks(transaction, huntId, [content]) };
+    });
+    const tasks = await listTasks(transaction, huntId);
+    return requireFound(
+      tasks.find(({ id }) => resourceIds.includes(id)),
+      "task",
+    );
   });
   publishTaskChanges(context, huntId, [task.id]);
   return toOrganizerView(task);

@@ -1,5 +1,6 @@
 import type { Context } from "../../../usecases/context.js";
-import { createHunt, editHunt } from "../../../usecases/hunts/edit-hunt.js";
+import { createHunt } from "../../../usecases/hunts/create-hunt.js";
+import { editHunt } from "../../../usecases/hunts/edit-hunt.js";
 import { archiveHunt, launchHunt, returnHuntToDraft } from "../../../usecases/hunts/hunt-status.js";
 import { getHunt, listOwnHunts } from "../../../usecases/hunts/read-hunts.js";
 import { removeHunt } from "../../../usecases/hunts/remove-hunt.js";
