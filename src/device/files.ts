@@ -22,6 +22,8 @@ export const files: Files = {
 
   readText: async (uri) => new File(uri).text(),
 
+  readBase64: async (uri) => new File(uri).base64(),
+
   async writeCacheFile(fileName, text) {
     const file = new File(Paths.cache, fileName);
     file.create({ overwrite: true });

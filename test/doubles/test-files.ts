@@ -44,6 +44,7 @@ export function createTestFiles(store: DeviceStore): Files {
         .filter((uri) => uri.startsWith(DOCUMENT_URI))
         .map((uri) => uri.slice(DOCUMENT_URI.length)),
     readText: async (uri) => readFile(uri).toString(),
+    readBase64: async (uri) => readFile(uri).toString("base64"),
     writeCacheFile: async (fileName, text) => writeCacheFile(fileName, Buffer.from(text)),
 
     async uploadFile({ url, token, uri, mimeType, signal, onProgress }) {

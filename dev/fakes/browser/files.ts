@@ -1,6 +1,6 @@
 import type { Files } from "@/shared/interfaces/files";
 
-import { readBlob } from "./blobs";
+import { readBase64, readBlob } from "./blobs";
 import { openFileDatabase } from "./file-database";
 
 const MISSING_FILE_URI = "blob:missing";
@@ -25,6 +25,7 @@ export async function createFakeFiles(): Promise<Files> {
     },
     listPersistedFileNames: async () => [...persistedUris.keys()],
     readText: async (uri) => (await readBlob(uri)).text(),
+    readBase64,
     writeCacheFile: async (fileName, text) => URL.createObjectURL(new File([text], fileName)),
 
     async uploadFile({ url, token, uri, mimeType, signal, onProgress }) {

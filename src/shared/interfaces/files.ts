@@ -30,6 +30,7 @@ export interface Files {
   deletePersistedFile: (fileName: string) => Promise<void>;
   listPersistedFileNames: () => Promise<string[]>;
   readText: (uri: string) => Promise<string>;
+  readBase64: (uri: string) => Promise<string>;
   /** Writes `text` to the cache directory and resolves with the file's URI. */
   writeCacheFile: (fileName: string, text: string) => Promise<string>;
   /**

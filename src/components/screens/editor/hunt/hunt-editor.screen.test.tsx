@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import type { Hunt } from "@/shared/api/types";
 
 import { createHunt } from "../../../../../test/fixtures/entities";
+import { FAKE_API_URL } from "../../../../../test/support/fake-server";
 import {
   createTestContext,
   renderApp,
@@ -74,7 +75,9 @@ it("shares an invitation with the code and its link", async () => {
     expect(context.device.controls.getState().sharedItems).toEqual([
       {
         kind: "text",
-        text: expect.stringContaining("K7M4QX in the app, or open waypost://join/K7M4QX") as string,
+        text: expect.stringContaining(
+          `K7M4QX in the app, or open ${FAKE_API_URL}/join/K7M4QX`,
+        ) as string,
       },
     ]),
   );

@@ -12,31 +12,23 @@ import { QrCard } from "@/components/ui/qr-card";
 import { Screen } from "@/components/ui/screen";
 import { useToast } from "@/components/ui/toast.provider";
 import { RecoveryCodeSuggestion } from "@/components/widgets/account/recovery-code-suggestion";
+import { PrintRow } from "@/components/widgets/print/print-row";
 import { useReturnHuntToDraft } from "@/shared/api/hunts.queries";
 import type { Hunt } from "@/shared/api/types";
 import { MINUTE_MS } from "@/shared/domain/duration";
 import { formatNumber } from "@/shared/domain/format-number";
-import { formatDateTime, formatTimeWindow } from "@/shared/domain/format-time";
+import { formatTimeWindow } from "@/shared/domain/format-time";
+import { buildInvitationUrl, formatInvitation } from "@/shared/domain/invitation";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import { useHuntPhase, useNow } from "@/shared/hooks/use-now";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
+import { useAppServices } from "@/shared/providers/app-services.provider";
 import { useDevice } from "@/shared/providers/device.provider";
 
 import { EditorGate } from "../common/editor-gate";
 import { useEditorAction } from "../common/use-editor-action";
 
 const TITLE = "Invite players";
-
-function getInvitationLink(joinCode: string): string {
-  return `waypost://join/${joinCode}`;
-}
-
-function formatInvitation({ title, startsAt }: Hunt, joinCode: string): string {
-  return [
-    `Join “${title}” on Waypost, from ${formatDateTime(startsAt)}.`,
-    `Enter the code ${joinCode} in the app, or open ${getInvitationLink(joinCode)}`,
-  ].join("\n");
-}
 
 export function InvitationScreen({ route }: RootScreenProps<"Invitation">): ReactElement {
   return (
@@ -74,6 +66,7 @@ function InvitationContent({ hunt }: { hunt: Hunt }): ReactElement {
 function Invitation({ hunt, joinCode }: { hunt: Hunt; joinCode: string }): ReactElement {
   const navigation = useNavigation<RootScreenProps<"Invitation">["navigation"]>();
   const closeButton = useBackButton("close");
+  const { apiUrl } = useAppServices();
   const { clipboard, sharing } = useDevice();
   const confirm = useConfirm();
   const showToast = useToast();
@@ -107,20 +100,22 @@ function Invitation({ hunt, joinCode }: { hunt: Hunt; joinCode: string }): React
           {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
           <Button
             label="Share invitation"
-            onPress={() => runAction(() => sharing.shareText(formatInvitation(hunt, joinCode)))}
+            onPress={() =>
+              runAction(() => sharing.shareText(formatInvitation(hunt, joinCode, apiUrl)))
+            }
           />
         </>
       }
     >
       <QrCard
-        value={getInvitationLink(joinCode)}
+        value={buildInvitationUrl(apiUrl, joinCode)}
         title={hunt.title}
         subtitle={formatTimeWindow(hunt, now)}
         code={joinCode}
         onCopyCode={() => void runAction(copyCode)}
       />
-      <RecoveryCodeSuggestion />
       <ListGroup>
+        <PrintRow hunt={hunt} />
         <ListRow
           label="Players"
           icon={Users}
@@ -136,6 +131,7 @@ function Invitation({ hunt, joinCode }: { hunt: Hunt; joinCode: string }): React
           />
         )}
       </ListGroup>
+      <RecoveryCodeSuggestion />
     </Screen>
   );
 }

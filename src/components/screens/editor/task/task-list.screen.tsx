@@ -2,9 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { EmptyState } from "@/components/ui/empty-state";
+import { ListGroup } from "@/components/ui/list";
 import { PagedList } from "@/components/ui/paged-list";
 import { Screen } from "@/components/ui/screen";
 import { SkeletonList } from "@/components/ui/skeleton";
+import { PrintRow } from "@/components/widgets/print/print-row";
 import { QueryContent } from "@/components/widgets/query/query-content";
 import { getErrorCodeMessage } from "@/shared/api/error-messages";
 import { API_LIMITS } from "@/shared/api/limits.generated";
@@ -69,6 +71,13 @@ function TaskList({ hunt }: { hunt: Hunt }): ReactElement {
                 onMove={(offset) => moveTask({ taskId: task.id, order: index + offset })}
               />
             )}
+            ListHeaderComponent={
+              tasks.some(({ type }) => type === "qr") ? (
+                <ListGroup className="mb-4">
+                  <PrintRow hunt={hunt} />
+                </ListGroup>
+              ) : null
+            }
             ListEmptyComponent={
               <EmptyState
                 illustration="map"
