@@ -35,6 +35,17 @@ export function submitAnswer(
   return submitCompletion(player, task, { answer });
 }
 
+/** Throws unless the server refuses `answer` as wrong. */
+export async function submitWrongAnswer(player: ApiUser, task: Task, answer: string): Promise<void> {
+  try {
+    await submitAnswer(player, task, answer);
+  } catch (error) {
+    if (String(error).includes("wrong_answer")) return;
+    throw error;
+  }
+  throw new Error(`The task "${task.title}" accepted the answer "${answer}".`);
+}
+
 export async function submitPhoto(
   player: ApiUser,
   task: Task,

@@ -35,6 +35,7 @@ export interface DemoPlayer {
   taskIndexes?: number[];
   /** The completed photo tasks. */
   photos?: DemoPhoto[];
+  wrongAnswer?: { taskIndex: number; answer: string };
 }
 
 export interface DemoHunt {

@@ -11,7 +11,7 @@ import {
   updateHunt,
 } from "../api/hunts";
 import { uploadImage } from "../api/media";
-import { completeTask, joinHunt, submitPhoto } from "../api/play";
+import { completeTask, joinHunt, submitPhoto, submitWrongAnswer } from "../api/play";
 import type { ApiUser } from "../api/users";
 import { drawBackground, drawIcon, drawPhoto } from "./artwork";
 import type { DemoHunt, DemoPhoto, PlayerName } from "./demo-hunt";
@@ -75,9 +75,10 @@ async function seedPlayers(
   for (const { name, teamName } of players) await joinHunt(getUser(users, name), hunt, teamName);
 
   // In reverse, so that the first players' photos are the newest.
-  for (const { name, taskIndexes = [], photos = [] } of [...players].reverse()) {
+  for (const { name, taskIndexes = [], photos = [], wrongAnswer } of [...players].reverse()) {
     const user = getUser(users, name);
     for (const taskIndex of taskIndexes) await completeTask(user, getTask(tasks, taskIndex));
+    if (wrongAnswer) await submitWrongAnswer(user, getTask(tasks, wrongAnswer.taskIndex), wrongAnswer.answer);
     for (const photo of photos) {
       await seedPhoto(user, getTask(tasks, photo.taskIndex), photo, members);
     }
