@@ -36,7 +36,11 @@ export function submitAnswer(
 }
 
 /** Throws unless the server refuses `answer` as wrong. */
-export async function submitWrongAnswer(player: ApiUser, task: Task, answer: string): Promise<void> {
+export async function submitWrongAnswer(
+  player: ApiUser,
+  task: Task,
+  answer: string,
+): Promise<void> {
   try {
     await submitAnswer(player, task, answer);
   } catch (error) {

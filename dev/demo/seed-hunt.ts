@@ -78,7 +78,8 @@ async function seedPlayers(
   for (const { name, taskIndexes = [], photos = [], wrongAnswer } of [...players].reverse()) {
     const user = getUser(users, name);
     for (const taskIndex of taskIndexes) await completeTask(user, getTask(tasks, taskIndex));
-    if (wrongAnswer) await submitWrongAnswer(user, getTask(tasks, wrongAnswer.taskIndex), wrongAnswer.answer);
+    if (wrongAnswer)
+      await submitWrongAnswer(user, getTask(tasks, wrongAnswer.taskIndex), wrongAnswer.answer);
     for (const photo of photos) {
       await seedPhoto(user, getTask(tasks, photo.taskIndex), photo, members);
     }

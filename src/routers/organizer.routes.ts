@@ -2,6 +2,10 @@ import { AnnounceScreen } from "@/components/screens/organizer/announce/announce
 import { WrongAnswersScreen } from "@/components/screens/organizer/answers/wrong-answers.screen";
 import { AuditLogScreen } from "@/components/screens/organizer/audit/audit-log.screen";
 import { DashboardScreen } from "@/components/screens/organizer/dashboard/dashboard.screen";
+import {
+  OrganizerLeaderboardScreen,
+  OrganizerPhotosScreen,
+} from "@/components/screens/organizer/dashboard/hunt-tab.screens";
 import { CreditTaskScreen } from "@/components/screens/organizer/review/credit-task.screen";
 import { ReviewScreen } from "@/components/screens/organizer/review/review.screen";
 import { PrizeScannerScreen } from "@/components/screens/organizer/winners/prize-scanner.screen";
@@ -11,6 +15,8 @@ import { defineRoute, MODAL_OPTIONS, type StackRoute } from "./root-stack";
 
 export const organizerRoutes: StackRoute[] = [
   defineRoute("Dashboard", "organizer/:huntId", DashboardScreen),
+  defineRoute("OrganizerLeaderboard", "organizer/:huntId/leaderboard", OrganizerLeaderboardScreen),
+  defineRoute("OrganizerPhotos", "organizer/:huntId/photos", OrganizerPhotosScreen),
   defineRoute("Review", "organizer/:huntId/review", ReviewScreen),
   defineRoute("CreditTask", "organizer/:huntId/credit", CreditTaskScreen, MODAL_OPTIONS),
   defineRoute("Announce", "organizer/:huntId/announce", AnnounceScreen),

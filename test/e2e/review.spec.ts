@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 
+import type { TaskFields } from "../../dev/api/hunts";
 import { createImage } from "../../dev/api/media";
 import {
   completeTask,
@@ -16,7 +17,7 @@ const TASKS = {
   photo: { type: "photo", title: "Team pyramid" },
   question: { type: "question", title: "Name the landmark", answers: ["Eifel Tower"] },
   gps: { type: "gps", title: "Reach the harbour" },
-} as const;
+} satisfies Record<string, TaskFields>;
 
 interface Fixtures {
   /** Maya Chen plays for the Night Owls. */
@@ -48,6 +49,20 @@ test("the dashboard follows play live", async ({ game, ben, openPhone, openHuntH
   await playTask(await openHuntHome(game, ben), game.tasks.photo);
 
   await expect(getButton(organizerPhone, "Team pyramid, 50%")).toBeVisible();
+});
+
+test("the photos open from the dashboard and lead back to it", async ({
+  game,
+  openOrganizerScreen,
+}) => {
+  await submitPhoto(game.player, game.tasks.photo);
+  const phone = await openOrganizerScreen();
+
+  await pressButton(phone, "Photos");
+  await expect(phone.getByRole("button", { name: /Maya Chen/ })).toBeVisible();
+  await pressButton(phone, "Back");
+
+  await expect(getButton(phone, "Review")).toBeVisible();
 });
 
 test("a team's black photo is rejected, and the player is told and retries", async ({

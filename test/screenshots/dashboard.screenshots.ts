@@ -1,4 +1,4 @@
-import { getTimeInHours } from "../../dev/api/hunts";
+import { getTimeInHours, type TaskFields } from "../../dev/api/hunts";
 import { createImage } from "../../dev/api/media";
 import {
   completeTask,
@@ -16,7 +16,7 @@ const TASKS = {
   question: { type: "question", title: "Name the landmark", answers: ["Eifel Tower"] },
   gps: { type: "gps", title: "Reach the harbour", points: 50 },
   qr: { type: "qr", title: "Find the bakery’s code" },
-} as const;
+} satisfies Record<string, TaskFields>;
 
 const LONG_TITLE =
   "The Extraordinarily Long Annual Company Treasure Hunt Through the Old Town, 2027";
@@ -75,6 +75,11 @@ test("a live hunt and its corrections", async ({
   await captureScreen(phone, "dashboard");
   await getButton(phone, "Find the bakery’s code, 75%").scrollIntoViewIfNeeded();
   await captureScreen(phone, "dashboard-rates");
+
+  await pressButton(phone, "Leaderboard");
+  await expect(phone.getByText("Herons")).toBeVisible();
+  await captureScreen(phone, "dashboard-leaderboard");
+  await pressButton(phone, "Back");
 
   await pressButton(phone, "Wrong answers");
   await expect(phone.getByText("“Louvre”")).toBeVisible();

@@ -195,7 +195,12 @@ export const OLD_TOWN_HUNT: DemoHunt = {
       taskIndexes: [0, 3],
       photos: [{ taskIndex: 7, emoji: "🐈", caption: "Our guide through Alfama", likeCount: 11 }],
     },
-    { name: "Kenji Sato", teamName: "Clue Crew", taskIndexes: [2], wrongAnswer: { taskIndex: 8, answer: "F. Pessoa" } },
+    {
+      name: "Kenji Sato",
+      teamName: "Clue Crew",
+      taskIndexes: [2],
+      wrongAnswer: { taskIndex: 8, answer: "F. Pessoa" },
+    },
     {
       name: "Amara Diallo",
       teamName: "Map Makers",
@@ -222,8 +227,16 @@ export const OLD_TOWN_HUNT: DemoHunt = {
       photos: [{ taskIndex: 7, emoji: "⛵", caption: "Sails under the red bridge", likeCount: 2 }],
     },
     { name: "Kofi Mensah", teamName: "Tram Chasers", taskIndexes: [0, 2] },
-    { name: "Elin Berg", teamName: "Tram Chasers", wrongAnswer: { taskIndex: 8, answer: "F. Pessoa" } },
+    {
+      name: "Elin Berg",
+      teamName: "Tram Chasers",
+      wrongAnswer: { taskIndex: 8, answer: "F. Pessoa" },
+    },
     { name: "Omar Haddad", teamName: "Seven Hills", taskIndexes: [2] },
-    { name: "Inês Duarte", teamName: "Seven Hills", wrongAnswer: { taskIndex: 8, answer: "F. Pessoa" } },
+    {
+      name: "Inês Duarte",
+      teamName: "Seven Hills",
+      wrongAnswer: { taskIndex: 8, answer: "F. Pessoa" },
+    },
   ],
 };

@@ -53,7 +53,11 @@ test("counts a team once per task", async () => {
 test("counts a flagged completion until it is reviewed", async () => {
   const game = await createGame();
   const task = await createTask(game.organizer, game.hunt, { type: "gps" });
-  const { completion } = await completeTask(game.ana, task, { lat: 0, lng: 0, isLocationMocked: true });
+  const { completion } = await completeTask(game.ana, task, {
+    lat: 0,
+    lng: 0,
+    isLocationMocked: true,
+  });
   expect(await getDashboard(game)).toMatchObject({ pendingReviewCount: 1 });
   await game.organizer.fetchJson("PATCH", `/completions/${completion.id}`, {});
   expect(await getDashboard(game)).toMatchObject({ pendingReviewCount: 0 });

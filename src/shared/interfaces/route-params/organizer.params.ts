@@ -1,5 +1,7 @@
 export type OrganizerParams = {
   Dashboard: { huntId: string };
+  OrganizerLeaderboard: { huntId: string };
+  OrganizerPhotos: { huntId: string };
   /** `filter` and `taskId` are the initial filters of the completions. */
   Review: { huntId: string; tab?: "completions" | "reports"; filter?: "pending"; taskId?: string };
   CreditTask: { huntId: string };

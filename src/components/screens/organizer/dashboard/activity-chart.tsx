@@ -40,7 +40,9 @@ export function ActivityChart({ activity }: Pick<Dashboard, "activity">): ReactE
         <Text variant="detail" tone="secondary">
           {title}
         </Text>
-        {peakCount > 0 && <Text variant="detailStrong">Peak {formatNumber(peakCount)}</Text>}
+        <Text variant="detailStrong">
+          {peakCount > 0 ? `Peak ${formatNumber(peakCount)}` : "None yet"}
+        </Text>
       </View>
       <View
         accessible

@@ -10,25 +10,28 @@ import { Icon, type IconComponent } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import type { Hunt } from "@/shared/api/types";
 import { useHuntPhase } from "@/shared/hooks/use-now";
-import { useOpenHuntTab } from "@/shared/hooks/use-open-hunt-tab";
 
 export function DashboardShortcuts({ hunt }: { hunt: Hunt }): ReactElement {
   const navigation = useNavigation();
-  const openTab = useOpenHuntTab(hunt.id);
+  const params = { huntId: hunt.id };
   const phase = useHuntPhase(hunt);
   return (
     <View className="flex-row flex-wrap gap-2">
-      {hunt.hasLeaderboard && (
-        <Shortcut label="Leaderboard" icon={Trophy} onPress={() => openTab("Leaderboard")} />
-      )}
-      {hunt.hasPhotoStream && (
-        <Shortcut label="Photos" icon={Images} onPress={() => openTab("Photos")} />
-      )}
+      <Shortcut
+        label="Leaderboard"
+        icon={Trophy}
+        onPress={() => navigation.navigate("OrganizerLeaderboard", params)}
+      />
+      <Shortcut
+        label="Photos"
+        icon={Images}
+        onPress={() => navigation.navigate("OrganizerPhotos", params)}
+      />
       {(phase === "upcoming" || phase === "live") && (
         <Shortcut
           label="Invite players"
           icon={QrCode}
-          onPress={() => navigation.navigate("Invitation", { huntId: hunt.id })}
+          onPress={() => navigation.navigate("Invitation", params)}
         />
       )}
     </View>

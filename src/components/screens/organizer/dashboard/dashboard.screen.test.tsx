@@ -5,7 +5,11 @@ import type { Hunt, Task } from "@/shared/api/types";
 import { createHunt, createPage, createTask } from "../../../../../test/fixtures/entities";
 import { createDashboard } from "../../../../../test/fixtures/review";
 import { pressButton } from "../../../../../test/support/press-button";
-import { createTestContext, renderApp, type TestContext } from "../../../../../test/support/render-app";
+import {
+  createTestContext,
+  renderApp,
+  type TestContext,
+} from "../../../../../test/support/render-app";
 import { serveHunt } from "../../../../../test/support/serve-hunt";
 
 let context: TestContext;
@@ -14,8 +18,16 @@ beforeEach(async () => {
   context = await createTestContext();
 });
 
-async function openDashboard(fields: { hunt?: Partial<Hunt>; task?: Partial<Task> }): Promise<void> {
-  const wrongAnswer = { taskId: "task-1", answer: "Eiffel Tower", competitorCount: 14, uncreditedCount: 12 };
+async function openDashboard(fields: {
+  hunt?: Partial<Hunt>;
+  task?: Partial<Task>;
+}): Promise<void> {
+  const wrongAnswer = {
+    taskId: "task-1",
+    answer: "Eiffel Tower",
+    competitorCount: 14,
+    uncreditedCount: 12,
+  };
   serveHunt(context.server, {
     hunt: createHunt({ isOrganizer: true, ...fields.hunt }),
     tasks: [createTask({ answers: ["Eifel Tower"], ...fields.task })],

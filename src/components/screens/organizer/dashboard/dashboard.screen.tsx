@@ -18,6 +18,7 @@ import { type Dashboard, useDashboard } from "@/shared/api/dashboard.queries";
 import { huntKeys } from "@/shared/api/hunts.queries";
 import type { Hunt } from "@/shared/api/types";
 import { formatNumber } from "@/shared/domain/format-number";
+import { getVocabulary } from "@/shared/domain/vocabulary";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
 import { useUserServices } from "@/shared/providers/user-services.provider";
@@ -79,7 +80,7 @@ function LaunchedDashboard({ hunt }: { hunt: Hunt }): ReactElement {
     >
       <QueryOfflineBanner query={query} />
       <QueryContent query={query} skeleton={<SkeletonList rowCount={2} rowClassName="h-28" />}>
-        {(data) => <Statistics dashboard={data} />}
+        {(data) => <Statistics hunt={hunt} dashboard={data} />}
       </QueryContent>
       {hunt.winnersStatus === "outdated" && <WinnersNotice huntId={hunt.id} />}
       {hunt.status === "launched" && <WrongAnswerCard hunt={hunt} />}
@@ -91,14 +92,15 @@ function LaunchedDashboard({ hunt }: { hunt: Hunt }): ReactElement {
   );
 }
 
-function Statistics({ dashboard }: { dashboard: Dashboard }): ReactElement {
+function Statistics({ hunt, dashboard }: { hunt: Hunt; dashboard: Dashboard }): ReactElement {
+  const words = getVocabulary(hunt);
   const { playerCount, completionCount, photoCount, activity } = dashboard;
   return (
     <>
       <StatTiles>
         <StatTile
           value={formatNumber(playerCount)}
-          label={playerCount === 1 ? "player" : "players"}
+          label={playerCount === 1 ? words.player : words.players}
         />
         <StatTile value={formatNumber(completionCount)} label="completed" />
         <StatTile value={formatNumber(photoCount)} label={photoCount === 1 ? "photo" : "photos"} />

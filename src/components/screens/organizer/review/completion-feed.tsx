@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { PagedList } from "@/components/ui/paged-list";
+import { useBottomPadding } from "@/components/ui/screen-footer";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { QueryContent } from "@/components/widgets/query/query-content";
 import { QueryOfflineBanner } from "@/components/widgets/query/query-offline-banner";
@@ -35,6 +36,7 @@ export function CompletionFeed({ hunt, criteria }: CompletionFeedProps): ReactEl
   const listRef = useRef<FlashListRef<ReviewedCompletion>>(null);
   const [rejectedCompletion, setRejectedCompletion] = useState<ReviewedCompletion | null>(null);
   const [adjustedCompletion, setAdjustedCompletion] = useState<ReviewedCompletion | null>(null);
+  const bottomPadding = useBottomPadding();
   const reloadReview = useReloadReview(hunt.id);
   const feedQuery = useReviewFeed(hunt.id, criteria);
   const { data: latestCompletions = [], refetch } = useLatestCompletions(hunt.id, criteria);
@@ -90,11 +92,15 @@ export function CompletionFeed({ hunt, criteria }: CompletionFeedProps): ReactEl
         )}
       </QueryContent>
       {newCount > 0 && listedIds.size > 0 && (
-        <View pointerEvents="box-none" className="absolute inset-x-0 top-2 items-center">
+        <View
+          pointerEvents="box-none"
+          className="absolute inset-x-0 items-center"
+          style={{ bottom: bottomPadding }}
+        >
           <Button
             label={`${newCount}${newCount === LATEST_COMPLETION_COUNT ? "+" : ""} new`}
             icon={ArrowUp}
-            size="small"
+            className="min-w-36 rounded-full border-4 border-background"
             onPress={showNewCompletions}
           />
         </View>

@@ -5,7 +5,11 @@ import type { ReviewedCompletion } from "@/shared/api/review.queries";
 import { createHunt, createPage } from "../../../../../test/fixtures/entities";
 import { createReviewedCompletion } from "../../../../../test/fixtures/review";
 import { pressButton } from "../../../../../test/support/press-button";
-import { createTestContext, renderApp, type TestContext } from "../../../../../test/support/render-app";
+import {
+  createTestContext,
+  renderApp,
+  type TestContext,
+} from "../../../../../test/support/render-app";
 import { serveHunt } from "../../../../../test/support/serve-hunt";
 
 const DECISION_ROUTE = "PATCH /completions/completion-1";
@@ -27,7 +31,9 @@ async function openReview(fields?: Partial<ReviewedCompletion>): Promise<void> {
 }
 
 function expectDecision(body: object): Promise<void> {
-  return waitFor(() => expect(context.server.getRequests(DECISION_ROUTE)).toMatchObject([{ body }]));
+  return waitFor(() =>
+    expect(context.server.getRequests(DECISION_ROUTE)).toMatchObject([{ body }]),
+  );
 }
 
 it("does not reject without a reason", async () => {
