@@ -8,12 +8,19 @@ export async function prepareTeam(organizer: ApiUser, hunt: Hunt, teamName: stri
   await organizer.client.POST("/hunts/{huntId}/teams", { params, body: { teamName } });
 }
 
-export async function updateJoiningRules(organizer: ApiUser, hunt: Hunt, body: Schemas["JoiningRulesRequest"]): Promise<void> {
+export async function updateJoiningRules(
+  organizer: ApiUser,
+  hunt: Hunt,
+  body: Schemas["JoiningRulesRequest"],
+): Promise<void> {
   const params = { path: { huntId: hunt.id } };
   await organizer.client.PATCH("/hunts/{huntId}/joining-rules", { params, body });
 }
 
-export async function disqualifyCompetitor(organizer: ApiUser, { huntId, competitorId }: Schemas["Participant"]): Promise<void> {
+export async function disqualifyCompetitor(
+  organizer: ApiUser,
+  { huntId, competitorId }: Schemas["Participant"],
+): Promise<void> {
   await organizer.client.PUT("/hunts/{huntId}/competitors/{competitorId}/disqualification", {
     params: { path: { huntId, competitorId } },
     body: { isDisqualified: true },
@@ -22,7 +29,9 @@ export async function disqualifyCompetitor(organizer: ApiUser, { huntId, competi
 
 export async function createOrganizerCode(owner: ApiUser, hunt: Hunt): Promise<string> {
   const params = { path: { huntId: hunt.id } };
-  const { code } = await readData(owner.client.POST("/hunts/{huntId}/organizer-invitations", { params }));
+  const { code } = await readData(
+    owner.client.POST("/hunts/{huntId}/organizer-invitations", { params }),
+  );
   return code;
 }
 

@@ -6,8 +6,13 @@ import {
   OrganizerLeaderboardScreen,
   OrganizerPhotosScreen,
 } from "@/components/screens/organizer/dashboard/hunt-tab.screens";
+import { JoinAsOrganizerScreen } from "@/components/screens/organizer/organizers/join-as-organizer.screen";
+import { OrganizersScreen } from "@/components/screens/organizer/organizers/organizers.screen";
 import { CreditTaskScreen } from "@/components/screens/organizer/review/credit-task.screen";
 import { ReviewScreen } from "@/components/screens/organizer/review/review.screen";
+import { JoiningRulesScreen } from "@/components/screens/organizer/roster/joining-rules.screen";
+import { MovePlayerScreen } from "@/components/screens/organizer/roster/move-player.screen";
+import { PlayersScreen } from "@/components/screens/organizer/roster/players.screen";
 import { PrizeScannerScreen } from "@/components/screens/organizer/winners/prize-scanner.screen";
 import { WinnersScreen } from "@/components/screens/organizer/winners/winners.screen";
 
@@ -24,4 +29,9 @@ export const organizerRoutes: StackRoute[] = [
   defineRoute("PrizeScanner", "organizer/:huntId/winners/scan", PrizeScannerScreen),
   defineRoute("WrongAnswers", "organizer/:huntId/wrong-answers", WrongAnswersScreen),
   defineRoute("AuditLog", "organizer/:huntId/audit-log", AuditLogScreen),
+  defineRoute("Players", "organizer/:huntId/players", PlayersScreen),
+  defineRoute("MovePlayer", "organizer/:huntId/players/:participantId/move", MovePlayerScreen),
+  defineRoute("JoiningRules", "organizer/:huntId/joining", JoiningRulesScreen),
+  defineRoute("Organizers", "organizer/:huntId/organizers", OrganizersScreen),
+  defineRoute("JoinAsOrganizer", "co-organize/:code?", JoinAsOrganizerScreen),
 ];

@@ -34,7 +34,10 @@ test("a co-organizer edits the hunt but cannot delete it", async ({ createUser, 
   await expect(phone.getByRole("button", { name: "Delete hunt" })).toHaveCount(0);
 });
 
-test("a transfer swaps the owner's and the co-organizer's roles live", async ({ createUser, openPhone }) => {
+test("a transfer swaps the owner's and the co-organizer's roles live", async ({
+  createUser,
+  openPhone,
+}) => {
   const [owner, coOrganizer] = await Promise.all([createUser(), createUser("Cora Diaz")]);
   const { hunt } = await createLaunchedHunt(owner);
   await addCoOrganizer(owner, hunt, coOrganizer);

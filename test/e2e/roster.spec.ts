@@ -19,12 +19,19 @@ test("a team is prepared for a draft from the Hunt Editor", async ({ createUser,
   await expect(phone.getByRole("button", { name: "Bears" })).toContainText("Prepared");
 });
 
-test("a newcomer can pick only a prepared team that has room", async ({ createGame, createUser, openPhone }) => {
+test("a newcomer can pick only a prepared team that has room", async ({
+  createGame,
+  createUser,
+  openPhone,
+}) => {
   const { organizer, hunt } = await createGame({ tasks, teamName: "Foxes" });
   await prepareTeam(organizer, hunt, "Bears");
   await prepareTeam(organizer, hunt, "Owls");
   await joinHunt(await createUser(), hunt, "Bears");
-  const organizerPhone = await openPhone({ user: organizer, path: `/organizer/${hunt.id}/joining` });
+  const organizerPhone = await openPhone({
+    user: organizer,
+    path: `/organizer/${hunt.id}/joining`,
+  });
   await organizerPhone.getByRole("switch", { name: "Prepared teams only" }).click();
   await pressButton(organizerPhone, "Team size");
   await organizerPhone.getByRole("textbox", { name: "Most players in a team" }).fill("1");
@@ -40,7 +47,11 @@ test("a newcomer can pick only a prepared team that has room", async ({ createGa
   await expect(phone.getByRole("radio", { name: /^Foxes/ })).toHaveCount(0);
 });
 
-test("a team's new name reaches its players live", async ({ createGame, openHuntHome, openPhone }) => {
+test("a team's new name reaches its players live", async ({
+  createGame,
+  openHuntHome,
+  openPhone,
+}) => {
   const game = await createGame({ tasks, teamName: "Foxes" });
   const playerPhone = await openHuntHome(game);
   const phone = await openPhone({ user: game.organizer, path: `/organizer/${game.hunt.id}` });
@@ -55,7 +66,12 @@ test("a team's new name reaches its players live", async ({ createGame, openHunt
 });
 
 test("a player's new name appears on the leaderboard", async ({ createGame, openPhone }) => {
-  const { organizer, player, hunt, tasks: { question } } = await createGame({ tasks });
+  const {
+    organizer,
+    player,
+    hunt,
+    tasks: { question },
+  } = await createGame({ tasks });
   await completeTask(player, question);
   const playerPhone = await openPhone({ user: player, path: `/hunts/${hunt.id}/leaderboard` });
   const phone = await openPhone({ user: organizer, path: `/organizer/${hunt.id}/players` });
@@ -67,12 +83,19 @@ test("a player's new name appears on the leaderboard", async ({ createGame, open
   await expect(playerPhone.getByText("Maya from HR").first()).toBeVisible();
 });
 
-test("a moved player takes their points to the new team", async ({ createGame, openHuntHome, openPhone }) => {
+test("a moved player takes their points to the new team", async ({
+  createGame,
+  openHuntHome,
+  openPhone,
+}) => {
   const game = await createGame({ tasks, teamName: "Foxes" });
   await completeTask(game.player, game.tasks.question);
   await prepareTeam(game.organizer, game.hunt, "Owls");
   const playerPhone = await openHuntHome(game);
-  const phone = await openPhone({ user: game.organizer, path: `/organizer/${game.hunt.id}/players` });
+  const phone = await openPhone({
+    user: game.organizer,
+    path: `/organizer/${game.hunt.id}/players`,
+  });
 
   await pressButtons(phone, "Maya Chen", "Move to another team");
   await phone.getByRole("radio", { name: /^Owls/ }).click();
@@ -86,17 +109,27 @@ test("a moved player takes their points to the new team", async ({ createGame, o
 test("removal ends the player's hunt live", async ({ createGame, openHuntHome, openPhone }) => {
   const game = await createGame({ tasks });
   const playerPhone = await openHuntHome(game);
-  const phone = await openPhone({ user: game.organizer, path: `/organizer/${game.hunt.id}/players` });
+  const phone = await openPhone({
+    user: game.organizer,
+    path: `/organizer/${game.hunt.id}/players`,
+  });
 
   await pressButtons(phone, "Maya Chen", "Remove from hunt", "Remove");
 
   await expect(playerPhone.getByText("You’re not in this hunt")).toBeVisible();
 });
 
-test("a player is told that they are disqualified, until they are reinstated", async ({ createGame, openHuntHome, openPhone }) => {
+test("a player is told that they are disqualified, until they are reinstated", async ({
+  createGame,
+  openHuntHome,
+  openPhone,
+}) => {
   const game = await createGame({ tasks });
   const notice = (await openHuntHome(game)).getByText("You’re disqualified");
-  const phone = await openPhone({ user: game.organizer, path: `/organizer/${game.hunt.id}/players` });
+  const phone = await openPhone({
+    user: game.organizer,
+    path: `/organizer/${game.hunt.id}/players`,
+  });
 
   await pressButtons(phone, "Maya Chen", "Disqualify", "Disqualify");
   await expect(notice).toBeVisible();
@@ -108,7 +141,10 @@ test("a player is told that they are disqualified, until they are reinstated", a
 
 test("Join Hunt explains that joining is closed", async ({ createGame, createUser, openPhone }) => {
   const { organizer, hunt } = await createGame({ tasks });
-  const organizerPhone = await openPhone({ user: organizer, path: `/organizer/${hunt.id}/players` });
+  const organizerPhone = await openPhone({
+    user: organizer,
+    path: `/organizer/${hunt.id}/players`,
+  });
   await pressButton(organizerPhone, "Joining rules");
   await organizerPhone.getByRole("switch", { name: "Open to new players" }).click();
   await expect(organizerPhone.getByRole("switch", { checked: false })).toBeEnabled();
@@ -121,7 +157,10 @@ test("Join Hunt explains that joining is closed", async ({ createGame, createUse
 
 test("a replaced code no longer joins", async ({ createGame, createUser, openPhone }) => {
   const { organizer, hunt } = await createGame({ tasks });
-  const organizerPhone = await openPhone({ user: organizer, path: `/organizer/${hunt.id}/joining` });
+  const organizerPhone = await openPhone({
+    user: organizer,
+    path: `/organizer/${hunt.id}/joining`,
+  });
   await pressButtons(organizerPhone, "Replace the code", "Replace");
   await expect(organizerPhone.getByText(hunt.joinCode)).toBeHidden();
   const phone = await openPhone({ user: await createUser() });
@@ -131,7 +170,10 @@ test("a replaced code no longer joins", async ({ createGame, createUser, openPho
   await expect(phone.getByText("No hunt has this code.")).toBeVisible();
 });
 
-test("a player who leaves and rejoins has their progress back", async ({ createGame, openHuntHome }) => {
+test("a player who leaves and rejoins has their progress back", async ({
+  createGame,
+  openHuntHome,
+}) => {
   const game = await createGame({ tasks });
   await completeTask(game.player, game.tasks.question);
   await updateJoiningRules(game.organizer, game.hunt, { isJoiningClosed: true });

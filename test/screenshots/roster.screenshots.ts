@@ -1,6 +1,11 @@
 import { createHunt } from "../../dev/api/hunts";
 import { completeTask, joinHunt } from "../../dev/api/play";
-import { addCoOrganizer, disqualifyCompetitor, prepareTeam, updateJoiningRules } from "../../dev/api/roster";
+import {
+  addCoOrganizer,
+  disqualifyCompetitor,
+  prepareTeam,
+  updateJoiningRules,
+} from "../../dev/api/roster";
 import { expect, pressButton, setOffline, test } from "../e2e/support/play";
 import { enterJoinCode, openTeamsTab, pressButtons } from "../e2e/support/roster";
 import { captureScreen } from "./capture-screen";
@@ -104,7 +109,10 @@ test("closed joining and a co-organizer code", async ({ createGame, createUser, 
 });
 
 test("organizers", async ({ createUser, openPhone }) => {
-  const [owner, coOrganizer] = await Promise.all([createUser("Olga Marin"), createUser("Cora Diaz")]);
+  const [owner, coOrganizer] = await Promise.all([
+    createUser("Olga Marin"),
+    createUser("Cora Diaz"),
+  ]);
   const hunt = await createHunt(owner);
   await addCoOrganizer(owner, hunt, coOrganizer);
   const path = `/organizer/${hunt.id}/organizers`;

@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult } from "@tanstack/react-query";
+import { useMutation, type UseMutationResult, useQuery } from "@tanstack/react-query";
 
 import { useUserServices } from "@/shared/providers/user-services.provider";
 
@@ -16,6 +16,17 @@ export function usePreviewHunt(): UseMutationResult<HuntPreview, Error, string> 
     mutationFn: (joinCode) =>
       getData(api.GET("/join-codes/{joinCode}", { params: { path: { joinCode } } })),
   });
+}
+
+/** Only for a code that `usePreviewHunt` has found, so that no lookup fails. */
+export function useKnownPreview(joinCode: string): HuntPreview | undefined {
+  const { api } = useUserServices();
+  return useQuery({
+    queryKey: ["huntPreview", joinCode],
+    queryFn: () => getData(api.GET("/join-codes/{joinCode}", { params: { path: { joinCode } } })),
+    gcTime: 0,
+    meta: { persistence: "none" },
+  }).data;
 }
 
 /** Idempotent: a user who has already joined receives the same participant. */

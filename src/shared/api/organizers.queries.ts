@@ -1,4 +1,9 @@
-import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from "@tanstack/react-query";
 
 import { useUserServices } from "@/shared/providers/user-services.provider";
 
@@ -31,17 +36,24 @@ export function useOrganizerInvitations(huntId: string): UseQueryResult<Organize
   const params = { path: { huntId } };
   return useQuery({
     queryKey: organizerKeys.invitations(huntId),
-    queryFn: async () => (await getData(api.GET("/hunts/{huntId}/organizer-invitations", { params }))).items,
+    queryFn: async () =>
+      (await getData(api.GET("/hunts/{huntId}/organizer-invitations", { params }))).items,
   });
 }
 
-export function useCreateInvitation(huntId: string): UseMutationResult<NewOrganizerInvitation, Error, void> {
-  return useRosterMutation(huntId, (api) => getData(api.POST("/hunts/{huntId}/organizer-invitations", { params: { path: { huntId } } })));
+export function useCreateInvitation(
+  huntId: string,
+): UseMutationResult<NewOrganizerInvitation, Error, void> {
+  return useRosterMutation(huntId, (api) =>
+    getData(api.POST("/hunts/{huntId}/organizer-invitations", { params: { path: { huntId } } })),
+  );
 }
 
 export function useRevokeInvitation(huntId: string): UseMutationResult<unknown, Error, string> {
   return useRosterMutation(huntId, (api, invitationId) =>
-    api.DELETE("/hunts/{huntId}/organizer-invitations/{invitationId}", { params: { path: { huntId, invitationId } } }),
+    api.DELETE("/hunts/{huntId}/organizer-invitations/{invitationId}", {
+      params: { path: { huntId, invitationId } },
+    }),
   );
 }
 
@@ -55,14 +67,20 @@ export function useRemoveOrganizer(huntId: string): UseMutationResult<unknown, E
   );
 }
 
-export function useStopOrganizing(huntId: string, userId: string): UseMutationResult<unknown, Error, void> {
+export function useStopOrganizing(
+  huntId: string,
+  userId: string,
+): UseMutationResult<unknown, Error, void> {
   const { api, queryClient } = useUserServices();
   return useMutation({
-    mutationFn: () => api.DELETE("/hunts/{huntId}/organizers/{userId}", { params: { path: { huntId, userId } } }),
+    mutationFn: () =>
+      api.DELETE("/hunts/{huntId}/organizers/{userId}", { params: { path: { huntId, userId } } }),
     onSuccess: () => invalidateMembership(queryClient, huntId),
   });
 }
 
 export function useTransferHunt(huntId: string): UseMutationResult<Hunt, Error, string> {
-  return useHuntMutation((api, ownerId) => api.POST("/hunts/{huntId}/transfer", { params: { path: { huntId } }, body: { ownerId } }));
+  return useHuntMutation((api, ownerId) =>
+    api.POST("/hunts/{huntId}/transfer", { params: { path: { huntId } }, body: { ownerId } }),
+  );
 }

@@ -1,4 +1,10 @@
-import { keepPreviousData, type QueryClient, useInfiniteQuery, useMutation, type UseMutationResult } from "@tanstack/react-query";
+import {
+  keepPreviousData,
+  type QueryClient,
+  useInfiniteQuery,
+  useMutation,
+  type UseMutationResult,
+} from "@tanstack/react-query";
 
 import { useUserServices } from "@/shared/providers/user-services.provider";
 
@@ -45,7 +51,11 @@ export function useRosterTeams(huntId: string, search: string): PagedQuery<Roste
   const { api } = useUserServices();
   return useInfiniteQuery({
     ...getPagedQueryOptions(rosterKeys.teams(huntId, search), (cursor) =>
-      getData(api.GET("/hunts/{huntId}/roster-teams", { params: { path: { huntId }, query: { search, cursor } } })),
+      getData(
+        api.GET("/hunts/{huntId}/roster-teams", {
+          params: { path: { huntId }, query: { search, cursor } },
+        }),
+      ),
     ),
     placeholderData: keepPreviousData,
     meta: { persistence: "none" },
@@ -54,7 +64,10 @@ export function useRosterTeams(huntId: string, search: string): PagedQuery<Roste
 
 /** Organizers receive a hunt event for each join. A refetch in flight is kept, so joins cannot starve it. */
 export function invalidateRoster(queryClient: QueryClient, { huntId }: { huntId: string }): void {
-  void queryClient.invalidateQueries({ queryKey: rosterKeys.all(huntId) }, { cancelRefetch: false });
+  void queryClient.invalidateQueries(
+    { queryKey: rosterKeys.all(huntId) },
+    { cancelRefetch: false },
+  );
 }
 
 type RosterMutation<Input> = UseMutationResult<unknown, Error, Input>;
@@ -72,27 +85,47 @@ export function useRosterMutation<Input, Result>(
 }
 
 /** A null `displayName` restores the account name. */
-export function useRenamePlayer(huntId: string): RosterMutation<{ participantId: string } & Schemas["RenamePlayerRequest"]> {
+export function useRenamePlayer(
+  huntId: string,
+): RosterMutation<{ participantId: string } & Schemas["RenamePlayerRequest"]> {
   return useRosterMutation(huntId, (api, { participantId, ...body }) =>
-    api.PUT("/hunts/{huntId}/participants/{participantId}/name", { params: { path: { huntId, participantId } }, body }),
+    api.PUT("/hunts/{huntId}/participants/{participantId}/name", {
+      params: { path: { huntId, participantId } },
+      body,
+    }),
   );
 }
 
-export function useMovePlayer(huntId: string): RosterMutation<{ participantId: string } & Schemas["MovePlayerRequest"]> {
+export function useMovePlayer(
+  huntId: string,
+): RosterMutation<{ participantId: string } & Schemas["MovePlayerRequest"]> {
   return useRosterMutation(huntId, (api, { participantId, ...body }) =>
-    api.PUT("/hunts/{huntId}/participants/{participantId}/team", { params: { path: { huntId, participantId } }, body }),
+    api.PUT("/hunts/{huntId}/participants/{participantId}/team", {
+      params: { path: { huntId, participantId } },
+      body,
+    }),
   );
 }
 
-export function useSetPlayerRemoved(huntId: string): RosterMutation<{ participantId: string } & Schemas["RemovalRequest"]> {
+export function useSetPlayerRemoved(
+  huntId: string,
+): RosterMutation<{ participantId: string } & Schemas["RemovalRequest"]> {
   return useRosterMutation(huntId, (api, { participantId, ...body }) =>
-    api.PUT("/hunts/{huntId}/participants/{participantId}/removal", { params: { path: { huntId, participantId } }, body }),
+    api.PUT("/hunts/{huntId}/participants/{participantId}/removal", {
+      params: { path: { huntId, participantId } },
+      body,
+    }),
   );
 }
 
-export function useSetDisqualified(huntId: string): RosterMutation<{ competitorId: string } & Schemas["DisqualificationRequest"]> {
+export function useSetDisqualified(
+  huntId: string,
+): RosterMutation<{ competitorId: string } & Schemas["DisqualificationRequest"]> {
   return useRosterMutation(huntId, (api, { competitorId, ...body }) =>
-    api.PUT("/hunts/{huntId}/competitors/{competitorId}/disqualification", { params: { path: { huntId, competitorId } }, body }),
+    api.PUT("/hunts/{huntId}/competitors/{competitorId}/disqualification", {
+      params: { path: { huntId, competitorId } },
+      body,
+    }),
   );
 }
 
@@ -102,7 +135,9 @@ export function usePrepareTeam(huntId: string): RosterMutation<Schemas["TeamName
   );
 }
 
-export function useRenameTeam(huntId: string): RosterMutation<{ teamId: string } & Schemas["TeamNameRequest"]> {
+export function useRenameTeam(
+  huntId: string,
+): RosterMutation<{ teamId: string } & Schemas["TeamNameRequest"]> {
   return useRosterMutation(huntId, (api, { teamId, ...body }) =>
     api.PUT("/hunts/{huntId}/teams/{teamId}/name", { params: { path: { huntId, teamId } }, body }),
   );
@@ -114,12 +149,18 @@ export function useDeleteTeam(huntId: string): RosterMutation<{ teamId: string }
   );
 }
 
-export function useUpdateJoiningRules(huntId: string): UseMutationResult<Hunt, Error, Schemas["JoiningRulesRequest"]> {
-  return useHuntMutation((api, body) => api.PATCH("/hunts/{huntId}/joining-rules", { params: { path: { huntId } }, body }));
+export function useUpdateJoiningRules(
+  huntId: string,
+): UseMutationResult<Hunt, Error, Schemas["JoiningRulesRequest"]> {
+  return useHuntMutation((api, body) =>
+    api.PATCH("/hunts/{huntId}/joining-rules", { params: { path: { huntId } }, body }),
+  );
 }
 
 export function useReplaceJoinCode(huntId: string): UseMutationResult<Hunt, Error, void> {
-  return useHuntMutation((api) => api.POST("/hunts/{huntId}/replace-join-code", { params: { path: { huntId } } }));
+  return useHuntMutation((api) =>
+    api.POST("/hunts/{huntId}/replace-join-code", { params: { path: { huntId } } }),
+  );
 }
 
 export function useLeaveHunt(huntId: string): UseMutationResult<unknown, Error, void> {

@@ -1,6 +1,9 @@
-import type { Progress, Schemas } from "@/shared/api/types";
+import type { Hunt, Progress, Schemas } from "@/shared/api/types";
+
+import { formatCount } from "./format-number";
 
 export type Team = Schemas["Team"];
+export type TeamRules = Pick<Hunt, "maxTeamSize" | "requiresPreparedTeam">;
 
 export function collapseWhitespace(text: string): string {
   return text.trim().replace(/\s+/g, " ");
@@ -20,4 +23,14 @@ export function isClosedToNewcomers({ isClosed, memberCount }: Team): boolean {
 /** A player's own first completion ties them to their team. A teammate's does not. */
 export function hasOwnCompletion({ completions, participantId }: Progress): boolean {
   return completions.some((completion) => completion.participantId === participantId);
+}
+
+export function isTeamFull({ memberCount }: Team, maxTeamSize: number | null): boolean {
+  return maxTeamSize !== null && memberCount >= maxTeamSize;
+}
+
+/** "3 members", or "3 of 5 members" under a limit. */
+export function formatTeamSize({ memberCount }: Team, maxTeamSize: number | null): string {
+  if (maxTeamSize === null || memberCount > maxTeamSize) return formatCount(memberCount, "member");
+  return `${memberCount} of ${formatCount(maxTeamSize, "member")}`;
 }

@@ -2,7 +2,10 @@ import { useToast } from "@/components/ui/toast.provider";
 import { getErrorMessage } from "@/shared/api/error-messages";
 
 /** Returns a function that awaits a request, toasts its outcome and resolves with whether it succeeded. */
-export function useToastAction(): (request: Promise<unknown>, successMessage?: string) => Promise<boolean> {
+export function useToastAction(): (
+  request: Promise<unknown>,
+  successMessage?: string,
+) => Promise<boolean> {
   const showToast = useToast();
   return async (request, successMessage) => {
     try {

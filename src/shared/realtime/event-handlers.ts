@@ -8,6 +8,7 @@ import { applyReportsEvent } from "@/shared/api/moderation.queries";
 import { applyCommentChanges, applyPhotoChanges } from "@/shared/api/photo-cache";
 import { applyProgressEvent, removeDeletedCompletions } from "@/shared/api/progress.queries";
 import { applyGrants, applyRewardsEvent } from "@/shared/api/rewards.queries";
+import { invalidateRoster } from "@/shared/api/roster.queries";
 import { applyTaskChanges } from "@/shared/api/tasks.queries";
 import { refetchChangedTeamMembers } from "@/shared/api/teams.queries";
 import type { MessageOf, MessageType } from "@/shared/api/types";
@@ -36,6 +37,7 @@ export function registerEventHandlers(realtime: RealtimeClient, queryClient: Que
 
   register("hunt", (_, { hunt }) => removeWithheldData(queryClient, hunt));
   register("hunt", (_, { hunt }) => storeHunt(queryClient, hunt));
+  register("hunt", invalidateRoster);
   register("tasks", applyTaskChanges);
   register("tasks", removeDeletedCompletions);
   register("progress", refetchChangedTeamMembers);

@@ -3,6 +3,7 @@ import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { useKeyboardState } from "react-native-keyboard-controller";
 
+import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { HuntPreviewCard } from "@/components/widgets/join/hunt-preview-card";
 import { JoinCodeForm } from "@/components/widgets/join/join-code-form";
@@ -50,6 +51,13 @@ function JoinHuntSheet({ linkedCode }: { linkedCode: string }): ReactElement {
           error={preview.error ?? reentry.error}
           onSubmit={lookUpCode}
           onEdit={resetLookup}
+        />
+        <Button
+          label="I have a co-organizer code"
+          variant="plain"
+          size="small"
+          className="-mt-3"
+          onPress={() => navigation.navigate("JoinAsOrganizer")}
         />
       </Sheet>
     );

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { TeamPicker } from "@/components/widgets/team/team-picker";
+import { useHunt } from "@/shared/api/hunts.queries";
 import { useProgress } from "@/shared/api/progress.queries";
 import { useSwitchTeam } from "@/shared/api/teams.queries";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
@@ -11,6 +12,7 @@ export function SwitchTeamScreen({
 }: RootScreenProps<"SwitchTeam">): ReactElement {
   const { huntId } = route.params;
   const switchTeam = useSwitchTeam(huntId);
+  const hunt = useHunt(huntId).data;
   const currentTeamId = useProgress(huntId).data?.team?.id;
 
   async function submitTeam(teamName: string): Promise<void> {
@@ -22,6 +24,7 @@ export function SwitchTeamScreen({
     <TeamPicker
       title="Switch team"
       source={{ huntId }}
+      rules={hunt}
       currentTeamId={currentTeamId}
       onSubmit={submitTeam}
     />

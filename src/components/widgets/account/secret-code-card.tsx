@@ -39,14 +39,33 @@ export function SecretCodeCard({ label, lines, formatMessage }: SecretCodeCardPr
         className="items-center gap-3 rounded-row bg-surfaceInverseRaised py-6"
       >
         {lines.map((line, index) => (
-          <Text key={index} variant="title" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT} className="tracking-[1px]">
+          <Text
+            key={index}
+            variant="title"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+            className="tracking-[1px]"
+          >
             {line}
           </Text>
         ))}
       </View>
       <View className="flex-row gap-2">
-        <Button label="Copy" icon={Copy} variant="secondary" size="small" className="flex-1" onPress={copyCode} />
-        <Button label="Share" icon={Share} variant="secondary" size="small" className="flex-1" onPress={() => sharing.shareText(formatMessage?.(formattedCode) ?? formattedCode)} />
+        <Button
+          label="Copy"
+          icon={Copy}
+          variant="secondary"
+          size="small"
+          className="flex-1"
+          onPress={copyCode}
+        />
+        <Button
+          label="Share"
+          icon={Share}
+          variant="secondary"
+          size="small"
+          className="flex-1"
+          onPress={() => sharing.shareText(formatMessage?.(formattedCode) ?? formattedCode)}
+        />
       </View>
     </InverseSurface>
   );

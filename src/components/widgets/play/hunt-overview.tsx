@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 import { Notice } from "@/components/ui/notice";
 import { StatTile, StatTiles } from "@/components/ui/stat-tiles";
 import { UploadsLink } from "@/components/widgets/outbox/uploads-link";
+import { DisqualifiedNotice } from "@/components/widgets/roster/disqualified-notice";
 import { DownloadStatus } from "@/components/widgets/tour/download-status";
 import { NextStopCard } from "@/components/widgets/tour/next-stop-card";
 import type { Hunt } from "@/shared/api/types";
@@ -33,6 +34,7 @@ export function HuntOverview({ hunt, play, summary }: HuntOverviewProps): ReactE
   const tasksTitle = capitalize(getVocabulary(hunt).tasks);
   return (
     <>
+      {progress.isDisqualified && <DisqualifiedNotice isTeam={hunt.teamMode} />}
       {hasEnded && <FinishSummary hunt={hunt} progress={progress} summary={summary} />}
       {!hasEnded && !isTour && (
         <ScoreTiles huntId={hunt.id} score={progress.score} summary={summary} />

@@ -18,18 +18,32 @@ export function LeaveHuntButton({ hunt }: { hunt: Hunt }): ReactElement | null {
   const leaveMutation = useLeaveHunt(hunt.id);
 
   async function leaveHunt(): Promise<void> {
-    const consequence = hunt.teamMode ? "Your points stay with your team." : "You’ll leave the results.";
+    const consequence = hunt.teamMode
+      ? "Your points stay with your team."
+      : "You’ll leave the results.";
     const isConfirmed = await confirm({
       title: `Leave this ${hunt.format}?`,
       message: `${consequence} Join again with the code before the end to get your progress and rewards back.`,
       confirmLabel: "Leave",
       isDestructive: true,
     });
-    if (isConfirmed && (await runAction(leaveMutation.mutateAsync(), `You left the ${hunt.format}`))) {
+    if (
+      isConfirmed &&
+      (await runAction(leaveMutation.mutateAsync(), `You left the ${hunt.format}`))
+    ) {
       navigation.navigate("Main", { screen: "MyHunts" }, { pop: true });
     }
   }
 
   if (!hunt.isParticipant || phase === "ended" || phase === "archived") return null;
-  return <Button label={`Leave this ${hunt.format}`} icon={LogOut} variant="plain" size="small" className="mt-4" onPress={leaveHunt} />;
+  return (
+    <Button
+      label={`Leave this ${hunt.format}`}
+      icon={LogOut}
+      variant="plain"
+      size="small"
+      className="mt-4"
+      onPress={leaveHunt}
+    />
+  );
 }

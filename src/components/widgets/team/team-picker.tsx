@@ -17,12 +17,14 @@ import { createOptionalTextSchema } from "@/shared/api/field-schemas";
 import { REQUEST_LIMITS } from "@/shared/api/limits.generated";
 import { getPagingProps } from "@/shared/api/paging";
 import { type TeamSource, useTeamSearch } from "@/shared/api/teams.queries";
-import { formatCount } from "@/shared/domain/format-number";
 import {
   collapseWhitespace,
+  formatTeamSize,
   isClosedToNewcomers,
   isSameTeamName,
+  isTeamFull,
   type Team,
+  type TeamRules,
 } from "@/shared/domain/team";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 
@@ -33,6 +35,8 @@ const searchSchema = createOptionalTextSchema(REQUEST_LIMITS.switchTeam.teamName
 interface TeamPickerProps {
   title: string;
   source: TeamSource;
+  /** Undefined while unknown. The server enforces them either way. */
+  rules: TeamRules | undefined;
   currentTeamId?: string;
   /** Joins the named team, which the server creates if it is new. A rejection is shown. */
   onSubmit: (teamName: string) => Promise<void>;
@@ -42,6 +46,7 @@ interface TeamPickerProps {
 export function TeamPicker({
   title,
   source,
+  rules,
   currentTeamId,
   onSubmit,
 }: TeamPickerProps): ReactElement {
@@ -55,14 +60,19 @@ export function TeamPicker({
   const namedTeam = query.data?.find(({ name }) => isSameTeamName(name, typedName));
   const selectedTeam = pressedTeam ?? namedTeam;
   const teamName = selectedTeam?.name ?? typedName;
+  const maxTeamSize = rules?.maxTeamSize ?? null;
+  const canCreateTeam = !rules?.requiresPreparedTeam;
+  const isNewName = canCreateTeam && typedName !== "" && !namedTeam;
 
   function getUnavailableReason(team: Team): string | undefined {
     if (team.id === currentTeamId) return "Your team";
+    if (isTeamFull(team, maxTeamSize)) return "Full";
     return isClosedToNewcomers(team) ? "Closed to newcomers" : undefined;
   }
 
   function getDisabledReason(): string | undefined {
     if (selectedTeam) return getUnavailableReason(selectedTeam);
+    if (!canCreateTeam) return "Pick one of the organizer’s teams";
     if (!validation.success) return validation.error.issues[0]?.message;
     return typedName === "" ? "Pick a team, or type a name to create one" : undefined;
   }
@@ -79,14 +89,14 @@ export function TeamPicker({
       await onSubmit(teamName);
     } catch (error) {
       setSubmitError(getErrorMessage(error));
-      // The team may have closed since it was listed.
+      // The team may have closed or filled up since it was listed.
       void query.refetch();
     }
   }
 
   function renderTeam({ item: team }: { item: Team }): ReactElement {
     const unavailableReason = getUnavailableReason(team);
-    const details = [formatCount(team.memberCount, "member"), unavailableReason];
+    const details = [formatTeamSize(team, maxTeamSize), unavailableReason];
     return (
       <TeamOption
         name={team.name}
@@ -109,7 +119,7 @@ export function TeamPicker({
         <>
           {submitError && <Notice tone="danger" message={submitError} />}
           <Button
-            label={typedName !== "" && !selectedTeam ? "Create team" : "Join team"}
+            label={isNewName && !selectedTeam ? "Create team" : "Join team"}
             isDisabled={disabledReason !== undefined}
             disabledReason={disabledReason}
             onPress={submitTeam}
@@ -118,8 +128,12 @@ export function TeamPicker({
       }
     >
       <View className="gap-2 px-gutter pb-2">
-        <SearchField label="Find or name a team" value={text} onChangeText={changeText} />
-        {typedName !== "" && !namedTeam && (
+        <SearchField
+          label={canCreateTeam ? "Find or name a team" : "Find a team"}
+          value={text}
+          onChangeText={changeText}
+        />
+        {isNewName && (
           <TeamOption
             name={typedName}
             detail="Create a new team"
@@ -140,13 +154,17 @@ export function TeamPicker({
             renderItem={renderTeam}
             keyExtractor={({ id }) => id}
             ListEmptyComponent={
-              typedName === "" ? (
+              isNewName ? undefined : (
                 <EmptyState
                   illustration="people"
-                  title="No teams yet"
-                  message="Type a name above to start the first one."
+                  title={typedName === "" ? "No teams yet" : "No team found"}
+                  message={
+                    canCreateTeam
+                      ? "Type a name above to start the first one."
+                      : "The organizer sets up the teams. Ask them which one is yours."
+                  }
                 />
-              ) : undefined
+              )
             }
           />
         )}

@@ -11,4 +11,9 @@ export type OrganizerParams = {
   PrizeScanner: { huntId: string };
   WrongAnswers: { huntId: string; taskId?: string };
   AuditLog: { huntId: string };
+  Players: { huntId: string; tab?: "players" | "teams" };
+  MovePlayer: { huntId: string; participantId: string; displayName: string; currentTeamId: string };
+  JoiningRules: { huntId: string };
+  Organizers: { huntId: string };
+  JoinAsOrganizer: { code?: string } | undefined;
 };

@@ -11,6 +11,7 @@ import { useToast } from "@/components/ui/toast.provider";
 import { useArchiveHunt, useDeleteHunt } from "@/shared/api/hunts.queries";
 import type { Hunt } from "@/shared/api/types";
 import { formatCount } from "@/shared/domain/format-number";
+import { useIsOwner } from "@/shared/hooks/use-is-owner";
 import { useHuntPhase } from "@/shared/hooks/use-now";
 
 import type { EditorAction } from "../common/use-editor-action";
@@ -29,10 +30,11 @@ function getDeletionMessage({ title, participantCount }: Hunt): string {
   return `“${title}” will be deleted with its tasks and rewards${playerData}. This can’t be undone.`;
 }
 
-export function HuntMenu({ hunt, action, leaveScreen }: HuntMenuProps): ReactElement {
+export function HuntMenu({ hunt, action, leaveScreen }: HuntMenuProps): ReactElement | null {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
+  const isOwner = useIsOwner(hunt);
   const phase = useHuntPhase(hunt);
   const archiveMutation = useArchiveHunt(hunt.id);
   const deleteMutation = useDeleteHunt(hunt.id);
@@ -84,6 +86,12 @@ export function HuntMenu({ hunt, action, leaveScreen }: HuntMenuProps): ReactEle
     onPress: () => action.runAction(deleteHunt),
   };
 
+  const actions = [
+    ...(hunt.status === "launched" ? [archiveAction] : []),
+    ...(isOwner ? [deleteAction] : []),
+  ];
+
+  if (actions.length === 0) return null;
   return (
     <>
       <IconButton icon={Ellipsis} label="Hunt options" onPress={() => setIsOpen(true)} />
@@ -91,7 +99,7 @@ export function HuntMenu({ hunt, action, leaveScreen }: HuntMenuProps): ReactEle
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title="Hunt options"
-        actions={hunt.status === "launched" ? [archiveAction, deleteAction] : [deleteAction]}
+        actions={actions}
       />
     </>
   );

@@ -107,6 +107,9 @@ function Invitation({ hunt, joinCode }: { hunt: Hunt; joinCode: string }): React
         </>
       }
     >
+      {hunt.isJoiningClosed && (
+        <Notice tone="warning" message="Joining is closed, so this code admits no new players." />
+      )}
       <QrCard
         value={buildInvitationUrl(apiUrl, joinCode)}
         title={hunt.title}
@@ -120,6 +123,7 @@ function Invitation({ hunt, joinCode }: { hunt: Hunt; joinCode: string }): React
           label="Players"
           icon={Users}
           value={`${formatNumber(hunt.participantCount)} joined`}
+          onPress={() => navigation.navigate("Players", { huntId: hunt.id })}
         />
         {!hunt.hasCompletions && (
           <ListRow

@@ -17,14 +17,27 @@ interface PeopleSectionProps {
 }
 
 /** A draft's teams and organizers. A launched hunt has them on its dashboard. */
-export function PeopleSection({ control, hunt, isDisabled, onOpenTeams }: PeopleSectionProps): ReactElement | null {
+export function PeopleSection({
+  control,
+  hunt,
+  isDisabled,
+  onOpenTeams,
+}: PeopleSectionProps): ReactElement | null {
   const navigation = useNavigation();
   const teamMode = useWatch({ control, name: "teamMode" });
   if (!hunt && !teamMode) return null;
   return (
     <ListGroup className="mt-1">
-      {teamMode && <ListRow label="Prepare teams" icon={Flag} isDisabled={isDisabled} onPress={onOpenTeams} />}
-      {hunt && <ListRow label="Organizers" icon={UserCog} onPress={() => navigation.navigate("Organizers", { huntId: hunt.id })} />}
+      {teamMode && (
+        <ListRow label="Prepare teams" icon={Flag} isDisabled={isDisabled} onPress={onOpenTeams} />
+      )}
+      {hunt && (
+        <ListRow
+          label="Organizers"
+          icon={UserCog}
+          onPress={() => navigation.navigate("Organizers", { huntId: hunt.id })}
+        />
+      )}
     </ListGroup>
   );
 }

@@ -27,6 +27,8 @@ interface HuntForm {
   launchHunt: () => Promise<void>;
   /** Creates the draft first if there is none. */
   openList: (routeName: "TaskList" | "RewardList") => Promise<void>;
+  /** Saves first, because teams need the stored hunt to be in team mode. */
+  openTeams: () => Promise<void>;
 }
 
 /** The Hunt Editor's form and its actions. `hunt` is undefined until the draft is created. */
@@ -94,5 +96,9 @@ export function useHuntForm(hunt: Hunt | undefined, format: Hunt["format"]): Hun
     navigation.navigate(routeName, { huntId: hunt.id });
   }
 
-  return { form, action, saveHunt, launchHunt, openList };
+  function openTeams(): Promise<void> {
+    return submitForm(({ id }) => navigation.navigate("Players", { huntId: id, tab: "teams" }));
+  }
+
+  return { form, action, saveHunt, launchHunt, openList, openTeams };
 }

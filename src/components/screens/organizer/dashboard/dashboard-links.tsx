@@ -3,6 +3,8 @@ import BadgeCheck from "lucide-react-native/icons/badge-check";
 import Lightbulb from "lucide-react-native/icons/lightbulb";
 import Play from "lucide-react-native/icons/play";
 import ScrollText from "lucide-react-native/icons/scroll-text";
+import UserCog from "lucide-react-native/icons/user-cog";
+import Users from "lucide-react-native/icons/users";
 import type { ReactElement } from "react";
 
 import { WinnersRow } from "@/components/screens/organizer/winners/winners-row";
@@ -32,9 +34,20 @@ export function DashboardLinks({ hunt }: { hunt: Hunt }): ReactElement {
       />
       {hunt.rewardCount > 0 && <WinnersRow huntId={huntId} />}
       <ListRow
+        label={hunt.teamMode ? "Players and teams" : "Players"}
+        icon={Users}
+        value={hunt.isJoiningClosed ? "Joining closed" : undefined}
+        onPress={() => navigation.navigate("Players", { huntId })}
+      />
+      <ListRow
         label="Wrong answers"
         icon={Lightbulb}
         onPress={() => navigation.navigate("WrongAnswers", { huntId })}
+      />
+      <ListRow
+        label="Organizers"
+        icon={UserCog}
+        onPress={() => navigation.navigate("Organizers", { huntId })}
       />
       <ListRow
         label="Audit log"

@@ -9,7 +9,12 @@ import { SkeletonList } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { SecretCodeCard } from "@/components/widgets/account/secret-code-card";
 import { QueryContent } from "@/components/widgets/query/query-content";
-import { type OrganizerInvitation, useCreateInvitation, useOrganizerInvitations, useRevokeInvitation } from "@/shared/api/organizers.queries";
+import {
+  type OrganizerInvitation,
+  useCreateInvitation,
+  useOrganizerInvitations,
+  useRevokeInvitation,
+} from "@/shared/api/organizers.queries";
 import type { Hunt } from "@/shared/api/types";
 import { formatDateTime } from "@/shared/domain/format-time";
 import { splitRecoveryCodeLines } from "@/shared/domain/recovery-code";
@@ -39,7 +44,14 @@ export function InvitationSection({ hunt }: { hunt: Hunt }): ReactElement {
         icon={KeyRound}
         label={id === newInvitation?.id ? "This code" : "Unused code"}
         description={`Until ${formatDateTime(expiresAt)}`}
-        right={<Button label="Revoke" variant="secondary" size="small" onPress={() => runAction(revokeMutation.mutateAsync(id), "Code revoked")} />}
+        right={
+          <Button
+            label="Revoke"
+            variant="secondary"
+            size="small"
+            onPress={() => runAction(revokeMutation.mutateAsync(id), "Code revoked")}
+          />
+        }
       />
     );
   }
@@ -53,10 +65,16 @@ export function InvitationSection({ hunt }: { hunt: Hunt }): ReactElement {
           : "Each code makes one person a co-organizer. They’ll see every answer."}
       </Text>
       {newInvitation && isNewCodeOpen && (
-        <SecretCodeCard label="Co-organizer code" lines={splitRecoveryCodeLines(newInvitation.code)} formatMessage={(code) => formatInvitation(hunt.title, code)} />
+        <SecretCodeCard
+          label="Co-organizer code"
+          lines={splitRecoveryCodeLines(newInvitation.code)}
+          formatMessage={(code) => formatInvitation(hunt.title, code)}
+        />
       )}
       <QueryContent query={query} skeleton={<SkeletonList rowCount={1} />}>
-        {(invitations) => invitations.length > 0 && <ListGroup>{invitations.map(renderInvitation)}</ListGroup>}
+        {(invitations) =>
+          invitations.length > 0 && <ListGroup>{invitations.map(renderInvitation)}</ListGroup>
+        }
       </QueryContent>
       <Button
         label={isNewCodeOpen ? "Create another code" : "Create a code"}

@@ -23,7 +23,10 @@ const schema = z.object({
   code: createRequiredTextSchema(REQUEST_LIMITS.acceptOrganizerInvitation.code, "Enter your code"),
 });
 
-export function JoinAsOrganizerScreen({ navigation, route }: RootScreenProps<"JoinAsOrganizer">): ReactElement {
+export function JoinAsOrganizerScreen({
+  navigation,
+  route,
+}: RootScreenProps<"JoinAsOrganizer">): ReactElement {
   const showToast = useToast();
   const openHunt = useOpenHunt();
   const acceptMutation = useAcceptInvitation();
@@ -50,13 +53,20 @@ export function JoinAsOrganizerScreen({ navigation, route }: RootScreenProps<"Jo
       footer={
         <>
           <EditorNotice />
-          <Button label="Join as co-organizer" isLoading={acceptMutation.isPending} onPress={submitCode} />
+          <Button
+            label="Join as co-organizer"
+            isLoading={acceptMutation.isPending}
+            onPress={submitCode}
+          />
         </>
       }
     >
       <View className="items-center gap-4 py-4">
         <Illustration name="key" size={96} />
-        <TitleBlock title="Help run a hunt" message="Enter the code that the hunt’s owner sent you. It works once." />
+        <TitleBlock
+          title="Help run a hunt"
+          message="Enter the code that the hunt’s owner sent you. It works once."
+        />
       </View>
       <FormTextField
         control={control}

@@ -4,7 +4,11 @@ import type { ReactElement } from "react";
 
 import { ActionSheet } from "@/components/ui/action-sheet";
 import { useConfirm } from "@/components/ui/confirm.provider";
-import { type Organizer, useRemoveOrganizer, useTransferHunt } from "@/shared/api/organizers.queries";
+import {
+  type Organizer,
+  useRemoveOrganizer,
+  useTransferHunt,
+} from "@/shared/api/organizers.queries";
 import type { Hunt } from "@/shared/api/types";
 import { useToastAction } from "@/shared/hooks/use-toast-action";
 
@@ -15,7 +19,11 @@ interface OrganizerActionsProps {
   onClose: () => void;
 }
 
-export function OrganizerActions({ hunt, organizer, onClose }: OrganizerActionsProps): ReactElement | null {
+export function OrganizerActions({
+  hunt,
+  organizer,
+  onClose,
+}: OrganizerActionsProps): ReactElement | null {
   const confirm = useConfirm();
   const runAction = useToastAction();
   const removeMutation = useRemoveOrganizer(hunt.id);
@@ -24,11 +32,13 @@ export function OrganizerActions({ hunt, organizer, onClose }: OrganizerActionsP
   async function transferHunt({ userId, displayName }: Organizer): Promise<void> {
     const isConfirmed = await confirm({
       title: `Make ${displayName} the owner?`,
-      message: "You become a co-organizer. Only they can then delete the hunt, choose its organizers or give it back.",
+      message:
+        "You become a co-organizer. Only they can then delete the hunt, choose its organizers or give it back.",
       confirmLabel: "Transfer",
       isDestructive: true,
     });
-    if (isConfirmed) await runAction(transferMutation.mutateAsync(userId), `${displayName} now owns this hunt`);
+    if (isConfirmed)
+      await runAction(transferMutation.mutateAsync(userId), `${displayName} now owns this hunt`);
   }
 
   async function removeOrganizer({ userId, displayName }: Organizer): Promise<void> {
@@ -42,9 +52,23 @@ export function OrganizerActions({ hunt, organizer, onClose }: OrganizerActionsP
   }
 
   if (!organizer) return null;
-  const transferAction = { label: "Make owner", icon: Crown, onPress: () => transferHunt(organizer) };
-  const removeAction = { label: "Remove co-organizer", icon: UserMinus, isDestructive: true, onPress: () => removeOrganizer(organizer) };
+  const transferAction = {
+    label: "Make owner",
+    icon: Crown,
+    onPress: () => transferHunt(organizer),
+  };
+  const removeAction = {
+    label: "Remove co-organizer",
+    icon: UserMinus,
+    isDestructive: true,
+    onPress: () => removeOrganizer(organizer),
+  };
   return (
-    <ActionSheet isOpen title={organizer.displayName} actions={hunt.status === "archived" ? [removeAction] : [transferAction, removeAction]} onClose={onClose} />
+    <ActionSheet
+      isOpen
+      title={organizer.displayName}
+      actions={hunt.status === "archived" ? [removeAction] : [transferAction, removeAction]}
+      onClose={onClose}
+    />
   );
 }

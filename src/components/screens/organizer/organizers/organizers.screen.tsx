@@ -59,21 +59,31 @@ function Organizers({ hunt }: { hunt: Hunt }): ReactElement {
   }
 
   return (
-    <Screen title={TITLE} left={useBackButton()} contentClassName="gap-3" onRefresh={() => refetchQueries(queryClient, rosterKeys.all(hunt.id))}>
+    <Screen
+      title={TITLE}
+      left={useBackButton()}
+      contentClassName="gap-3"
+      onRefresh={() => refetchQueries(queryClient, rosterKeys.all(hunt.id))}
+    >
       <QueryOfflineBanner query={query} />
       <QueryContent query={query} skeleton={<SkeletonList rowCount={2} />}>
         {(organizers) => (
           <>
             <ListGroup className="py-1">{organizers.map(renderOrganizer)}</ListGroup>
             <Text variant="detail" tone="secondary" className="px-1">
-              Co-organizers edit and run the hunt. Only the owner can delete it, transfer it or choose its organizers.
+              Co-organizers edit and run the hunt. Only the owner can delete it, transfer it or
+              choose its organizers.
             </Text>
             {isOwner && hunt.status !== "archived" && <InvitationSection hunt={hunt} />}
             {!isOwner && <StopOrganizingRow huntId={hunt.id} />}
           </>
         )}
       </QueryContent>
-      <OrganizerActions hunt={hunt} organizer={openOrganizer} onClose={() => setOpenOrganizer(null)} />
+      <OrganizerActions
+        hunt={hunt}
+        organizer={openOrganizer}
+        onClose={() => setOpenOrganizer(null)}
+      />
     </Screen>
   );
 }
@@ -91,14 +101,23 @@ function StopOrganizingRow({ huntId }: { huntId: string }): ReactElement {
       confirmLabel: "Stop",
       isDestructive: true,
     });
-    if (isConfirmed && (await runAction(stopMutation.mutateAsync(), "You no longer organize this hunt"))) {
+    if (
+      isConfirmed &&
+      (await runAction(stopMutation.mutateAsync(), "You no longer organize this hunt"))
+    ) {
       navigation.navigate("Main", { screen: "MyHunts" }, { pop: true });
     }
   }
 
   return (
     <ListGroup className="mt-3">
-      <ListRow label="Stop organizing" icon={LogOut} isDestructive isDisabled={stopMutation.isPending} onPress={() => void stopOrganizing()} />
+      <ListRow
+        label="Stop organizing"
+        icon={LogOut}
+        isDestructive
+        isDisabled={stopMutation.isPending}
+        onPress={() => void stopOrganizing()}
+      />
     </ListGroup>
   );
 }

@@ -55,7 +55,11 @@ function JoiningRules({ hunt }: { hunt: Hunt }): ReactElement {
         <SwitchRow
           icon={DoorOpen}
           label="Open to new players"
-          description={rules.isJoiningClosed ? "Only those who joined before can get in." : "Anyone with the code can join."}
+          description={
+            rules.isJoiningClosed
+              ? "Only those who joined before can get in."
+              : "Anyone with the code can join."
+          }
           isOn={!rules.isJoiningClosed}
           isDisabled={isDisabled}
           onChange={(isOpen) => changeRules({ isJoiningClosed: !isOpen })}
@@ -96,7 +100,8 @@ function JoinCodeCard({ hunt }: { hunt: Hunt }): ReactElement {
   async function replaceCode(): Promise<void> {
     const isConfirmed = await confirm({
       title: "Replace the code?",
-      message: "The old code stops working, also in links and on posters. Everyone who has joined stays in.",
+      message:
+        "The old code stops working, also in links and on posters. Everyone who has joined stays in.",
       illustration: "key",
       confirmLabel: "Replace",
     });
@@ -111,7 +116,13 @@ function JoinCodeCard({ hunt }: { hunt: Hunt }): ReactElement {
       <Text selectable variant="title" className="pb-3 text-center tracking-[3px]">
         {hunt.joinCode}
       </Text>
-      <Button label="Replace the code" icon={RefreshCw} variant="secondary" size="small" onPress={replaceCode} />
+      <Button
+        label="Replace the code"
+        icon={RefreshCw}
+        variant="secondary"
+        size="small"
+        onPress={replaceCode}
+      />
     </InverseSurface>
   );
 }

@@ -38,7 +38,12 @@ export function MovePlayerScreen({ route }: RootScreenProps<"MovePlayer">): Reac
   );
 }
 
-function MovePlayer({ hunt, participantId, displayName, currentTeamId }: MovePlayerProps): ReactElement {
+function MovePlayer({
+  hunt,
+  participantId,
+  displayName,
+  currentTeamId,
+}: MovePlayerProps): ReactElement {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
@@ -68,7 +73,11 @@ function MovePlayer({ hunt, participantId, displayName, currentTeamId }: MovePla
 
   function renderTeam({ item: team }: { item: RosterTeam }): ReactElement {
     const unavailableReason = getUnavailableReason(team);
-    const details = [formatTeamSize(team, hunt.maxTeamSize), team.isDisqualified && "Disqualified", unavailableReason];
+    const details = [
+      formatTeamSize(team, hunt.maxTeamSize),
+      team.isDisqualified && "Disqualified",
+      unavailableReason,
+    ];
     return (
       <TeamOption
         name={team.name}
@@ -104,9 +113,18 @@ function MovePlayer({ hunt, participantId, displayName, currentTeamId }: MovePla
         </Text>
         <SearchField label="Find a team" value={text} onChangeText={setText} />
       </View>
-      <QueryContent query={query} skeleton={<SkeletonList className="shrink overflow-hidden px-gutter" />}>
+      <QueryContent
+        query={query}
+        skeleton={<SkeletonList className="shrink overflow-hidden px-gutter" />}
+      >
         {(teams) => (
-          <PagedList {...getPagingProps(query)} data={teams} renderItem={renderTeam} keyExtractor={({ id }) => id} ListEmptyComponent={<NoTeams search={search} />} />
+          <PagedList
+            {...getPagingProps(query)}
+            data={teams}
+            renderItem={renderTeam}
+            keyExtractor={({ id }) => id}
+            ListEmptyComponent={<NoTeams search={search} />}
+          />
         )}
       </QueryContent>
     </Screen>

@@ -23,7 +23,16 @@ interface NameSheetProps {
 }
 
 /** Asks for the name of a player or team. It is open while it is mounted. */
-export function NameSheet({ title, message, label, limits, initialName = "", submitLabel, onSubmit, onClose }: NameSheetProps): ReactElement {
+export function NameSheet({
+  title,
+  message,
+  label,
+  limits,
+  initialName = "",
+  submitLabel,
+  onSubmit,
+  onClose,
+}: NameSheetProps): ReactElement {
   const confirmDiscard = useConfirmDiscard();
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(z.object({ name: createRequiredTextSchema(limits, "Enter a name") })),

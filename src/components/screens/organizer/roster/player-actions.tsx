@@ -9,7 +9,11 @@ import { type ReactElement, useState } from "react";
 import { ActionSheet, type SheetAction } from "@/components/ui/action-sheet";
 import { usePrompt } from "@/components/ui/confirm.provider";
 import { REQUEST_LIMITS } from "@/shared/api/limits.generated";
-import { type RosterPlayer, useRenamePlayer, useSetPlayerRemoved } from "@/shared/api/roster.queries";
+import {
+  type RosterPlayer,
+  useRenamePlayer,
+  useSetPlayerRemoved,
+} from "@/shared/api/roster.queries";
 import type { Hunt } from "@/shared/api/types";
 import { formatDateTime } from "@/shared/domain/format-time";
 import { useToastAction } from "@/shared/hooks/use-toast-action";
@@ -35,7 +39,9 @@ export function PlayerActions({ hunt, player, onClose }: PlayerActionsProps): Re
   const [renamedPlayer, setRenamedPlayer] = useState<RosterPlayer | null>(null);
 
   async function removePlayer({ id: participantId, displayName }: RosterPlayer): Promise<void> {
-    const consequence = hunt.teamMode ? "Their points stay with their team." : "They leave the leaderboard.";
+    const consequence = hunt.teamMode
+      ? "Their points stay with their team."
+      : "They leave the leaderboard.";
     const reason = await prompt({
       title: `Remove ${displayName}?`,
       message: `They lose access now and can’t rejoin unless you let them back in. ${consequence}`,
@@ -44,22 +50,32 @@ export function PlayerActions({ hunt, player, onClose }: PlayerActionsProps): Re
       isDestructive: true,
     });
     if (reason === null) return;
-    await runAction(setRemoved({ participantId, isRemoved: true, reason }), `${displayName} removed`);
+    await runAction(
+      setRemoved({ participantId, isRemoved: true, reason }),
+      `${displayName} removed`,
+    );
   }
 
   function listActions(target: RosterPlayer): SheetAction[] {
     const { id: participantId, competitorId, displayName, isDisqualified } = target;
-    const actions: SheetAction[] = [{ label: "Rename", icon: Pencil, onPress: () => setRenamedPlayer(target) }];
+    const actions: SheetAction[] = [
+      { label: "Rename", icon: Pencil, onPress: () => setRenamedPlayer(target) },
+    ];
     if (target.isRenamed) {
       actions.push({
         label: "Use their own name",
         icon: RotateCcw,
-        onPress: () => runAction(renamePlayer({ participantId, displayName: null }), "Name restored"),
+        onPress: () =>
+          runAction(renamePlayer({ participantId, displayName: null }), "Name restored"),
       });
     }
     if (hunt.teamMode) {
       const params = { huntId, participantId, displayName, currentTeamId: competitorId };
-      actions.push({ label: "Move to another team", icon: ArrowLeftRight, onPress: () => navigation.navigate("MovePlayer", params) });
+      actions.push({
+        label: "Move to another team",
+        icon: ArrowLeftRight,
+        onPress: () => navigation.navigate("MovePlayer", params),
+      });
     } else {
       actions.push(buildDisqualifyAction({ id: competitorId, name: displayName, isDisqualified }));
     }
@@ -68,10 +84,16 @@ export function PlayerActions({ hunt, player, onClose }: PlayerActionsProps): Re
         label: "Let back in",
         description: "With the progress they had",
         icon: UserCheck,
-        onPress: () => runAction(setRemoved({ participantId, isRemoved: false }), `${displayName} is back in`),
+        onPress: () =>
+          runAction(setRemoved({ participantId, isRemoved: false }), `${displayName} is back in`),
       });
     } else {
-      actions.push({ label: "Remove from hunt", icon: UserMinus, isDestructive: true, onPress: () => removePlayer(target) });
+      actions.push({
+        label: "Remove from hunt",
+        icon: UserMinus,
+        isDestructive: true,
+        onPress: () => removePlayer(target),
+      });
     }
     return actions;
   }
@@ -79,7 +101,13 @@ export function PlayerActions({ hunt, player, onClose }: PlayerActionsProps): Re
   return (
     <>
       {player && (
-        <ActionSheet isOpen title={player.displayName} message={`Joined ${formatDateTime(player.joinedAt)}`} actions={listActions(player)} onClose={onClose} />
+        <ActionSheet
+          isOpen
+          title={player.displayName}
+          message={`Joined ${formatDateTime(player.joinedAt)}`}
+          actions={listActions(player)}
+          onClose={onClose}
+        />
       )}
       {renamedPlayer && (
         <NameSheet

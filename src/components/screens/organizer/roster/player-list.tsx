@@ -21,7 +21,9 @@ function getStatus({ status, isDisqualified }: RosterPlayer): RosterStatus | und
 }
 
 function formatDetail({ isOrganizer, teamName, completionCount }: RosterPlayer): string {
-  return [isOrganizer && "Organizer", teamName, formatCount(completionCount, "task")].filter(Boolean).join(" · ");
+  return [isOrganizer && "Organizer", teamName, formatCount(completionCount, "task")]
+    .filter(Boolean)
+    .join(" · ");
 }
 
 interface PlayerListProps {
@@ -36,7 +38,10 @@ export function PlayerList({ hunt, search, teamId }: PlayerListProps): ReactElem
   return (
     <>
       <QueryOfflineBanner query={query} className="mx-gutter mb-2" />
-      <QueryContent query={query} skeleton={<SkeletonList className="shrink overflow-hidden px-gutter" />}>
+      <QueryContent
+        query={query}
+        skeleton={<SkeletonList className="shrink overflow-hidden px-gutter" />}
+      >
         {(players) => (
           <PagedList
             {...getPagingProps(query)}

@@ -46,7 +46,13 @@ function JoiningStatus({ hunt }: { hunt: Hunt }): ReactElement {
   const phase = useHuntPhase(hunt);
   const players = formatCount(hunt.participantCount, "player");
   if (phase !== "upcoming" && phase !== "live") {
-    return <StatusPill variant="plain" tone="secondary" label={`${players} · ${phase === "draft" ? "Draft" : "Ended"}`} />;
+    return (
+      <StatusPill
+        variant="plain"
+        tone="secondary"
+        label={`${players} · ${phase === "draft" ? "Draft" : "Ended"}`}
+      />
+    );
   }
   return hunt.isJoiningClosed ? (
     <StatusPill variant="plain" tone="warning" label={`${players} · Joining closed`} />
@@ -75,14 +81,26 @@ function Roster({ hunt, initialTab }: { hunt: Hunt; initialTab: Tab }): ReactEle
       title={TITLE}
       subtitle={<JoiningStatus hunt={hunt} />}
       left={useBackButton()}
-      right={!isArchived && <IconButton icon={Settings} label="Joining rules" onPress={() => navigation.navigate("JoiningRules", { huntId: hunt.id })} />}
+      right={
+        !isArchived && (
+          <IconButton
+            icon={Settings}
+            label="Joining rules"
+            onPress={() => navigation.navigate("JoiningRules", { huntId: hunt.id })}
+          />
+        )
+      }
       layout="fill"
       footer={isTeamsTab && !isArchived && <AddTeamButton huntId={hunt.id} />}
     >
       <View className="gap-3 px-gutter pb-3">
         {hunt.teamMode && <SegmentedTabs options={TABS} value={tab} onChange={openTab} />}
         {isArchived && <Notice message={getErrorCodeMessage("hunt_archived")} />}
-        <SearchField label={isTeamsTab ? "Find a team" : "Find a player"} value={text} onChangeText={setText} />
+        <SearchField
+          label={isTeamsTab ? "Find a team" : "Find a player"}
+          value={text}
+          onChangeText={setText}
+        />
         {shownTeam && (
           <Button
             label={shownTeam.name}

@@ -21,12 +21,21 @@ interface RosterRowProps {
   onPress?: () => void;
 }
 
-export function RosterRow({ name, detail, points, avatar, status, onPress }: RosterRowProps): ReactElement {
+export function RosterRow({
+  name,
+  detail,
+  points,
+  avatar,
+  status,
+  onPress,
+}: RosterRowProps): ReactElement {
   return (
     <Pressable
       role="button"
       aria-label={name}
-      accessibilityHint={[status?.label, detail, formatCount(points, "point")].filter(Boolean).join(", ")}
+      accessibilityHint={[status?.label, detail, formatCount(points, "point")]
+        .filter(Boolean)
+        .join(", ")}
       disabled={!onPress}
       onPress={onPress}
       className="min-h-[68px] flex-row items-center gap-3 rounded-row bg-surface py-3 pl-3 pr-4 active:opacity-70"

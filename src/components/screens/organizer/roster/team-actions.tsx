@@ -21,7 +21,12 @@ interface TeamActionsProps {
   onClose: () => void;
 }
 
-export function TeamActions({ hunt, team, onShowPlayers, onClose }: TeamActionsProps): ReactElement {
+export function TeamActions({
+  hunt,
+  team,
+  onShowPlayers,
+  onClose,
+}: TeamActionsProps): ReactElement {
   const runAction = useToastAction();
   const buildDisqualifyAction = useDisqualifyAction(hunt.id);
   const { mutateAsync: renameTeam } = useRenameTeam(hunt.id);
@@ -45,7 +50,15 @@ export function TeamActions({ hunt, team, onShowPlayers, onClose }: TeamActionsP
 
   return (
     <>
-      {team && <ActionSheet isOpen title={team.name} message={formatTeamSize(team, hunt.maxTeamSize)} actions={listActions(team)} onClose={onClose} />}
+      {team && (
+        <ActionSheet
+          isOpen
+          title={team.name}
+          message={formatTeamSize(team, hunt.maxTeamSize)}
+          actions={listActions(team)}
+          onClose={onClose}
+        />
+      )}
       {renamedTeam && (
         <NameSheet
           title="Rename team"

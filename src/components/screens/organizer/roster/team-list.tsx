@@ -15,12 +15,22 @@ import { RosterRow } from "./roster-row";
 import { TeamActions } from "./team-actions";
 
 function formatDetail(team: RosterTeam, maxTeamSize: number | null): string {
-  return [formatTeamSize(team, maxTeamSize), team.isPrepared && "Prepared", isClosedToNewcomers(team) && "Closed"].filter(Boolean).join(" · ");
+  return [
+    formatTeamSize(team, maxTeamSize),
+    team.isPrepared && "Prepared",
+    isClosedToNewcomers(team) && "Closed",
+  ]
+    .filter(Boolean)
+    .join(" · ");
 }
 
 export function NoTeams({ search }: { search: string }): ReactElement {
   return search === "" ? (
-    <EmptyState illustration="people" title="No teams yet" message="Add teams for players to pick from, or let them create their own." />
+    <EmptyState
+      illustration="people"
+      title="No teams yet"
+      message="Add teams for players to pick from, or let them create their own."
+    />
   ) : (
     <EmptyState illustration="magnifier" title="No team found" message="Try another name." />
   );
@@ -39,7 +49,10 @@ export function TeamList({ hunt, search, onShowPlayers }: TeamListProps): ReactE
   return (
     <>
       <QueryOfflineBanner query={query} className="mx-gutter mb-2" />
-      <QueryContent query={query} skeleton={<SkeletonList className="shrink overflow-hidden px-gutter" />}>
+      <QueryContent
+        query={query}
+        skeleton={<SkeletonList className="shrink overflow-hidden px-gutter" />}
+      >
         {(teams) => (
           <PagedList
             {...getPagingProps(query)}
@@ -51,7 +64,9 @@ export function TeamList({ hunt, search, onShowPlayers }: TeamListProps): ReactE
                 detail={formatDetail(team, hunt.maxTeamSize)}
                 points={team.score}
                 avatar={<Avatar seed={team.id} name={team.name} />}
-                status={team.isDisqualified ? { label: "Disqualified", tone: "warning" } : undefined}
+                status={
+                  team.isDisqualified ? { label: "Disqualified", tone: "warning" } : undefined
+                }
                 onPress={() => onPressTeam(team)}
               />
             )}
@@ -59,7 +74,12 @@ export function TeamList({ hunt, search, onShowPlayers }: TeamListProps): ReactE
           />
         )}
       </QueryContent>
-      <TeamActions hunt={hunt} team={openTeam} onShowPlayers={onShowPlayers} onClose={() => setOpenTeam(null)} />
+      <TeamActions
+        hunt={hunt}
+        team={openTeam}
+        onShowPlayers={onShowPlayers}
+        onClose={() => setOpenTeam(null)}
+      />
     </>
   );
 }

@@ -19,7 +19,13 @@ const limits = REQUEST_LIMITS.updateJoiningRules.maxTeamSize;
 const schema = z.object({ maxTeamSize: createIntegerSchema(limits) });
 
 /** Open while it is mounted. */
-export function TeamSizeSheet({ hunt, onClose }: { hunt: Hunt; onClose: () => void }): ReactElement {
+export function TeamSizeSheet({
+  hunt,
+  onClose,
+}: {
+  hunt: Hunt;
+  onClose: () => void;
+}): ReactElement {
   const { errorMessage, runAction } = useEditorAction();
   const rulesMutation = useUpdateJoiningRules(hunt.id);
   const { control, handleSubmit } = useForm({
@@ -35,12 +41,30 @@ export function TeamSizeSheet({ hunt, onClose }: { hunt: Hunt; onClose: () => vo
   }
 
   return (
-    <Sheet isOpen title="Team size" message="Teams that are already larger keep their players." onClose={onClose}>
-      <FormNumberField control={control} name="maxTeamSize" label="Most players in a team" min={limits.minimum} max={limits.maximum} />
+    <Sheet
+      isOpen
+      title="Team size"
+      message="Teams that are already larger keep their players."
+      onClose={onClose}
+    >
+      <FormNumberField
+        control={control}
+        name="maxTeamSize"
+        label="Most players in a team"
+        min={limits.minimum}
+        max={limits.maximum}
+      />
       <EditorNotice errorMessage={errorMessage} />
       <View className="gap-1">
         <Button label="Save" onPress={() => handleSubmit(saveSize)()} />
-        {hunt.maxTeamSize !== null && <Button label="Remove the limit" variant="plain" size="small" onPress={() => saveSize({ maxTeamSize: null })} />}
+        {hunt.maxTeamSize !== null && (
+          <Button
+            label="Remove the limit"
+            variant="plain"
+            size="small"
+            onPress={() => saveSize({ maxTeamSize: null })}
+          />
+        )}
       </View>
     </Sheet>
   );

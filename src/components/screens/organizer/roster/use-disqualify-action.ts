@@ -29,21 +29,39 @@ export function useDisqualifyAction(huntId: string): (competitor: Competitor) =>
   async function disqualifyCompetitor({ id: competitorId, name }: Competitor): Promise<void> {
     const reason = await prompt({
       title: `Disqualify ${name}?`,
-      message: "They leave the leaderboard, lose uncollected rewards and are told so. You can reinstate them.",
+      message:
+        "They leave the leaderboard, lose uncollected rewards and are told so. You can reinstate them.",
       input: REASON_INPUT,
       confirmLabel: "Disqualify",
       isDestructive: true,
     });
     if (reason === null) return;
-    await runAction(setDisqualified({ competitorId, isDisqualified: true, reason }), `${name} disqualified`);
+    await runAction(
+      setDisqualified({ competitorId, isDisqualified: true, reason }),
+      `${name} disqualified`,
+    );
   }
 
   function reinstateCompetitor({ id: competitorId, name }: Competitor): Promise<boolean> {
-    return runAction(setDisqualified({ competitorId, isDisqualified: false }), `${name} reinstated`);
+    return runAction(
+      setDisqualified({ competitorId, isDisqualified: false }),
+      `${name} reinstated`,
+    );
   }
 
   return (competitor) =>
     competitor.isDisqualified
-      ? { label: "Reinstate", description: "Restores their place and rewards", icon: Undo, onPress: () => reinstateCompetitor(competitor) }
-      : { label: "Disqualify", description: "They can play, but can’t win", icon: Ban, isDestructive: true, onPress: () => disqualifyCompetitor(competitor) };
+      ? {
+          label: "Reinstate",
+          description: "Restores their place and rewards",
+          icon: Undo,
+          onPress: () => reinstateCompetitor(competitor),
+        }
+      : {
+          label: "Disqualify",
+          description: "They can play, but can’t win",
+          icon: Ban,
+          isDestructive: true,
+          onPress: () => disqualifyCompetitor(competitor),
+        };
 }
