@@ -17,7 +17,7 @@ export function startSynchronization(
   { clock, connectionStore }: AppServices,
   network: Network,
 ): () => void {
-  const { realtime, outbox, tourImages } = services;
+  const { realtime, outbox, queryClient, tourImages } = services;
 
   function resume(): void {
     realtime.checkConnection();
