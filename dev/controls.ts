@@ -13,6 +13,8 @@ export interface DevControls extends DeviceControls {
   sendSampleNotification: () => Promise<void>;
   /** Reads a file, such as a shared item's `uri`. */
   readFileAsBase64: (uri: string) => Promise<string>;
+  /** Lists the files in the document directory. */
+  listPersistedFileNames: () => Promise<string[]>;
 }
 
 declare global {

@@ -38,7 +38,7 @@ export interface DemoPlayer {
   wrongAnswer?: { taskIndex: number; answer: string };
 }
 
-export interface DemoHunt {
+export interface DemoHunt extends Pick<Schemas["CreateHuntRequest"], "format" | "hasLeaderboard"> {
   title: string;
   description: string;
   state: "draft" | "launched" | "ended";
@@ -47,7 +47,8 @@ export interface DemoHunt {
   durationHours: number;
   teamMode: boolean;
   branding?: { logo: string; background: string; gradient: Gradient };
-  tasks: TaskFields[];
+  /** A task with an `emoji` gets an image of it. */
+  tasks: (TaskFields & { emoji?: string })[];
   rewards: (Schemas["CreateRewardRequest"] & { emoji: string })[];
   players: DemoPlayer[];
 }

@@ -8,6 +8,7 @@ import {
   getTimeInHours,
   type LaunchedHunt,
   launchHunt,
+  type TaskFields,
   updateHunt,
 } from "../api/hunts";
 import { uploadImage } from "../api/media";
@@ -45,6 +46,16 @@ async function uploadBranding(
     logoKey: (await uploadImage(organizer, logo)).key,
     backgroundKey: (await uploadImage(organizer, background)).key,
   };
+}
+
+function uploadTaskImages(organizer: ApiUser, { tasks }: DemoHunt): Promise<TaskFields[]> {
+  return Promise.all(
+    tasks.map(async ({ emoji, ...fields }) => {
+      if (!emoji) return fields;
+      const image = await drawPhoto(emoji, selectGradient(fields.title ?? emoji));
+      return { ...fields, imageKey: (await uploadImage(organizer, image)).key };
+    }),
+  );
 }
 
 async function seedPhoto(
@@ -96,11 +107,13 @@ export async function seedHunt(
     title,
     description,
     teamMode,
+    format: demoHunt.format,
+    hasLeaderboard: demoHunt.hasLeaderboard,
     startsAt: getTimeInHours(startsInHours),
     endsAt: getTimeInHours(startsInHours + durationHours),
     ...(await uploadBranding(organizer, demoHunt)),
   });
-  const tasks = await createTasks(organizer, draft, demoHunt.tasks);
+  const tasks = await createTasks(organizer, draft, await uploadTaskImages(organizer, demoHunt));
   for (const { emoji, ...fields } of demoHunt.rewards) {
     const { key } = await uploadImage(organizer, await drawIcon(emoji));
     await createReward(organizer, draft, { ...fields, imageKey: key });

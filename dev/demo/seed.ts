@@ -2,12 +2,20 @@ import { readData } from "../api/client";
 import { type ApiUser, createUser } from "../api/users";
 import { TEST_LOGINS } from "../test-logins";
 import { OTHER_PLAYER_NAMES, type PlayerName } from "./demo-hunt";
+import { ALFAMA_TOUR } from "./hunts/alfama-tour";
 import { OLD_TOWN_HUNT } from "./hunts/old-town";
 import { GARDEN_HUNT, MUSEUM_HUNT, OFFSITE_HUNT, RIVERSIDE_HUNT } from "./hunts/other-hunts";
 import { type DemoUsers, seedHunt } from "./seed-hunt";
 
 /** In order of creation. My Hunts lists the newest first. */
-const DEMO_HUNTS = [OFFSITE_HUNT, RIVERSIDE_HUNT, MUSEUM_HUNT, GARDEN_HUNT, OLD_TOWN_HUNT];
+const DEMO_HUNTS = [
+  OFFSITE_HUNT,
+  RIVERSIDE_HUNT,
+  MUSEUM_HUNT,
+  GARDEN_HUNT,
+  ALFAMA_TOUR,
+  OLD_TOWN_HUNT,
+];
 
 async function hasHunts(organizer: ApiUser): Promise<boolean> {
   const params = { query: { role: "organizing" } } as const;
