@@ -39,7 +39,7 @@ function createDevControls(store: DeviceStore, appProps: AppProps): DevControls 
     restartApp,
     sendSampleNotification,
     readFileAsBase64: readBase64,
-    listPersistedFileNames: device.files.listPersistedFileNames,
+    listPersistedFileNames: appProps.device.files.listPersistedFileNames,
   };
 }
 
