@@ -4,6 +4,8 @@ import type { Position } from "@/shared/interfaces/location";
 import type { LocalNotification, NotificationData } from "@/shared/interfaces/notifications";
 
 /** A prompt grants "undetermined" and refuses "denied". "blocked" shows no prompt. */
+import { DEMO_SPREADSHEET } from "../demo/task-spreadsheet";
+
 export type PermissionSetting = "undetermined" | "granted" | "denied" | "blocked";
 
 export interface PermissionSettings {
@@ -32,7 +34,7 @@ export interface DeviceState extends DeviceSettings {
   nextImageUri: string | null | undefined;
   pendingImageUri: string | null;
   /** The file that the document picker returns next. Null cancels. */
-  nextDocument: { name: string; text: string } | null | undefined;
+  nextDocument: { name: string; text: string } | null;
   /** Each scan and press is a new object, so that a repeated value is still a change. */
   lastScan: { payload: string } | null;
   lastNotificationPress: { data: NotificationData } | null;
@@ -66,7 +68,7 @@ export function createInitialDeviceState(): DeviceState {
     canShareImageCaption: true,
     nextImageUri: undefined,
     pendingImageUri: null,
-    nextDocument: undefined,
+    nextDocument: DEMO_SPREADSHEET,
     lastScan: null,
     lastNotificationPress: null,
     clipboardText: "",

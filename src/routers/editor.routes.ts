@@ -1,5 +1,8 @@
+import { CreateHuntScreen } from "@/components/screens/editor/create/create-hunt.screen";
+import { TemplateScreen } from "@/components/screens/editor/create/template.screen";
 import { HuntEditorScreen } from "@/components/screens/editor/hunt/hunt-editor.screen";
 import { InvitationScreen } from "@/components/screens/editor/hunt/invitation.screen";
+import { ImportTasksScreen } from "@/components/screens/editor/import/import-tasks.screen";
 import { RewardEditorScreen } from "@/components/screens/editor/reward/reward-editor.screen";
 import { RewardListScreen } from "@/components/screens/editor/reward/reward-list.screen";
 import { TaskEditorScreen } from "@/components/screens/editor/task/task-editor.screen";
@@ -14,4 +17,7 @@ export const editorRoutes: StackRoute[] = [
   defineRoute("TaskEditor", "editor/:huntId/task/:taskId?", TaskEditorScreen),
   defineRoute("RewardList", "editor/:huntId/rewards", RewardListScreen),
   defineRoute("RewardEditor", "editor/:huntId/reward/:rewardId?", RewardEditorScreen),
+  defineRoute("CreateHunt", "create", CreateHuntScreen),
+  defineRoute("Template", "create/:templateId", TemplateScreen),
+  defineRoute("ImportTasks", "editor/:huntId/import", ImportTasksScreen),
 ];

@@ -19,6 +19,7 @@ import {
   updatePagedItems,
 } from "./paging";
 import type { Hunt, HuntRole, Schemas } from "./types";
+import { useRepeatableRequest } from "./use-repeatable-request";
 
 export const huntKeys = {
   lists: ["myHunts"] as const,
@@ -94,7 +95,19 @@ export function useHuntMutation<Input = void>(
 }
 
 export function useCreateHunt(): UseMutationResult<Hunt, Error, Schemas["CreateHuntRequest"]> {
-  return useHuntMutation((api, body) => api.POST("/hunts", { body }));
+  const sendRepeatably = useRepeatableRequest();
+  return useHuntMutation((api, body) =>
+    sendRepeatably(body, (clientId) => api.POST("/hunts", { body: { ...body, clientId } })),
+  );
+}
+
+export function useDuplicateHunt(huntId: string): UseMutationResult<Hunt, Error, void> {
+  const sendRepeatably = useRepeatableRequest();
+  return useHuntMutation((api) =>
+    sendRepeatably(huntId, (clientId) =>
+      api.POST("/hunts/{huntId}/duplicate", { params: { path: { huntId } }, body: { clientId } }),
+    ),
+  );
 }
 
 export function useUpdateHunt(): UseMutationResult<

@@ -1,15 +1,10 @@
 import { Image, type ImageSource } from "expo-image";
 
-import type { Files } from "@/shared/interfaces/files";
 import type { LocalImage } from "@/shared/interfaces/image-processor";
 
-import { NetworkError, parseApiError } from "./api-error";
 import { API_BASE_PATH, type ApiClientOptions } from "./client";
+import type { TransferClient } from "./transfer-client";
 import type { Schemas } from "./types";
-
-/** An upload has no total time limit. It fails when it makes no progress for this long. */
-const UPLOAD_IDLE_TIMEOUT_MS = 30_000;
-const DOWNLOAD_TIMEOUT_MS = 60_000;
 
 export type MediaSize = Schemas["MediaSize"];
 
@@ -28,13 +23,18 @@ export interface MediaClient {
   prefetchImages: (mediaKeys: string[], size: MediaSize) => Promise<boolean>;
 }
 
-export function createMediaClient(options: Required<ApiClientOptions>, files: Files): MediaClient {
-  const url = `${options.apiUrl}${API_BASE_PATH}/media`;
-  const { token } = options;
+function getImagePath(mediaKey: string, size: MediaSize): string {
+  return `/media/${encodeURIComponent(mediaKey)}?size=${size}`;
+}
+
+export function createMediaClient(
+  { apiUrl, token }: Required<ApiClientOptions>,
+  transfers: TransferClient,
+): MediaClient {
   const headers = { Authorization: `Bearer ${token}` };
 
   function getImageUrl(mediaKey: string, size: MediaSize): string {
-    return `${url}/${encodeURIComponent(mediaKey)}?size=${size}`;
+    return apiUrl + API_BASE_PATH + getImagePath(mediaKey, size);
   }
 
   return {
@@ -45,17 +45,8 @@ export function createMediaClient(options: Required<ApiClientOptions>, files: Fi
       return { uri: `${getImageUrl(mediaKey, size)}${joinCodeQuery}`, headers };
     },
 
-    async downloadImage(mediaKey, fileName) {
-      const controller = new AbortController();
-      const timeout = setTimeout(() => controller.abort(), DOWNLOAD_TIMEOUT_MS);
-      const { signal } = controller;
-      return files
-        .downloadFile({ url: getImageUrl(mediaKey, "full"), token, fileName, signal })
-        .catch((cause: unknown) => {
-          throw new NetworkError(signal.aborted ? "timeout" : "unreachable", cause);
-        })
-        .finally(() => clearTimeout(timeout));
-    },
+    downloadImage: (mediaKey, fileName) =>
+      transfers.downloadFile(getImagePath(mediaKey, "full"), fileName),
 
     async prefetchImages(mediaKeys, size) {
       if (mediaKeys.length === 0) return true;
@@ -63,28 +54,9 @@ export function createMediaClient(options: Required<ApiClientOptions>, files: Fi
       return Image.prefetch(urls, { headers, cachePolicy: "disk" });
     },
 
-    async uploadImage({ uri, mimeType }, onProgress) {
-      const controller = new AbortController();
-      const { signal } = controller;
-      let idleTimeout: ReturnType<typeof setTimeout> | undefined;
-      const handleProgress = (fraction: number): void => {
-        clearTimeout(idleTimeout);
-        idleTimeout = setTimeout(() => controller.abort(), UPLOAD_IDLE_TIMEOUT_MS);
-        onProgress?.(fraction);
-      };
-
-      handleProgress(0);
-      const { status, body } = await files
-        .uploadFile({ url, token, uri, mimeType, signal, onProgress: handleProgress })
-        .catch((cause: unknown) => {
-          options.onNetworkError();
-          throw new NetworkError(signal.aborted ? "timeout" : "unreachable", cause);
-        })
-        .finally(() => clearTimeout(idleTimeout));
-
-      options.onResponse(status, null);
-      if (status >= 300) throw parseApiError(status, body);
-      return (JSON.parse(body) as Schemas["Media"]).key;
+    async uploadImage(image, onProgress) {
+      const { key } = await transfers.uploadFile<Schemas["Media"]>("/media", image, onProgress);
+      return key;
     },
   };
 }

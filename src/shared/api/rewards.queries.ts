@@ -13,6 +13,7 @@ import { refetchQueries, updateCachedData } from "./cache-updates";
 import { type ApiClient, getData } from "./client";
 import { huntKeys } from "./hunts.queries";
 import type { MessageOf, Schemas } from "./types";
+import { useRepeatableRequest } from "./use-repeatable-request";
 
 export type Reward = Schemas["Reward"];
 export type RewardWithGrant = Schemas["RewardWithGrant"];
@@ -95,8 +96,12 @@ function useRewardMutation<Result, Input>(
 export function useCreateReward(
   huntId: string,
 ): UseMutationResult<Reward, Error, Schemas["CreateRewardRequest"]> {
+  const sendRepeatably = useRepeatableRequest();
+  const params = { path: { huntId } };
   return useRewardMutation(huntId, (api, body) =>
-    getData(api.POST("/hunts/{huntId}/rewards", { params: { path: { huntId } }, body })),
+    sendRepeatably(body, (clientId) =>
+      getData(api.POST("/hunts/{huntId}/rewards", { params, body: { ...body, clientId } })),
+    ),
   );
 }
 

@@ -13,6 +13,7 @@ import { mergeById, updateCachedData } from "./cache-updates";
 import { type ApiClient, getData } from "./client";
 import { huntKeys } from "./hunts.queries";
 import type { Schemas, Task } from "./types";
+import { useRepeatableRequest } from "./use-repeatable-request";
 
 export const taskKeys = {
   list: (huntId: string) => [...huntKeys.scope(huntId), "tasks"] as const,
@@ -54,7 +55,7 @@ export function useTasks(huntId: string): UseQueryResult<Task[]> {
 }
 
 /** Applies a mutation's changes, and refetches the hunt for its task count and total points. */
-function storeTaskMutation(queryClient: QueryClient, changes: TaskChanges): void {
+export function storeTaskMutation(queryClient: QueryClient, changes: TaskChanges): void {
   applyTaskChanges(queryClient, changes);
   void queryClient.invalidateQueries({ queryKey: huntKeys.detail(changes.huntId) });
 }
@@ -63,10 +64,36 @@ export function useCreateTask(
   huntId: string,
 ): UseMutationResult<Task, Error, Schemas["CreateTaskRequest"]> {
   const { api, queryClient } = useUserServices();
+  const sendRepeatably = useRepeatableRequest();
+  const params = { path: { huntId } };
   return useMutation({
     mutationFn: (body) =>
-      getData(api.POST("/hunts/{huntId}/tasks", { params: { path: { huntId } }, body })),
+      // Each attempt has a new QR secret, which does not make it another task.
+      sendRepeatably({ ...body, qrSecret: undefined }, (clientId) =>
+        getData(api.POST("/hunts/{huntId}/tasks", { params, body: { ...body, clientId } })),
+      ),
     onSuccess: (task) => storeTaskMutation(queryClient, { huntId, items: [task] }),
+  });
+}
+
+export function useDuplicateTask(huntId: string): UseMutationResult<Task, Error, string> {
+  const { api, queryClient } = useUserServices();
+  const sendRepeatably = useRepeatableRequest();
+  return useMutation({
+    mutationFn: (taskId) =>
+      sendRepeatably(taskId, (clientId) =>
+        getData(
+          api.POST("/tasks/{taskId}/duplicate", {
+            params: { path: { taskId } },
+            body: { clientId },
+          }),
+        ),
+      ),
+    onSuccess(task) {
+      storeTaskMutation(queryClient, { huntId, items: [task] });
+      // The tasks after the copy have moved down.
+      void queryClient.invalidateQueries({ queryKey: taskKeys.list(huntId) });
+    },
   });
 }
 

@@ -7,6 +7,7 @@ import {
   type ApiClientOptions,
   createApiClient,
 } from "@/shared/api/client";
+import { createTransferClient, type TransferClient } from "@/shared/api/transfer-client";
 import { createMediaClient, type MediaClient } from "@/shared/api/media-client";
 import { createQueryClient } from "@/shared/api/query-client";
 import type { Session } from "@/shared/api/types";
@@ -28,6 +29,7 @@ import type { AppServices } from "./app-services";
 export interface UserServices {
   api: ApiClient;
   media: MediaClient;
+  transfers: TransferClient;
   queryClient: QueryClient;
   realtime: RealtimeClient;
   outbox: Outbox;
@@ -50,7 +52,8 @@ export function createUserServices(
     },
   };
   const api = createApiClient(clientOptions);
-  const media = createMediaClient(clientOptions, files);
+  const transfers = createTransferClient(clientOptions, files);
+  const media = createMediaClient(clientOptions, transfers);
   const queryClient = createQueryClient();
 
   const realtime = new RealtimeClient({
@@ -78,6 +81,7 @@ export function createUserServices(
   return {
     api,
     media,
+    transfers,
     queryClient,
     realtime,
     outbox,

@@ -24,6 +24,7 @@ test("an organizer builds and launches a hunt with every task type and a reward"
   const phone = await openPhone({ user });
 
   await getButton(phone, "Create Hunt").click();
+  await getButton(phone, "Blank hunt").click();
   await getField(phone, "Title").fill("Harbour Offsite");
   await getButton(phone, "Add logo").click();
   await expect(getButton(phone, "Change logo")).toBeVisible();

@@ -79,7 +79,7 @@ export function MyHuntsScreen(): ReactElement {
             label="Create Hunt"
             variant="secondary"
             className="grow"
-            onPress={() => navigation.navigate("HuntEditor")}
+            onPress={() => navigation.navigate("CreateHunt")}
           />
         </View>
       }

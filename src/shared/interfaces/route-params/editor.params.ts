@@ -1,3 +1,4 @@
+import type { TemplateId } from "@/shared/api/templates.queries";
 import type { Hunt } from "@/shared/api/types";
 
 export type EditorParams = {
@@ -10,4 +11,7 @@ export type EditorParams = {
   RewardList: { huntId: string };
   /** Without `rewardId`, the editor creates a reward. */
   RewardEditor: { huntId: string; rewardId?: string };
+  CreateHunt: undefined;
+  Template: { templateId: TemplateId };
+  ImportTasks: { huntId: string };
 };

@@ -68,7 +68,11 @@ function HuntEditor({ hunt, format }: { hunt?: Hunt; format: Hunt["format"] }): 
       title={`${hunt ? "Edit" : "New"} ${words.hunt}`}
       subtitle={isLaunched && <HuntStatusPill hunt={hunt} variant="plain" />}
       left={backButton}
-      right={hunt && <HuntMenu hunt={hunt} action={action} leaveScreen={leaveScreen} />}
+      right={
+        hunt && (
+          <HuntMenu hunt={hunt} action={action} hasChanges={hasChanges} leaveScreen={leaveScreen} />
+        )
+      }
       contentClassName="gap-3"
       footer={
         hasFooter && (

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import Archive from "lucide-react-native/icons/archive";
+import Copy from "lucide-react-native/icons/copy";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, useState } from "react";
@@ -8,17 +9,19 @@ import { ActionSheet, type SheetAction } from "@/components/ui/action-sheet";
 import { useConfirm } from "@/components/ui/confirm.provider";
 import { IconButton } from "@/components/ui/icon-button";
 import { useToast } from "@/components/ui/toast.provider";
-import { useArchiveHunt, useDeleteHunt } from "@/shared/api/hunts.queries";
+import { useArchiveHunt, useDeleteHunt, useDuplicateHunt } from "@/shared/api/hunts.queries";
 import type { Hunt } from "@/shared/api/types";
 import { formatCount } from "@/shared/domain/format-number";
 import { useIsOwner } from "@/shared/hooks/use-is-owner";
 import { useHuntPhase } from "@/shared/hooks/use-now";
 
 import type { EditorAction } from "../common/use-editor-action";
+import { useOpenDraft } from "../common/use-open-draft";
 
 interface HuntMenuProps {
   hunt: Hunt;
   action: EditorAction;
+  hasChanges: boolean;
   leaveScreen: (navigate: () => void) => void;
 }
 
@@ -30,7 +33,7 @@ function getDeletionMessage({ title, participantCount }: Hunt): string {
   return `“${title}” will be deleted with its tasks and rewards${playerData}. This can’t be undone.`;
 }
 
-export function HuntMenu({ hunt, action, leaveScreen }: HuntMenuProps): ReactElement | null {
+export function HuntMenu({ hunt, action, hasChanges, leaveScreen }: HuntMenuProps): ReactElement {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
@@ -38,11 +41,19 @@ export function HuntMenu({ hunt, action, leaveScreen }: HuntMenuProps): ReactEle
   const phase = useHuntPhase(hunt);
   const archiveMutation = useArchiveHunt(hunt.id);
   const deleteMutation = useDeleteHunt(hunt.id);
+  const duplicateMutation = useDuplicateHunt(hunt.id);
+  const openDraft = useOpenDraft();
   const [isOpen, setIsOpen] = useState(false);
 
   function returnToMyHunts(message: string): void {
     showToast({ tone: "success", message });
     leaveScreen(() => navigation.navigate("Main", { screen: "MyHunts" }, { pop: true }));
+  }
+
+  async function duplicateHunt(): Promise<void> {
+    const copy = await duplicateMutation.mutateAsync();
+    showToast({ tone: "success", message: "You’re now editing the copy" });
+    openDraft(copy.id);
   }
 
   async function archiveHunt(): Promise<void> {
@@ -72,6 +83,13 @@ export function HuntMenu({ hunt, action, leaveScreen }: HuntMenuProps): ReactEle
     returnToMyHunts("Hunt deleted");
   }
 
+  const duplicateAction: SheetAction = {
+    label: "Duplicate",
+    description: hasChanges ? "Save your changes first" : "A new draft, without the players",
+    icon: Copy,
+    isDisabled: hasChanges,
+    onPress: () => action.runAction(duplicateHunt),
+  };
   const archiveAction: SheetAction = {
     label: "Archive hunt",
     description: phase === "ended" ? undefined : "Available once the hunt has ended",
@@ -87,11 +105,11 @@ export function HuntMenu({ hunt, action, leaveScreen }: HuntMenuProps): ReactEle
   };
 
   const actions = [
+    duplicateAction,
     ...(hunt.status === "launched" ? [archiveAction] : []),
     ...(isOwner ? [deleteAction] : []),
   ];
 
-  if (actions.length === 0) return null;
   return (
     <>
       <IconButton icon={Ellipsis} label="Hunt options" onPress={() => setIsOpen(true)} />

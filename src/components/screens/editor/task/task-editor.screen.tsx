@@ -20,6 +20,7 @@ import type { RootScreenProps } from "@/shared/interfaces/routes";
 import { EditorGate, MissingItemScreen } from "../common/editor-gate";
 import { EditorNotice } from "../common/editor-notice";
 import { useEditorAction } from "../common/use-editor-action";
+import { DuplicateTaskButton } from "./duplicate-task-button";
 import { GpsSection } from "./gps-section";
 import { QrSection } from "./qr-section";
 import { QuestionSection } from "./question-section";
@@ -112,6 +113,7 @@ function TaskEditor({ hunt, task }: { hunt: Hunt; task?: Task }): ReactElement {
       {task?.type === "question" && hunt.status !== "draft" && <WrongAnswersLink task={task} />}
       {type === "gps" && <GpsSection control={control} />}
       <TaskDetailsSection control={control} />
+      {task && <DuplicateTaskButton task={task} hasChanges={isDirty} runAction={runAction} />}
     </Screen>
   );
 }

@@ -1,8 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
+import FileUp from "lucide-react-native/icons/file-up";
 import type { ReactElement } from "react";
 
+import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListGroup } from "@/components/ui/list";
+import { IconButton } from "@/components/ui/icon-button";
 import { PagedList } from "@/components/ui/paged-list";
 import { Screen } from "@/components/ui/screen";
 import { SkeletonList } from "@/components/ui/skeleton";
@@ -36,6 +39,11 @@ function TaskList({ hunt }: { hunt: Hunt }): ReactElement {
   const tasksQuery = useTasks(huntId);
   const { tasks, moveTask } = useTaskOrder(huntId, tasksQuery.data ?? []);
   const isFull = tasks.length >= API_LIMITS.tasksPerHunt;
+  const canImport = !isFull && hunt.status !== "archived";
+
+  function openImport(): void {
+    navigation.navigate("ImportTasks", { huntId });
+  }
 
   return (
     <Screen
@@ -45,6 +53,7 @@ function TaskList({ hunt }: { hunt: Hunt }): ReactElement {
         `${formatCount(hunt.taskCount, "task")} · ${formatCount(hunt.totalPoints, "point")}`
       }
       left={backButton}
+      right={canImport && <IconButton icon={FileUp} label="Import" onPress={openImport} />}
       layout="fill"
       footer={
         <AddItemFooter
@@ -83,8 +92,15 @@ function TaskList({ hunt }: { hunt: Hunt }): ReactElement {
                 illustration="map"
                 title="No tasks yet"
                 message="Add a photo to take, a question to answer, a code to scan or a place to reach."
-                className="px-0 pt-[35%]"
-              />
+                className="px-0 pt-[25%]"
+              >
+                <Button
+                  label="Import a spreadsheet"
+                  icon={FileUp}
+                  variant="secondary"
+                  onPress={openImport}
+                />
+              </EmptyState>
             }
           />
         )}
