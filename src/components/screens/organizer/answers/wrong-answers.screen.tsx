@@ -34,7 +34,7 @@ function WrongAnswers({ hunt, taskId }: { hunt: Hunt; taskId?: string }): ReactE
   return (
     <Screen
       title={TITLE}
-      subtitle="Accept one to credit everyone who gave it"
+      subtitle="Accept one to credit its players"
       left={useBackButton()}
       layout="fill"
     >

@@ -109,7 +109,7 @@ function FilterButton({ name, icon, value, onPress }: FilterButtonProps): ReactE
       accessibilityLabel={value ? `Filter by ${name}: ${value}` : `Filter by ${name}`}
       onPress={onPress}
       className={mergeClasses(
-        "min-h-11 flex-1 flex-row items-center gap-2 rounded-full px-3.5 py-1",
+        "min-h-11 flex-1 flex-row items-center gap-1.5 rounded-full px-2.5 py-1",
         value && "bg-accent/25",
       )}
     >
