@@ -2,7 +2,7 @@ import { config as loadEnvironmentFile } from "dotenv";
 import { type Static, Type } from "typebox";
 import { Value } from "typebox/value";
 
-import type { OperatorLinks } from "./domain/operator-links.js";
+import type { OperatorLinks, StoreLinks } from "./domain/operator-links.js";
 
 /** A failure at start-up that one line explains to the operator. */
 export class StartupError extends Error {}
@@ -27,6 +27,8 @@ const Environment = Type.Object({
   CORS_ORIGINS: Type.String({ default: "" }),
   TRUSTED_PROXIES: Type.String({ default: "" }),
   LOG_LEVEL: Type.Enum(["silent", "error", "warn", "info", "debug"], { default: "info" }),
+  APP_STORE_URL: Type.Optional(HttpsUrl),
+  PLAY_STORE_URL: Type.Optional(HttpsUrl),
   TERMS_URL: Type.Optional(HttpsUrl),
   PRIVACY_URL: Type.Optional(HttpsUrl),
   CONTACT_URL: Type.Optional(Type.String({ format: "uri", pattern: "^(https://|mailto:)." })),
@@ -57,6 +59,7 @@ export interface Config {
   trustedProxies: string[];
   logLevel: string;
   operatorLinks: OperatorLinks;
+  storeLinks: StoreLinks;
 }
 
 function splitList(text: string): string[] {
@@ -105,6 +108,10 @@ export function parseConfig(variables: NodeJS.ProcessEnv): Config {
       termsUrl: environment.TERMS_URL ?? null,
       privacyUrl: environment.PRIVACY_URL ?? null,
       contactUrl: environment.CONTACT_URL ?? null,
+    },
+    storeLinks: {
+      appStoreUrl: environment.APP_STORE_URL ?? null,
+      playStoreUrl: environment.PLAY_STORE_URL ?? null,
     },
   };
 }

@@ -34,6 +34,7 @@ export function createContext(
     logger,
     mediaStorage: config.s3 ? createS3Storage(config.s3) : createDiskStorage(config.mediaDirectory),
     operatorLinks: config.operatorLinks,
+    storeLinks: config.storeLinks,
     publicOrigin: config.publicOrigin,
     rateLimiters: createRateLimiters(database),
     sessionCache: new SessionCache(database, signals),

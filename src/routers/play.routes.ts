@@ -5,6 +5,7 @@ import { TaskDetailScreen } from "@/components/screens/hunt/task-detail.screen";
 import { UploadsScreen } from "@/components/screens/hunt/uploads.screen";
 import { JoinHuntScreen } from "@/components/screens/play/join-hunt.screen";
 import { JoinTeamScreen } from "@/components/screens/play/join-team.screen";
+import { ScanInvitationScreen } from "@/components/screens/play/scan-invitation.screen";
 import { SwitchTeamScreen } from "@/components/screens/play/switch-team.screen";
 import { TeamScreen } from "@/components/screens/play/team.screen";
 
@@ -12,6 +13,7 @@ import { defineRoute, OVERLAY_OPTIONS, type StackRoute } from "./root-stack";
 
 export const playRoutes: StackRoute[] = [
   defineRoute("JoinHunt", "join/:code?", JoinHuntScreen, OVERLAY_OPTIONS),
+  defineRoute("ScanInvitation", "scan-invitation", ScanInvitationScreen),
   defineRoute("JoinTeam", "join/:joinCode/team", JoinTeamScreen),
   defineRoute("Team", "hunts/:huntId/team", TeamScreen),
   defineRoute("SwitchTeam", "hunts/:huntId/team/switch", SwitchTeamScreen),

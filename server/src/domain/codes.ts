@@ -21,6 +21,11 @@ export function normalizeCode(text: string): string {
     .replace(/[IL]/g, "1");
 }
 
+/** Checks only the length and the alphabet of a normalized `code`. */
+export function isJoinCode(code: string): boolean {
+  return new RegExp(`^[${CROCKFORD_ALPHABET}]{${JOIN_CODE_LENGTH}}$`).test(code);
+}
+
 /** Hashes a random secret of at least 100 bits, which needs no salt or key stretching. */
 export function hashSecret(secret: string): Buffer {
   return createHash("sha256").update(secret).digest();

@@ -4,3 +4,9 @@ export interface OperatorLinks {
   privacyUrl: string | null;
   contactUrl: string | null;
 }
+
+/** Where an invitation's page sends people to install the app. Each is null unless it is configured. */
+export interface StoreLinks {
+  appStoreUrl: string | null;
+  playStoreUrl: string | null;
+}

@@ -1,6 +1,6 @@
 import type { Logger } from "pino";
 
-import type { OperatorLinks } from "../domain/operator-links.js";
+import type { OperatorLinks, StoreLinks } from "../domain/operator-links.js";
 import type { CompletionBatches } from "../repositories/completion-batches.js";
 import type { Database } from "../repositories/database.js";
 import type { JobQueue } from "../repositories/job-queue.js";
@@ -27,6 +27,7 @@ export interface Context {
   rateLimiters: RateLimiters;
   sessionCache: SessionCache;
   signals: SignalBus;
+  storeLinks: StoreLinks;
 }
 
 /** The authenticated caller. */

@@ -46,6 +46,23 @@ test("a hunt cannot be joined at its end", async () => {
   expect(await getJoinOutcome(await createUser(server), hunt.joinCode)).toBe("409 hunt_ended");
 });
 
+test("a player can enter the code of their hunt after its end", async () => {
+  const { hunt } = await createLaunchedHunt(server);
+  const player = await createPlayer(server, hunt);
+  server.clock.setTime("2030-06-01T11:00:00Z");
+  expect(await getJoinOutcome(player, hunt.joinCode)).toBe("200");
+});
+
+test("only its members can preview an ended hunt", async () => {
+  const { organizer, hunt } = await createLaunchedHunt(server);
+  const users = [organizer, await createPlayer(server, hunt), await createUser(server)];
+  server.clock.setTime("2030-06-01T11:00:00Z");
+  const responses = await Promise.all(
+    users.map((user) => user.sendRequest("GET", `/join-codes/${hunt.joinCode ?? ""}`)),
+  );
+  expect(responses.map(getOutcome)).toEqual(["200", "200", "409 hunt_ended"]);
+});
+
 test("concurrent joins of one user return one participant", async () => {
   const { hunt } = await createLaunchedHunt(server);
   const user = await createUser(server);

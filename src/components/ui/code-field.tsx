@@ -12,6 +12,8 @@ interface CodeFieldProps {
   value: string;
   /** Receives upper-case letters and digits, at most `length` of them. */
   onChangeText: (code: string) => void;
+  /** Picks the code out of pasted text, such as a link. Without a result, the text is the code. */
+  findCode?: (text: string) => string | undefined;
   onSubmit?: () => void;
   length?: number;
   error?: string;
@@ -22,6 +24,7 @@ export function CodeField({
   label,
   value,
   onChangeText,
+  findCode,
   onSubmit,
   length = 6,
   error,
@@ -46,7 +49,9 @@ export function CodeField({
         <TextInput
           aria-label={label}
           value={value}
-          onChangeText={(text) => onChangeText(normalizeCode(text).slice(0, length))}
+          onChangeText={(text) =>
+            onChangeText(normalizeCode(findCode?.(text) ?? text).slice(0, length))
+          }
           onSubmitEditing={onSubmit}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}

@@ -7,3 +7,8 @@ export function isPayloadOfTask(payload: string, task: Pick<Task, "id" | "huntId
   const prefix = `hunt:${task.huntId}:task:${task.id}:`;
   return payload.startsWith(prefix) && payload.length === prefix.length + QR_SECRET_LENGTH;
 }
+
+/** True for the QR code of any task of any hunt. */
+export function isTaskPayload(payload: string): boolean {
+  return /^hunt:[^:]+:task:[^:]+:/.test(payload);
+}

@@ -7,6 +7,7 @@ import fastifyStatic from "@fastify/static";
 import type { Context } from "../../usecases/context.js";
 import type { Api } from "../rest/api.js";
 import { addDisplayPageRoutes } from "./display/routes.js";
+import { addInvitationPageRoute } from "./invitation-page.js";
 
 const PUBLIC_DIRECTORY = fileURLToPath(new URL("../../../public", import.meta.url));
 const FONT_NAMES = ["onest", "unbounded"];
@@ -28,4 +29,5 @@ async function registerAssets(app: Api): Promise<void> {
 export async function registerPages(app: Api, context: Context): Promise<void> {
   await registerAssets(app);
   addDisplayPageRoutes(app, context);
+  addInvitationPageRoute(app, context);
 }

@@ -1,12 +1,13 @@
 import { JOIN_CODE_LENGTH, normalizeCode } from "../../domain/codes.js";
 import { DomainError, requireFound } from "../../domain/errors.js";
-import { assertLaunched, assertOpen, type Hunt, type HuntSummary } from "../../domain/hunts.js";
+import { assertLaunched, assertNotEnded, type Hunt, type HuntSummary } from "../../domain/hunts.js";
 import { assertHuntHasRoom, type Participant } from "../../domain/participants.js";
 import { insertCompetitor } from "../../repositories/competitors.js";
 import type { Queryable } from "../../repositories/database.js";
 import { findHuntByJoinCode, findHuntSummary, lockHunt } from "../../repositories/hunts.js";
 import { findParticipant, insertParticipant } from "../../repositories/participants.js";
 import { updateVacancies } from "../../repositories/roster-changes.js";
+import { findMembership } from "../access.js";
 import type { Actor, Context } from "../context.js";
 import { limitCodeLookup } from "../rate-limits.js";
 import { enterTeam } from "./enter-team.js";
@@ -38,18 +39,21 @@ export async function checkAdmission(
   hunt: Hunt,
   now: Date,
 ): Promise<Participant | undefined> {
-  assertOpen(hunt, now);
+  assertLaunched(hunt);
   const participant = await findParticipant(database, hunt.id, actor.userId);
+  if (participant?.status === "active") return participant;
+  assertNotEnded(hunt, now);
   if (participant?.status === "removed") {
     throw new DomainError("participant_removed", "An organizer removed this participant");
   }
   if (!participant && hunt.isJoiningClosed) {
     throw new DomainError("joining_closed", "An organizer closed the hunt to newcomers");
   }
-  if (participant?.status !== "active") assertHuntHasRoom(hunt);
+  assertHuntHasRoom(hunt);
   return participant;
 }
 
+/** Only its members can preview an ended hunt, so that its code still opens it for them. */
 export async function previewHunt(
   context: Context,
   actor: Actor,
@@ -57,9 +61,13 @@ export async function previewHunt(
 ): Promise<HuntSummary & { hasJoined: boolean }> {
   const { database, clock } = context;
   const hunt = await requireHuntByJoinCode(context, actor, joinCode);
-  const participant = await checkAdmission(database, actor, hunt, clock.getTime());
+  const now = clock.getTime();
+  const pastMembership = now >= hunt.endsAt && (await findMembership(database, actor, hunt.id));
+  const hasJoined = pastMembership
+    ? pastMembership.participantId !== null
+    : (await checkAdmission(database, actor, hunt, now)) !== undefined;
   const summary = requireFound(await findHuntSummary(database, hunt.id), "hunt");
-  return { ...summary, hasJoined: participant !== undefined };
+  return { ...summary, hasJoined };
 }
 
 /** Joins a hunt by its code. Joining again, also after leaving, returns the same participant. */

@@ -11,6 +11,7 @@ import { JoinDetailsForm } from "@/components/widgets/join/join-details-form";
 import { useEnterHunt } from "@/components/widgets/join/use-enter-hunt";
 import { usePreviewHunt } from "@/shared/api/join.queries";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
+import { useAppServices } from "@/shared/providers/app-services.provider";
 
 export function JoinHuntScreen({ route }: RootScreenProps<"JoinHunt">): ReactElement {
   const linkedCode = route.params?.code ?? "";
@@ -19,7 +20,8 @@ export function JoinHuntScreen({ route }: RootScreenProps<"JoinHunt">): ReactEle
 }
 
 function JoinHuntSheet({ linkedCode }: { linkedCode: string }): ReactElement {
-  const navigation = useNavigation();
+  const navigation = useNavigation<RootScreenProps<"JoinHunt">["navigation"]>();
+  const { clock } = useAppServices();
   const [initialCode, setInitialCode] = useState(linkedCode);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const enterHunt = useEnterHunt();
@@ -30,8 +32,13 @@ function JoinHuntSheet({ linkedCode }: { linkedCode: string }): ReactElement {
 
   function lookUpCode(joinCode: string): void {
     preview.mutate(joinCode, {
-      onSuccess({ hasJoined }) {
-        if (hasJoined) reentry.mutate({ joinCode });
+      onSuccess(hunt) {
+        if (hunt.hasJoined) {
+          reentry.mutate({ joinCode });
+        } else if (clock.getNow() >= Date.parse(hunt.endsAt)) {
+          // The server previews an ended hunt only for its members, so this user organizes it.
+          navigation.replace("Dashboard", { huntId: hunt.id });
+        }
       },
     });
   }
@@ -40,6 +47,13 @@ function JoinHuntSheet({ linkedCode }: { linkedCode: string }): ReactElement {
     setInitialCode("");
     preview.reset();
     reentry.reset();
+  }
+
+  function openScanner(): void {
+    resetLookup();
+    // Without its linked code, the sheet also restarts when the same code is scanned.
+    navigation.setParams({ code: undefined });
+    navigation.navigate("ScanInvitation");
   }
 
   if (!preview.isSuccess || preview.data.hasJoined) {
@@ -51,6 +65,7 @@ function JoinHuntSheet({ linkedCode }: { linkedCode: string }): ReactElement {
           error={preview.error ?? reentry.error}
           onSubmit={lookUpCode}
           onEdit={resetLookup}
+          onScan={openScanner}
         />
         <Button
           label="I have a co-organizer code"

@@ -1,3 +1,4 @@
+import ScanLine from "lucide-react-native/icons/scan-line";
 import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
 
 import { Button } from "@/components/ui/button";
@@ -5,6 +6,7 @@ import { CodeField } from "@/components/ui/code-field";
 import { Notice } from "@/components/ui/notice";
 import { NetworkError } from "@/shared/api/api-error";
 import { getErrorMessage } from "@/shared/api/error-messages";
+import { findLinkedJoinCode } from "@/shared/domain/invitation";
 import { JOIN_CODE_LENGTH, normalizeJoinCode } from "@/shared/domain/join-code";
 import { useIsOffline } from "@/shared/hooks/use-is-offline";
 
@@ -15,6 +17,7 @@ interface JoinCodeFormProps {
   /** Called as soon as the code is complete, and again for each press of Join. */
   onSubmit: (joinCode: string) => void;
   onEdit: () => void;
+  onScan: () => void;
 }
 
 export function JoinCodeForm({
@@ -23,6 +26,7 @@ export function JoinCodeForm({
   error,
   onSubmit,
   onEdit,
+  onScan,
 }: JoinCodeFormProps): ReactElement {
   const isOffline = useIsOffline();
   const [joinCode, setJoinCode] = useState(() => normalizeJoinCode(initialCode));
@@ -50,6 +54,7 @@ export function JoinCodeForm({
         length={JOIN_CODE_LENGTH}
         value={joinCode}
         onChangeText={changeCode}
+        findCode={findLinkedJoinCode}
         onSubmit={submitCode}
         error={error && !isNetworkError ? getErrorMessage(error) : undefined}
         autoFocus={initialCode === ""}
@@ -57,6 +62,14 @@ export function JoinCodeForm({
       {(isNetworkError || isOffline) && (
         <Notice tone="warning" message="Joining needs a connection. Check yours and try again." />
       )}
+      <Button
+        label="Scan an invitation"
+        icon={ScanLine}
+        variant="plain"
+        size="small"
+        className="-my-2"
+        onPress={onScan}
+      />
       <Button label="Join" isDisabled={!isComplete} isLoading={isPending} onPress={submitCode} />
     </>
   );

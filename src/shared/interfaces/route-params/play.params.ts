@@ -1,5 +1,6 @@
 export type PlayParams = {
   JoinHunt: { code?: string } | undefined;
+  ScanInvitation: undefined;
   JoinTeam: { joinCode: string };
   Team: { huntId: string };
   SwitchTeam: { huntId: string };

@@ -19,6 +19,7 @@ import { MINUTE_MS } from "@/shared/domain/duration";
 import { formatNumber } from "@/shared/domain/format-number";
 import { formatTimeWindow } from "@/shared/domain/format-time";
 import { buildInvitationUrl, formatInvitation } from "@/shared/domain/invitation";
+import { capitalize, getVocabulary } from "@/shared/domain/vocabulary";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import { useHuntPhase, useNow } from "@/shared/hooks/use-now";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
@@ -28,11 +29,13 @@ import { useDevice } from "@/shared/providers/device.provider";
 import { EditorGate } from "../common/editor-gate";
 import { useEditorAction } from "../common/use-editor-action";
 
-const TITLE = "Invite players";
+function formatTitle(hunt: Hunt): string {
+  return `Invite ${getVocabulary(hunt).players}`;
+}
 
 export function InvitationScreen({ route }: RootScreenProps<"Invitation">): ReactElement {
   return (
-    <EditorGate huntId={route.params.huntId} title={TITLE}>
+    <EditorGate huntId={route.params.huntId} title="Invite players">
       {(hunt) => <InvitationContent hunt={hunt} />}
     </EditorGate>
   );
@@ -41,22 +44,23 @@ export function InvitationScreen({ route }: RootScreenProps<"Invitation">): Reac
 function InvitationContent({ hunt }: { hunt: Hunt }): ReactElement {
   const closeButton = useBackButton("close");
   const phase = useHuntPhase(hunt);
+  const words = getVocabulary(hunt);
   if (hunt.joinCode && (phase === "upcoming" || phase === "live")) {
     return <Invitation hunt={hunt} joinCode={hunt.joinCode} />;
   }
   return (
-    <Screen title={TITLE} left={closeButton}>
+    <Screen title={formatTitle(hunt)} left={closeButton}>
       {phase === "draft" ? (
         <EmptyState
           illustration="rocket"
           title="Still a draft"
-          message="Launch the hunt to invite players."
+          message={`Launch the ${words.hunt} to invite ${words.players}.`}
         />
       ) : (
         <EmptyState
           illustration="flag"
-          title="This hunt has ended"
-          message="Players can no longer join it."
+          title={`This ${words.hunt} has ended`}
+          message={`${capitalize(words.players)} can no longer join it.`}
         />
       )}
     </Screen>
@@ -92,7 +96,7 @@ function Invitation({ hunt, joinCode }: { hunt: Hunt; joinCode: string }): React
 
   return (
     <Screen
-      title={TITLE}
+      title={formatTitle(hunt)}
       left={closeButton}
       contentClassName="gap-3"
       footer={
@@ -110,6 +114,16 @@ function Invitation({ hunt, joinCode }: { hunt: Hunt; joinCode: string }): React
       {hunt.isJoiningClosed && (
         <Notice tone="warning" message="Joining is closed, so this code admits no new players." />
       )}
+      {hunt.isJoiningClosed && (
+        <Notice tone="warning" title="Joining is closed" message="This code admits nobody new.">
+          <Button
+            label="Change joining"
+            size="small"
+            variant="secondary"
+            onPress={() => navigation.navigate("JoiningRules", { huntId: hunt.id })}
+          />
+        </Notice>
+      )}
       <QrCard
         value={buildInvitationUrl(apiUrl, joinCode)}
         title={hunt.title}
@@ -120,7 +134,7 @@ function Invitation({ hunt, joinCode }: { hunt: Hunt; joinCode: string }): React
       <ListGroup>
         <PrintRow hunt={hunt} />
         <ListRow
-          label="Players"
+          label={capitalize(getVocabulary(hunt).players)}
           icon={Users}
           value={`${formatNumber(hunt.participantCount)} joined`}
           onPress={() => navigation.navigate("Players", { huntId: hunt.id })}

@@ -1,0 +1,106 @@
+import { useIsFocused } from "@react-navigation/native";
+import CameraIcon from "lucide-react-native/icons/camera";
+import Keyboard from "lucide-react-native/icons/keyboard";
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { ContourBackground } from "@/components/ui/contour-background";
+import { Illustration } from "@/components/ui/illustration";
+import { Notice } from "@/components/ui/notice";
+import { TaskFrame } from "@/components/ui/task-frame";
+import { Text } from "@/components/ui/text";
+import { PermissionNotice } from "@/components/widgets/play/permission-notice";
+import { ScannerViewfinder } from "@/components/widgets/play/scanner-viewfinder";
+import { findLinkedJoinCode } from "@/shared/domain/invitation";
+import { isTaskPayload } from "@/shared/domain/qr-payload";
+import { useBackButton } from "@/shared/hooks/use-header-buttons";
+import { usePermission } from "@/shared/hooks/use-permission";
+import type { RootScreenProps } from "@/shared/interfaces/routes";
+import { useDevice } from "@/shared/providers/device.provider";
+import { gradients } from "@/shared/theme/tokens";
+
+const PROBLEMS = {
+  taskCode: {
+    title: "That’s a task code",
+    message: "Join first with your organizer’s invitation, then scan this code from its task.",
+  },
+  otherCode: {
+    title: "That’s not a Waypost invitation",
+    message: "Try another QR code, or type the 6-character code.",
+  },
+  cameraFailed: { title: "The camera didn’t start", message: "Type the code instead." },
+};
+
+export function ScanInvitationScreen({
+  navigation,
+}: RootScreenProps<"ScanInvitation">): ReactElement {
+  const { camera, haptics } = useDevice();
+  const cameraAccess = usePermission(camera);
+  const backButton = useBackButton();
+  const isFocused = useIsFocused();
+  const [problem, setProblem] = useState<keyof typeof PROBLEMS | null>(null);
+  const { permission } = cameraAccess;
+  const isCameraUnavailable =
+    problem === "cameraFailed" || (permission !== null && permission.status !== "granted");
+
+  function handleScan(payload: string): void {
+    const code = findLinkedJoinCode(payload);
+    if (code) {
+      haptics.playLightImpact();
+      navigation.popTo("JoinHunt", { code });
+    } else {
+      haptics.playError();
+      setProblem(isTaskPayload(payload) ? "taskCode" : "otherCode");
+    }
+  }
+
+  return (
+    <TaskFrame
+      left={backButton}
+      isMediaEssential={!isCameraUnavailable}
+      media={
+        isCameraUnavailable ? (
+          <View className="flex-1 items-center justify-center pt-6">
+            <ContourBackground seed="invitation" gradient={gradients.violet} />
+            <Illustration name="camera" />
+          </View>
+        ) : (
+          <View className="flex-1 bg-black">
+            {isFocused && permission && (
+              <>
+                <camera.QrScanner
+                  onScan={handleScan}
+                  onError={() => setProblem("cameraFailed")}
+                  style={StyleSheet.absoluteFill}
+                />
+                <ScannerViewfinder label="Point at the QR code" />
+              </>
+            )}
+          </View>
+        )
+      }
+      footer={
+        <Button
+          label="Type the code"
+          icon={Keyboard}
+          variant="secondary"
+          onPress={() => navigation.popTo("JoinHunt")}
+        />
+      }
+    >
+      <Text variant="title" role="heading">
+        Scan an invitation
+      </Text>
+      <Text tone="secondary">It’s on your organizer’s poster, screen or phone.</Text>
+      {problem && <Notice tone="warning" {...PROBLEMS[problem]} />}
+      <PermissionNotice
+        {...cameraAccess}
+        icon={CameraIcon}
+        title="Scanning needs the camera"
+        message="Allow it to scan the invitation, or type its code."
+        allowLabel="Allow camera"
+      />
+    </TaskFrame>
+  );
+}
