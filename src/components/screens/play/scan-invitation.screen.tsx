@@ -5,20 +5,21 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
-import { ContourBackground } from "@/components/ui/contour-background";
-import { Illustration } from "@/components/ui/illustration";
 import { Notice } from "@/components/ui/notice";
 import { TaskFrame } from "@/components/ui/task-frame";
 import { Text } from "@/components/ui/text";
 import { PermissionNotice } from "@/components/widgets/play/permission-notice";
 import { ScannerViewfinder } from "@/components/widgets/play/scanner-viewfinder";
+import { TaskArtwork } from "@/components/widgets/play/task-artwork";
 import { findLinkedJoinCode } from "@/shared/domain/invitation";
 import { isTaskPayload } from "@/shared/domain/qr-payload";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import { usePermission } from "@/shared/hooks/use-permission";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
 import { useDevice } from "@/shared/providers/device.provider";
-import { gradients } from "@/shared/theme/tokens";
+
+/** No hunt is known yet, so the artwork has a fixed gradient. */
+const DEFAULT_COVER = { id: "invitation", backgroundKey: null };
 
 const PROBLEMS = {
   taskCode: {
@@ -61,10 +62,7 @@ export function ScanInvitationScreen({
       isMediaEssential={!isCameraUnavailable}
       media={
         isCameraUnavailable ? (
-          <View className="flex-1 items-center justify-center pt-6">
-            <ContourBackground seed="invitation" gradient={gradients.violet} />
-            <Illustration name="camera" />
-          </View>
+          <TaskArtwork hunt={DEFAULT_COVER} illustration="camera" />
         ) : (
           <View className="flex-1 bg-black">
             {isFocused && permission && (

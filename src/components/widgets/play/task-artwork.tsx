@@ -11,7 +11,7 @@ const MAX_ILLUSTRATION_SIZE = 168;
 const MIN_ILLUSTRATION_SIZE = 64;
 
 interface TaskArtworkProps {
-  hunt: Hunt;
+  hunt: Pick<Hunt, "id" | "backgroundKey">;
   illustration: IllustrationName;
 }
 
