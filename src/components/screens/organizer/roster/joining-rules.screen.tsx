@@ -79,7 +79,7 @@ function JoiningRules({ hunt }: { hunt: Hunt }): ReactElement {
             <SwitchRow
               icon={ListChecks}
               label="Prepared teams only"
-              description="Players pick a team that you added, and can’t create their own."
+              description="Players can’t create their own."
               isOn={rules.requiresPreparedTeam}
               isDisabled={isDisabled}
               onChange={(requiresPreparedTeam) => changeRules({ requiresPreparedTeam })}

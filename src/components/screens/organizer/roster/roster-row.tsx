@@ -48,7 +48,7 @@ export function RosterRow({
         <Text variant="detail" tone="secondary" numberOfLines={2} className="max-w-full">
           {detail}
         </Text>
-        {status && <StatusPill {...status} variant="tinted" className="mt-1.5" />}
+        {status && <StatusPill {...status} className="mt-1.5" />}
       </View>
       <Text variant="label" tone={status || points === 0 ? "secondary" : "primary"} isTabular>
         {formatNumber(points)}
