@@ -238,6 +238,16 @@ describe("leaving", () => {
     await expect(joinHunt(game.ana.user, game.hunt)).rejects.toThrow("team_full");
   });
 
+  test("and joining again earns a latecomer none of the team's rewards", async () => {
+    const game = await createTeamGame(server);
+    await createReward(game.organizer, game.hunt, { name: "Sticker", thresholdPoints: 100 });
+    await completeTask(game.ana.user, game.task);
+    const dee = await addPlayer(game, "Dee", "Foxes");
+    await leaveHunt(game, dee);
+    await joinHunt(dee.user, game.hunt);
+    expect(await listGrantedRewardNames(dee.user, game.hunt)).toEqual([]);
+  });
+
   test("keeps team mode locked", async () => {
     const game = await createSoloGame();
     await leaveHunt(game, game.ana);

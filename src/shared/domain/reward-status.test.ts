@@ -7,6 +7,12 @@ it.each([
   [THRESHOLD, { score: 90, rank: 1, hasEnded: false }, "10 points to go", 0.9],
   [THRESHOLD, { score: 90, rank: 1, hasEnded: true }, "10 points short", 0.9],
   [THRESHOLD, { score: 120, rank: 1, hasEnded: false }, "Complete any task", 1],
+  [
+    THRESHOLD,
+    { score: 120, rank: null, isDisqualified: true, hasEnded: false },
+    "Not while disqualified",
+    0,
+  ],
   [TOP_THREE, { score: 90, rank: 4, hasEnded: false }, "Top 3 · you are 4th", 0.75],
   [TOP_THREE, { score: 0, rank: null, hasEnded: false }, "Top 3 · not ranked", 0],
 ])("describes the progress toward %j at %j as %s", (reward, result, label, fraction) => {

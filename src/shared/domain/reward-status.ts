@@ -10,6 +10,7 @@ export interface PlayerResult {
   rank: number | null;
   /** True while the leaderboard is switched off, when a null `rank` says nothing. */
   isRankWithheld?: boolean;
+  isDisqualified?: boolean;
   hasEnded: boolean;
 }
 
@@ -28,8 +29,9 @@ export function formatRewardCondition({ thresholdPoints, topRank }: Condition): 
 /** Returns how near a player is to a reward that they have not been granted. */
 export function getRewardProgress(
   reward: Condition,
-  { score, rank, isRankWithheld, hasEnded }: PlayerResult,
+  { score, rank, isRankWithheld, isDisqualified, hasEnded }: PlayerResult,
 ): RewardProgress {
+  if (isDisqualified) return { label: "Not while disqualified", fraction: 0 };
   if (reward.topRank !== null) {
     const condition = formatRewardCondition(reward);
     if (isRankWithheld) {

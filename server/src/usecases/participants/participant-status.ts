@@ -7,6 +7,7 @@ import {
   type ParticipantStatus,
 } from "../../domain/participants.js";
 import { lockCompetitors } from "../../repositories/competitors.js";
+import { hasParticipantCompletions } from "../../repositories/completions.js";
 import type { Transaction } from "../../repositories/database.js";
 import { deleteUncollectedGrantsOfParticipant } from "../../repositories/grants.js";
 import { lockHunt } from "../../repositories/hunts.js";
@@ -42,7 +43,10 @@ export async function applyParticipantStatus(
   await updateVacancies(transaction, competitorIds);
   await deleteUncollectedGrantsOfParticipant(transaction, participantId);
   await applyCorrection(transaction, hunt, { taskIds: [], competitorIds }, now);
-  await grantReachedRewards(transaction, hunt.id, [{ participantId, competitorId }], now);
+  // Without a completion of their own, they earn the rewards as a newcomer does: with the first.
+  if (await hasParticipantCompletions(transaction, participantId)) {
+    await grantReachedRewards(transaction, hunt.id, [{ participantId, competitorId }], now);
+  }
 }
 
 /** Refused after the end, when leaving would change the results and nobody can join again. */

@@ -66,7 +66,13 @@ function usePlayerResult(hunt: Hunt): PlayerResult | undefined {
   const phase = useHuntPhase(hunt);
   const hasEnded = phase === "ended" || phase === "archived";
   return (
-    progress && { score: progress.score, rank, isRankWithheld: !canSeeLeaderboard(hunt), hasEnded }
+    progress && {
+      score: progress.score,
+      rank,
+      isRankWithheld: !canSeeLeaderboard(hunt),
+      isDisqualified: progress.isDisqualified,
+      hasEnded,
+    }
   );
 }
 
