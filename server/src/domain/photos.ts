@@ -9,6 +9,7 @@ export interface Viewer {
   userId: string;
   isOrganizer: boolean;
   canSeePhotoStream: boolean;
+  competitorId: string | null;
 }
 
 export interface Author {
@@ -26,6 +27,7 @@ export interface Photo {
   teamName: string | null;
   taskId: string | null;
   taskTitle: string | null;
+  prerequisiteTaskId: string | null;
   storageKey: string;
   width: number;
   height: number;

@@ -11,7 +11,8 @@ const PHOTO_COLUMNS = sql`
   json_build_object(
     'id', author.user_id, 'displayName', author.display_name, 'avatarKey', author.avatar_key
   ) AS author,
-  competitors.team_name, tasks.title AS task_title, media.width, media.height, media.thumbhash`;
+  competitors.team_name, tasks.title AS task_title, tasks.prerequisite_task_id,
+  media.width, media.height, media.thumbhash`;
 
 const PHOTO_TABLES = sql`
   photos

@@ -6,6 +6,7 @@ import { requireMember } from "../access.js";
 import type { Actor, Context } from "../context.js";
 import { type Page, type PageRequest, readPage, toSinglePage } from "../pagination.js";
 import { requireVisiblePhoto } from "./photo-access.js";
+import { loadTaskTitleFilter, withholdLockedTitles } from "./task-titles.js";
 
 export async function listHuntPhotos(
   { database }: Context,
@@ -19,7 +20,14 @@ export async function listHuntPhotos(
   const participantId = isOwnOnly ? membership.participantId : null;
   return readPage(pageRequest, {
     keySchema: TimeAndIdKey,
-    listRows: (range) => listPhotoViews(database, membership, { huntId, participantId, ...range }),
+    listRows: async (range) => {
+      const photos = await listPhotoViews(database, membership, {
+        huntId,
+        participantId,
+        ...range,
+      });
+      return withholdLockedTitles(database, membership, photos);
+    },
     getKey: ({ createdAt, id }) => [createdAt, id],
   });
 }
@@ -30,5 +38,7 @@ export async function getPhoto(
   photoId: string,
 ): Promise<PhotoView> {
   const { viewer } = await requireVisiblePhoto(database, actor, photoId);
-  return requireFound(await findPhotoView(database, viewer, photoId), "photo");
+  const photo = requireFound(await findPhotoView(database, viewer, photoId), "photo");
+  const filterTitle = await loadTaskTitleFilter(database, [viewer], [photo]);
+  return filterTitle(viewer, photo);
 }

@@ -1,9 +1,11 @@
 import type { Context } from "../../../usecases/context.js";
 import { createTask, editTask, moveTask } from "../../../usecases/tasks/edit-tasks.js";
 import { openHint } from "../../../usecases/tasks/open-hint.js";
+import { previewPlay } from "../../../usecases/tasks/preview-play.js";
 import { getTaskImpact, listHuntTasks } from "../../../usecases/tasks/read-tasks.js";
 import { removeTask } from "../../../usecases/tasks/remove-task.js";
 import { createPage, HuntParams, NoContent } from "../../schemas/common.js";
+import { PlayPreview, PreviewPlayRequest } from "../../schemas/preview.js";
 import {
   CreateTaskRequest,
   MoveTaskRequest,
@@ -72,6 +74,19 @@ export function addTaskRoutes(api: Api, context: Context): void {
     "/tasks/:taskId/open-hint",
     { schema: { operationId: "openHint", params: TaskParams, response: { 200: Task } } },
     ({ actor, params }) => openHint(context, actor, params.taskId),
+  );
+
+  api.post(
+    "/hunts/:huntId/preview",
+    {
+      schema: {
+        operationId: "previewPlay",
+        params: HuntParams,
+        body: PreviewPlayRequest,
+        response: { 200: PlayPreview },
+      },
+    },
+    ({ actor, params, body }) => previewPlay(context, actor, params.huntId, body.actions),
   );
 
   api.get(

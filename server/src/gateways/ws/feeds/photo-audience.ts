@@ -4,6 +4,7 @@ import { listBlocksByBlockers } from "../../../repositories/blocks.js";
 import { listCommentTallies } from "../../../repositories/comments.js";
 import type { Queryable } from "../../../repositories/database.js";
 import { listLikes } from "../../../repositories/likes.js";
+import { loadTaskTitleFilter } from "../../../usecases/photos/task-titles.js";
 import type { Subscriber } from "../subscribers.js";
 
 /** Returns whether `viewer` may see the content and has not blocked `authorId`. */
@@ -28,7 +29,7 @@ export async function loadListingFilter(
     isVisibleTo(viewer, content) && !blockKeys.has(`${viewer.userId} ${authorId}`);
 }
 
-/** Loads what turns `photos` into each subscriber's own view of them, in three queries. */
+/** Loads what turns `photos` into each subscriber's own view of them, in at most four queries. */
 export async function loadPhotoPresenter(
   database: Queryable,
   subscribers: Subscriber[],
@@ -36,10 +37,15 @@ export async function loadPhotoPresenter(
 ): Promise<(viewer: Viewer, watchedPhotos: Photo[]) => PhotoView[]> {
   if (subscribers.length === 0 || photos.length === 0) return () => [];
   const photoIds = photos.map(({ id }) => id);
-  const [isListed, likes, tallies] = await Promise.all([
+  const [isListed, likes, tallies, filterTitle] = await Promise.all([
     loadListingFilter(database, subscribers),
     listLikes(database, photoIds, getUserIds(subscribers)),
     listCommentTallies(database, photoIds),
+    loadTaskTitleFilter(
+      database,
+      subscribers.map(({ membership }) => membership),
+      photos,
+    ),
   ]);
   const likeKeys = new Set(likes.map(({ photoId, userId }) => `${photoId} ${userId}`));
   const talliesByPhoto = groupBy(tallies, ({ photoId }) => photoId);
@@ -48,7 +54,7 @@ export async function loadPhotoPresenter(
     watchedPhotos
       .filter((photo) => isListed(viewer, photo.author.id, photo))
       .map((photo) => ({
-        ...photo,
+        ...filterTitle(viewer, photo),
         isLiked: likeKeys.has(`${photo.id} ${viewer.userId}`),
         commentCount: (talliesByPhoto.get(photo.id) ?? [])
           .filter((tally) => isListed(viewer, tally.userId, tally))
