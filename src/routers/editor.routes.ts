@@ -8,6 +8,7 @@ import { RewardListScreen } from "@/components/screens/editor/reward/reward-list
 import { TaskEditorScreen } from "@/components/screens/editor/task/task-editor.screen";
 import { TaskListScreen } from "@/components/screens/editor/task/task-list.screen";
 
+import { PreviewNavigator } from "./preview.navigator";
 import { defineRoute, MODAL_OPTIONS, type StackRoute } from "./root-stack";
 
 export const editorRoutes: StackRoute[] = [
@@ -15,6 +16,7 @@ export const editorRoutes: StackRoute[] = [
   defineRoute("Invitation", "editor/:huntId/invitation", InvitationScreen, MODAL_OPTIONS),
   defineRoute("TaskList", "editor/:huntId/tasks", TaskListScreen),
   defineRoute("TaskEditor", "editor/:huntId/task/:taskId?", TaskEditorScreen),
+  defineRoute("Preview", "editor/:huntId/preview", PreviewNavigator, MODAL_OPTIONS),
   defineRoute("RewardList", "editor/:huntId/rewards", RewardListScreen),
   defineRoute("RewardEditor", "editor/:huntId/reward/:rewardId?", RewardEditorScreen),
   defineRoute("CreateHunt", "create", CreateHuntScreen),

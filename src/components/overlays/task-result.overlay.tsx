@@ -5,8 +5,10 @@ import { Button } from "@/components/ui/button";
 import { Confetti } from "@/components/ui/confetti";
 import { Glow } from "@/components/ui/glow";
 import { Screen } from "@/components/ui/screen";
+import { UnlockNotice } from "@/components/widgets/play/chain-notice";
 import { CompletedResult } from "@/components/widgets/play/completed-result";
 import { QueuedResult } from "@/components/widgets/play/queued-result";
+import { RevealCard } from "@/components/widgets/play/reveal-card";
 import { type LoadedTask, TaskLoader } from "@/components/widgets/play/task-loader";
 import { canSubmitTask, findNextTask } from "@/shared/domain/task-state";
 import { useOpenHuntTab } from "@/shared/hooks/use-open-hunt-tab";
@@ -18,7 +20,7 @@ export function TaskResultOverlay({ route }: RootScreenProps<"TaskResult">): Rea
   return (
     <TaskLoader huntId={huntId} taskId={taskId}>
       {(loadedTask) => {
-        const { task, state, play } = loadedTask;
+        const { hunt, task, state, play } = loadedTask;
         const isDone = state.status === "done";
         return (
           <Screen
@@ -44,6 +46,8 @@ export function TaskResultOverlay({ route }: RootScreenProps<"TaskResult">): Rea
             ) : (
               <QueuedResult task={task} state={state} />
             )}
+            <RevealCard hunt={hunt} task={task} state={state} />
+            <UnlockNotice item={loadedTask} items={play.items} />
           </Screen>
         );
       }}
@@ -63,7 +67,7 @@ function ResultActions({ hunt, play, task, state }: LoadedTask): ReactElement {
   return (
     <>
       {nextTask && <Button label="Next task" onPress={() => openTask(nextTask.id)} />}
-      {canSubmitTask(task.type, state, play.phase) && (
+      {canSubmitTask(task, state, play.phase) && (
         <Button
           label={state.status === "waiting" ? "Add another guess" : "Try again"}
           variant="secondary"

@@ -15,6 +15,8 @@ interface TaskFrameProps extends Omit<ScreenHeaderProps, "isFrosted"> {
   isMediaEssential?: boolean;
   /** Makes the panel only as high as its content, which leaves the rest to a map. */
   isPanelCompact?: boolean;
+  /** Keeps room for an image, but less, because the keyboard may share the screen. */
+  hasImage?: boolean;
   children: ReactNode;
   footer?: ReactNode;
 }
@@ -24,6 +26,7 @@ export function TaskFrame({
   media,
   isMediaEssential = false,
   isPanelCompact = false,
+  hasImage = false,
   children,
   footer,
   ...headerProps
@@ -34,7 +37,11 @@ export function TaskFrame({
       <KeyboardFrame>
         <View
           pointerEvents="box-none"
-          className={mergeClasses("grow", isMediaEssential && "min-h-[42%]")}
+          className={mergeClasses(
+            "grow",
+            hasImage && "min-h-[28%]",
+            isMediaEssential && "min-h-[42%]",
+          )}
         >
           <View className="absolute inset-x-0 -bottom-10 top-0 overflow-hidden">{media}</View>
           <ScreenHeader {...headerProps} isFrosted />

@@ -18,10 +18,10 @@ export async function prefetchHunt(
   huntId: string,
 ): Promise<void> {
   try {
-    const [hunt, rewards] = await Promise.all([
+    const [hunt, rewards, tasks] = await Promise.all([
       queryClient.fetchQuery(getHuntQueryOptions(api, huntId)),
       queryClient.fetchQuery(getRewardsQueryOptions(api, huntId)),
-      queryClient.prefetchQuery(getTasksQueryOptions(api, huntId)),
+      queryClient.fetchQuery(getTasksQueryOptions(api, huntId)),
     ]);
     const thumbnailKeys = [hunt.logoKey, ...rewards.map((reward) => reward.imageKey)];
     if (hunt.isParticipant) await queryClient.prefetchQuery(getProgressQueryOptions(api, huntId));
@@ -29,7 +29,10 @@ export async function prefetchHunt(
     if (hunt.format === "tour") return;
     await Promise.all([
       media.prefetchImages(omitNulls(thumbnailKeys), "thumbnail"),
-      media.prefetchImages(omitNulls([hunt.backgroundKey]), "full"),
+      media.prefetchImages(
+        omitNulls([hunt.backgroundKey, ...tasks.map((task) => task.imageKey)]),
+        "full",
+      ),
     ]);
   } catch {
     // Each query keeps its own error, which the screen that reads it shows.

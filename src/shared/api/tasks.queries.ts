@@ -9,10 +9,10 @@ import {
 
 import { useUserServices } from "@/shared/providers/user-services.provider";
 
-import { mergeById, updateCachedData } from "./cache-updates";
+import { mergeById, refetchQueries, updateCachedData } from "./cache-updates";
 import { type ApiClient, getData } from "./client";
 import { huntKeys } from "./hunts.queries";
-import type { Schemas, Task } from "./types";
+import type { CompletionResult, Schemas, Task } from "./types";
 import { useRepeatableRequest } from "./use-repeatable-request";
 
 export const taskKeys = {
@@ -33,6 +33,33 @@ export function applyTaskChanges(
     mergeById(tasks, items)
       .filter((task) => !removedIds.includes(task.id))
       .sort((first, second) => first.order - second.order),
+  );
+}
+
+/**
+ * Refetches the tasks if an attempt at `taskId` may have unlocked or repriced one, so
+ * that play does not depend on the WebSocket. Never rejects.
+ */
+export async function refetchAttemptedTasks(
+  queryClient: QueryClient,
+  huntId: string,
+  taskId: string,
+): Promise<void> {
+  const queryKey = taskKeys.list(huntId);
+  const isAffected = queryClient
+    .getQueryData<Task[]>(queryKey)
+    ?.some((task) => (task.id === taskId ? task.choices : task.prerequisiteTaskId === taskId));
+  if (isAffected) await refetchQueries(queryClient, queryKey);
+}
+
+export function storeRevealText(
+  queryClient: QueryClient,
+  huntId: string,
+  { completion, revealText }: CompletionResult,
+): void {
+  if (revealText === null) return;
+  updateCachedData<Task[]>(queryClient, taskKeys.list(huntId), (tasks) =>
+    tasks.map((task) => (task.id === completion.taskId ? { ...task, revealText } : task)),
   );
 }
 
@@ -125,7 +152,11 @@ export function useDeleteTask(huntId: string): UseMutationResult<unknown, Error,
   const { api, queryClient } = useUserServices();
   return useMutation({
     mutationFn: (taskId) => api.DELETE("/tasks/{taskId}", { params: { path: { taskId } } }),
-    onSuccess: (_, taskId) => storeTaskMutation(queryClient, { huntId, removedIds: [taskId] }),
+    onSuccess(_, taskId) {
+      storeTaskMutation(queryClient, { huntId, removedIds: [taskId] });
+      // The server has unlocked the task's dependants.
+      void refetchQueries(queryClient, taskKeys.list(huntId));
+    },
   });
 }
 

@@ -2,6 +2,7 @@ import type { OutboxEntry } from "@/shared/outbox/outbox-entry";
 
 import { createCompletion, createProgress, createTask } from "../../../test/fixtures/entities";
 import {
+  canRevealText,
   canSubmitTask,
   findNextTask,
   getTaskState,
@@ -81,7 +82,7 @@ it.each([
 ] as const)(
   "canSubmitTask for a waiting %s task in the %s phase is %s",
   (type, phase, expected) => {
-    expect(canSubmitTask(type, waitingState, phase)).toBe(expected);
+    expect(canSubmitTask(createTask({ type }), waitingState, phase)).toBe(expected);
   },
 );
 
@@ -99,4 +100,31 @@ it("finds the next playable task by wrapping around past waiting ones", () => {
   ];
 
   expect(findNextTask(items, "b")?.id).toBe("a");
+});
+
+it("takes no second choice while one is waiting", () => {
+  expect(canSubmitTask(createTask({ choices: ["A", "B"] }), waitingState, "live")).toBe(false);
+});
+
+it("counts a waiting task's points after its deductions", () => {
+  const items = [{ task: createTask({ availablePoints: 20 }), state: waitingState }];
+
+  expect(summarizeProgress(items).pendingPoints).toBe(20);
+});
+
+it("prefers the task that was just unlocked as the next task", () => {
+  const items: TaskWithState[] = [
+    createItem("a", waitingState),
+    createItem("b", { status: "open" }),
+    { task: createTask({ id: "c", prerequisiteTaskId: "a" }), state: { status: "open" } },
+  ];
+
+  expect(findNextTask(items, "a")?.id).toBe("c");
+});
+
+it.each([
+  ["tour", true],
+  ["hunt", false],
+] as const)("canRevealText for a waiting task in a %s is %s", (format, expected) => {
+  expect(canRevealText(format, waitingState)).toBe(expected);
 });

@@ -1,6 +1,7 @@
-import type { Progress, ProgressCompletion, Task, TaskType } from "@/shared/api/types";
+import type { Hunt, Progress, ProgressCompletion, Task } from "@/shared/api/types";
 import { isHeld, type OutboxEntry } from "@/shared/outbox/outbox-entry";
 
+import { listDependants } from "./clue-chain";
 import type { HuntPhase } from "./hunt-phase";
 
 type CompletionEntry = OutboxEntry<"completion">;
@@ -26,6 +27,8 @@ export type TaskState =
 export interface TaskWithState {
   task: Task;
   state: TaskState;
+  /** Set while a clue chain locks `task`, until the hunt ends. */
+  prerequisite?: TaskWithState;
 }
 
 export interface PlayContext {
@@ -71,6 +74,7 @@ export function getTaskState(task: Task, { phase, progress, entries }: PlayConte
   const rejectionReason = findRejectionReason(completions);
   if (phase !== "live" && taskEntries.some(isHeld)) return { status: "held" };
   if (phase !== "live") return { status: "closed", rejectionReason };
+  if (task.isLocked) return { status: "locked" };
 
   const refusedEntry = taskEntries.filter((entry) => !isHeld(entry)).at(-1);
   return refusedEntry
@@ -78,14 +82,37 @@ export function getTaskState(task: Task, { phase, progress, entries }: PlayConte
     : { status: "open", rejectionReason };
 }
 
+export function listTasksWithState(tasks: Task[], context: PlayContext): TaskWithState[] {
+  const items = tasks.map((task) => ({ task, state: getTaskState(task, context) }));
+  const itemsById = new Map<string | null, TaskWithState>(
+    items.map((item) => [item.task.id, item]),
+  );
+  const hasEnded = context.phase === "ended" || context.phase === "archived";
+  return items.map((item) => {
+    const { isLocked, prerequisiteTaskId } = item.task;
+    return isLocked && !hasEnded
+      ? { ...item, prerequisite: itemsById.get(prerequisiteTaskId) }
+      : item;
+  });
+}
+
 function isPlayable({ status }: TaskState): boolean {
   return status === "open" || status === "refused";
 }
 
-/** Only the server can check an answer, so a question takes more guesses while some are waiting. */
-export function canSubmitTask(type: TaskType, state: TaskState, phase: HuntPhase): boolean {
-  const acceptsGuess = type === "question" && state.status === "waiting" && phase === "live";
+/**
+ * Only the server can check an answer, so a question takes more guesses while some are waiting.
+ * A multiple-choice question takes one, because each wrong choice has a cost.
+ */
+export function canSubmitTask(task: Task, state: TaskState, phase: HuntPhase): boolean {
+  const isTypedQuestion = task.type === "question" && task.choices === null;
+  const acceptsGuess = isTypedQuestion && state.status === "waiting" && phase === "live";
   return isPlayable(state) || acceptsGuess;
+}
+
+/** A tour has its reveal texts in advance, and shows one without waiting for the server. */
+export function canRevealText(format: Hunt["format"], { status }: TaskState): boolean {
+  return status === "done" || (status === "waiting" && format === "tour");
 }
 
 export function summarizeProgress(items: TaskWithState[]): ProgressSummary {
@@ -95,7 +122,7 @@ export function summarizeProgress(items: TaskWithState[]): ProgressSummary {
   return {
     totalCount: items.length,
     doneCount: getItems("done").length,
-    pendingPoints: waitingItems.reduce((sum, { task }) => sum + task.points, 0),
+    pendingPoints: waitingItems.reduce((sum, { task }) => sum + task.availablePoints, 0),
   };
 }
 
@@ -104,10 +131,14 @@ export function filterTasks<Item extends TaskWithState>(items: Item[], filter: T
   return items.filter(({ state }) => (state.status === "done") === (filter === "done"));
 }
 
-/** Returns the first playable task after `taskId`, wrapping around to the start of the list. */
+/**
+ * Returns a playable task that `taskId` unlocked, or else the first playable task after it,
+ * wrapping around to the start of the list.
+ */
 export function findNextTask(items: TaskWithState[], taskId: string): Task | undefined {
   const index = items.findIndex(({ task }) => task.id === taskId);
-  return [...items.slice(index + 1), ...items.slice(0, index)].find(({ state }) =>
-    isPlayable(state),
-  )?.task;
+  const playableTasks = [...items.slice(index + 1), ...items.slice(0, index)]
+    .filter(({ state }) => isPlayable(state))
+    .map(({ task }) => task);
+  return listDependants(playableTasks, taskId)[0] ?? playableTasks[0];
 }

@@ -6,7 +6,7 @@ import { getProgressQueryOptions } from "@/shared/api/progress.queries";
 import { useTasks } from "@/shared/api/tasks.queries";
 import type { Hunt, Progress } from "@/shared/api/types";
 import type { HuntPhase } from "@/shared/domain/hunt-phase";
-import { getTaskState, type TaskWithState } from "@/shared/domain/task-state";
+import { listTasksWithState, type TaskWithState } from "@/shared/domain/task-state";
 import { useHuntOutboxEntries } from "@/shared/outbox/use-outbox";
 import { useUserServices } from "@/shared/providers/user-services.provider";
 
@@ -43,9 +43,7 @@ export function useHuntPlay(hunt: Hunt): HuntPlayQuery {
 
   const data = useMemo(() => {
     if (tasks === undefined || progress === undefined) return undefined;
-    const context = { phase, progress, entries };
-    const items = tasks.map((task) => ({ task, state: getTaskState(task, context) }));
-    return { phase, progress, items };
+    return { phase, progress, items: listTasksWithState(tasks, { phase, progress, entries }) };
   }, [tasks, progress, phase, entries]);
 
   return {

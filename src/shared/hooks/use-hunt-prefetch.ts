@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 
 import { prefetchHunt } from "@/shared/api/prefetch-hunt";
+import { useTasks } from "@/shared/api/tasks.queries";
 import type { Hunt } from "@/shared/api/types";
 import { useUserServices } from "@/shared/providers/user-services.provider";
 
@@ -10,7 +11,10 @@ import { useIsOffline } from "./use-is-offline";
 export function useHuntPrefetch({ id, logoKey, backgroundKey, rewardCount }: Hunt): void {
   const services = useUserServices();
   const isOffline = useIsOffline();
+  const taskImageKeys = useTasks(id)
+    .data?.map((task) => task.imageKey)
+    .join("");
   useEffect(() => {
     if (!isOffline) void prefetchHunt(services, id);
-  }, [services, isOffline, id, logoKey, backgroundKey, rewardCount]);
+  }, [services, isOffline, id, logoKey, backgroundKey, rewardCount, taskImageKeys]);
 }

@@ -91,10 +91,13 @@ export class Notifier {
     const { userId, system, isInForeground, showBanner } = this.options;
     const [newest] = notifications;
     if (!newest) return;
+    const sharedKind = notifications.every(({ kind }) => kind === newest.kind)
+      ? newest.kind
+      : undefined;
     const { kind, target, ...text }: Banner =
       notifications.length === 1
         ? { ...describeNotification(newest), kind: newest.kind, target: toTarget(newest) }
-        : { ...summarizeNotifications(notifications.length), target: {} };
+        : { ...summarizeNotifications(notifications.length), kind: sharedKind, target: {} };
     if (isInForeground()) showBanner({ ...text, kind, target });
     else await system.display({ id: newest.id, ...text, data: { ...target, userId } });
   }

@@ -1,6 +1,8 @@
+import { isRefusal } from "@/shared/api/api-error";
 import { getData } from "@/shared/api/client";
 import { photoKeys } from "@/shared/api/photo-cache";
 import { storeOwnCompletion } from "@/shared/api/progress.queries";
+import { refetchAttemptedTasks, storeRevealText } from "@/shared/api/tasks.queries";
 import type { CompletionResult, Schemas } from "@/shared/api/types";
 
 import type { OutboxSender, SenderContext } from "./outbox-entry";
@@ -27,8 +29,13 @@ export function createCompletionSender({
           params: { path: { taskId } },
           body: { ...payload, clientId, completedAt: createdAt, mediaKey },
         }),
-      );
+      ).catch(async (error: unknown) => {
+        if (isRefusal(error)) await refetchAttemptedTasks(queryClient, huntId, taskId);
+        throw error;
+      });
       storeOwnCompletion(queryClient, huntId, result, user.displayName);
+      storeRevealText(queryClient, huntId, result);
+      await refetchAttemptedTasks(queryClient, huntId, taskId);
       if (photo) void queryClient.invalidateQueries({ queryKey: photoKeys.lists(huntId) });
       return result;
     },

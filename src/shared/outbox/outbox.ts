@@ -114,6 +114,11 @@ export class Outbox {
     return outcome;
   }
 
+  /** Returns whether a `submit` call is still waiting for its outcome. */
+  isSubmitting(): boolean {
+    return this.submissions.size > 0;
+  }
+
   async retry(clientId: string): Promise<void> {
     await this.storage.update(clientId, { status: "pending", attempts: 0, lastError: null });
     this.flush();

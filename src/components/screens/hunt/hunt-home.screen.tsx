@@ -38,6 +38,7 @@ import { useMenuButton } from "@/shared/hooks/use-header-buttons";
 import { useHuntPlay } from "@/shared/hooks/use-hunt-play";
 import { useHuntPrefetch } from "@/shared/hooks/use-hunt-prefetch";
 import { useNow } from "@/shared/hooks/use-now";
+import { useIsPreview } from "@/shared/hooks/use-play-actions";
 import { useCurrentHunt } from "@/shared/providers/current-hunt.provider";
 import { useUserServices } from "@/shared/providers/user-services.provider";
 
@@ -53,13 +54,15 @@ const skeleton = (
 export function HuntHomeScreen(): ReactElement {
   const navigation = useNavigation();
   const hunt = useCurrentHunt();
+  const menuButton = useMenuButton();
+  const isPreview = useIsPreview();
   useHuntPrefetch(hunt);
   return (
     <Screen
       layout="fill"
       isFrosted
       background={<HeaderCover hunt={hunt} />}
-      left={useMenuButton()}
+      left={isPreview ? undefined : menuButton}
       title={<Countdown hunt={hunt} />}
       right={
         hunt.isOrganizer ? (
@@ -70,7 +73,7 @@ export function HuntHomeScreen(): ReactElement {
             onPress={() => navigation.navigate("Dashboard", { huntId: hunt.id })}
           />
         ) : (
-          <AnnouncementsButton huntId={hunt.id} />
+          !isPreview && <AnnouncementsButton huntId={hunt.id} />
         )
       }
     >
@@ -93,6 +96,7 @@ function HeaderCover({ hunt }: { hunt: Hunt }): ReactElement {
 function TaskList({ hunt }: { hunt: Hunt }): ReactElement {
   const { queryClient } = useUserServices();
   const playQuery = useHuntPlay(hunt);
+  const isPreview = useIsPreview();
   const now = useNow(MINUTE_MS);
   const [filter, setFilter] = useState<TaskFilter>("all");
 
@@ -135,7 +139,7 @@ function TaskList({ hunt }: { hunt: Hunt }): ReactElement {
           {play && <HuntOverview hunt={hunt} play={play} summary={summary} />}
           {play && <QueryOfflineBanner query={playQuery} />}
           {isTour && hasMap && <RouteCard hunt={hunt} mappedStops={mappedTasks} />}
-          {!isTour && play?.progress && Date.parse(hunt.endsAt) > now && (
+          {!isTour && !isPreview && play?.progress && Date.parse(hunt.endsAt) > now && (
             <NotificationPermissionCard />
           )}
           {play && hunt.description ? <HuntDescription description={hunt.description} /> : null}

@@ -28,6 +28,13 @@ async function openTask(fields: Partial<Task> = {}): Promise<void> {
   await screen.findByRole("heading", { name: "The iron lady" });
 }
 
+async function findPhotoPreview(): Promise<ReturnType<typeof screen.getByLabelText>> {
+  const photo = await screen.findByLabelText("Your photo");
+  // Runs the effects with which the preview registers its discard guard.
+  await act(() => Promise.resolve());
+  return photo;
+}
+
 it("keeps a wrong answer in its field", async () => {
   await openTask();
   context.server.on(COMPLETION_ROUTE, () => createErrorResponse(422, "wrong_answer"));
@@ -49,6 +56,8 @@ it("submits once when the scanner reports a code twice", async () => {
   });
 
   await screen.findByText("Code found!");
+  // The points count up, which keeps updating the screen until it reaches the award.
+  await screen.findByText("+50");
   expect(context.server.getRequests(COMPLETION_ROUTE)).toHaveLength(1);
 });
 
@@ -87,7 +96,7 @@ it("previews a gallery photo when the camera is denied", async () => {
 
   fireEvent.press(screen.getByRole("button", { name: "Choose from gallery" }));
 
-  expect(await screen.findByLabelText("Your photo")).toBeOnTheScreen();
+  expect(await findPhotoPreview()).toBeOnTheScreen();
 });
 
 it("reopens the task with a photo that was picked while the app was destroyed", async () => {
@@ -97,5 +106,5 @@ it("reopens the task with a photo that was picked while the app was destroyed", 
 
   await renderApp(context);
 
-  expect(await screen.findByLabelText("Your photo")).toBeOnTheScreen();
+  expect(await findPhotoPreview()).toBeOnTheScreen();
 });

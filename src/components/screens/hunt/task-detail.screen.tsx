@@ -1,5 +1,6 @@
 import type { ComponentType, ReactElement } from "react";
 
+import { ChoiceTask } from "@/components/widgets/play/choice-task";
 import { GpsTask } from "@/components/widgets/play/gps-task";
 import { InfoTask } from "@/components/widgets/play/info-task";
 import { PhotoTask } from "@/components/widgets/play/photo-task";
@@ -30,15 +31,29 @@ export function TaskDetailScreen({ route }: RootScreenProps<"TaskDetail">): Reac
   );
 }
 
-function TaskDetail({ hunt, play, task, state: storedState }: LoadedTask): ReactElement {
+function TaskDetail({
+  hunt,
+  play,
+  task,
+  state: storedState,
+  prerequisite,
+}: LoadedTask): ReactElement {
   const submission = useTaskSubmission(task);
   // A submission passes through `waiting` and `done`, and its input must stay on screen meanwhile.
   const state: TaskState = submission.isSubmitting ? { status: "open" } : storedState;
 
-  if (hunt.isParticipant && canSubmitTask(task.type, state, play.phase)) {
-    const TaskInput = taskInputs[task.type];
+  if (hunt.isParticipant && canSubmitTask(task, state, play.phase)) {
+    const TaskInput = task.choices ? ChoiceTask : taskInputs[task.type];
     return <TaskInput hunt={hunt} task={task} state={state} submission={submission} />;
   }
   const nextTask = findNextTask(play.items, task.id);
-  return <ReadOnlyTask hunt={hunt} task={task} state={state} nextTask={nextTask} />;
+  return (
+    <ReadOnlyTask
+      hunt={hunt}
+      task={task}
+      state={state}
+      prerequisite={prerequisite}
+      nextTask={nextTask}
+    />
+  );
 }

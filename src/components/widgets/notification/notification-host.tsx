@@ -25,17 +25,22 @@ const MAX_FOLLOWED_HUNT_COUNT = 5;
 export function NotificationHost(): ReactElement {
   const { notifications: system } = useDevice();
   const { clock } = useAppServices();
-  const { notificationStore: store } = useUserServices();
+  const { notificationStore: store, outbox } = useUserServices();
   const userId = useCurrentUser().id;
   const navigation = useNavigation();
   const pushService = usePushService();
   const showToast = useToast();
   const openNotification = useOpenNotification();
 
+  /** A reward's notification can arrive before the response that opens the result overlay. */
+  function isShowingResult(routeName?: string): boolean {
+    return routeName === "TaskResult" || (routeName === "TaskDetail" && outbox.isSubmitting());
+  }
+
   function showBanner({ title, body, kind, target }: Banner): void {
     const routeName = navigation.getState()?.routes.at(-1)?.name;
     const isAlreadyOnScreen =
-      routeName === "Inbox" || (routeName === "TaskResult" && kind === "reward_earned");
+      routeName === "Inbox" || (kind === "reward_earned" && isShowingResult(routeName));
     if (isAlreadyOnScreen) return;
     const appearance = kind ? notificationAppearances[kind] : { icon: Bell };
     showToast({ ...appearance, title, message: body, onPress: () => openNotification(target) });

@@ -3,9 +3,7 @@ import { type ReactElement, useState } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
-import { Overlay } from "@/components/ui/overlay";
-import { ScreenHeader } from "@/components/ui/screen-header";
-import { ZoomableView } from "@/components/ui/zoomable-view";
+import { FullScreenImage } from "@/components/widgets/media/full-screen-image";
 import { MediaImage } from "@/components/widgets/media/media-image";
 import type { Photo } from "@/shared/domain/photos";
 
@@ -16,7 +14,6 @@ const MAX_FRAME_ASPECT_RATIO = 1.8;
 /** The photo in a rounded frame. A tap opens it full screen, where it zooms. */
 export function ZoomablePhoto({ photo }: { photo: Photo }): ReactElement {
   const [isFullScreen, setIsFullScreen] = useState(false);
-  const closeFullScreen = (): void => setIsFullScreen(false);
   const aspectRatio = photo.width / photo.height;
   const frameAspectRatio = Math.min(
     Math.max(aspectRatio, MIN_FRAME_ASPECT_RATIO),
@@ -38,16 +35,13 @@ export function ZoomablePhoto({ photo }: { photo: Photo }): ReactElement {
         </View>
       </Pressable>
       {isFullScreen && (
-        <Overlay label="Photo" onRequestClose={closeFullScreen}>
-          <View className="flex-1 bg-black">
-            <ZoomableView aspectRatio={aspectRatio}>
-              <PhotoLayers photo={photo} />
-            </ZoomableView>
-            <View pointerEvents="box-none" className="absolute inset-x-0 top-0">
-              <ScreenHeader left={{ type: "close", onPress: closeFullScreen }} isFrosted />
-            </View>
-          </View>
-        </Overlay>
+        <FullScreenImage
+          label="Photo"
+          aspectRatio={aspectRatio}
+          onClose={() => setIsFullScreen(false)}
+        >
+          <PhotoLayers photo={photo} />
+        </FullScreenImage>
       )}
     </>
   );

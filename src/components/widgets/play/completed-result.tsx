@@ -55,7 +55,7 @@ export function CompletedResult({
   return (
     <>
       <View className="items-center pb-4">
-        <Illustration name="partyPopper" size={160} />
+        <Illustration name="partyPopper" size={task.revealText ? 104 : 160} />
         <CountUp
           variant="hero"
           value={pointsAwarded}

@@ -16,8 +16,8 @@ import { AttemptNotice } from "./attempt-notice";
 import { DistanceCard } from "./distance-card";
 import { PermissionNotice } from "./permission-notice";
 import type { TaskInputProps } from "./task-input";
+import { TaskInputPanel } from "./task-input-panel";
 import { TaskMap } from "./task-map";
-import { TaskPanel } from "./task-panel";
 
 export function GpsTask({ hunt, task, state, submission }: TaskInputProps): ReactElement {
   const { location, maps } = useDevice();
@@ -45,8 +45,11 @@ export function GpsTask({ hunt, task, state, submission }: TaskInputProps): Reac
   }
 
   return (
-    <TaskPanel
+    <TaskInputPanel
+      hunt={hunt}
+      submission={submission}
       task={task}
+      isMediaInteractive={maps.isAvailable}
       isMediaEssential={maps.isAvailable && hasPosition && !isImprecise}
       media={<TaskMap ref={mapRef} hunt={hunt} task={task} userPosition={position} />}
       headerRight={
@@ -74,7 +77,7 @@ export function GpsTask({ hunt, task, state, submission }: TaskInputProps): Reac
       )}
       {isImprecise && !isInRange && !areServicesOff && <PreciseLocationNotice />}
       <AttemptNotice state={state} errorMessage={submission.errorMessage} />
-    </TaskPanel>
+    </TaskInputPanel>
   );
 }
 

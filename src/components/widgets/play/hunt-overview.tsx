@@ -15,6 +15,7 @@ import type { ProgressSummary } from "@/shared/domain/task-state";
 import { numberTasks } from "@/shared/domain/tour";
 import { capitalize, getVocabulary } from "@/shared/domain/vocabulary";
 import type { HuntPlay } from "@/shared/hooks/use-hunt-play";
+import { useIsPreview } from "@/shared/hooks/use-play-actions";
 
 import { FinishSummary } from "./finish-summary";
 import { ScoreTiles } from "./score-tiles";
@@ -28,6 +29,7 @@ interface HuntOverviewProps {
 /** The figures and notices above the task list, for the user's role and the hunt's phase. */
 export function HuntOverview({ hunt, play, summary }: HuntOverviewProps): ReactElement {
   const { phase, progress, items } = play;
+  const isPreview = useIsPreview();
   if (!progress) return <OrganizerOverview hunt={hunt} />;
   const hasEnded = phase === "ended" || phase === "archived";
   const isTour = hunt.format === "tour";
@@ -45,7 +47,9 @@ export function HuntOverview({ hunt, play, summary }: HuntOverviewProps): ReactE
       {phase === "upcoming" && (
         <Notice icon={Lock} message={`${tasksTitle} unlock on ${formatDateTime(hunt.startsAt)}.`} />
       )}
-      {!hasEnded && isTour && <DownloadStatus hunt={hunt} tasks={items.map(({ task }) => task)} />}
+      {!hasEnded && isTour && !isPreview && (
+        <DownloadStatus hunt={hunt} tasks={items.map(({ task }) => task)} />
+      )}
       <UploadsLink huntId={hunt.id} pendingPoints={summary.pendingPoints} />
     </>
   );

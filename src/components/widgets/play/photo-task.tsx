@@ -14,7 +14,7 @@ import { PhotoCamera } from "./photo-camera";
 import { PhotoPreview } from "./photo-preview";
 import { TaskArtwork } from "./task-artwork";
 import type { TaskInputProps } from "./task-input";
-import { TaskPanel } from "./task-panel";
+import { TaskInputPanel } from "./task-input-panel";
 
 const UNREADABLE_PHOTO_MESSAGE = "We couldn’t read that photo. Try another one.";
 const CAMERA_FAILURE_MESSAGE = "The camera didn’t work. Try again, or choose from your gallery.";
@@ -86,7 +86,9 @@ export function PhotoTask({ hunt, task, state, submission }: TaskInputProps): Re
   }
 
   return (
-    <TaskPanel
+    <TaskInputPanel
+      hunt={hunt}
+      submission={submission}
       task={task}
       media={<TaskArtwork hunt={hunt} illustration="camera" />}
       footer={
@@ -112,6 +114,6 @@ export function PhotoTask({ hunt, task, state, submission }: TaskInputProps): Re
         />
       )}
       <AttemptNotice state={state} errorMessage={submission.errorMessage} />
-    </TaskPanel>
+    </TaskInputPanel>
   );
 }

@@ -24,6 +24,7 @@ import { PermissionNotice } from "./permission-notice";
 import { ScannerViewfinder } from "./scanner-viewfinder";
 import { TaskArtwork } from "./task-artwork";
 import type { TaskInputProps } from "./task-input";
+import { TaskInputPanel } from "./task-input-panel";
 import { TaskPanel } from "./task-panel";
 
 const MISMATCH_MESSAGE = getErrorMessage(new ApiError(422, "qr_mismatch"));
@@ -47,7 +48,7 @@ export function QrTask(props: TaskInputProps): ReactElement {
     setMode(nextMode);
   }
 
-  if (!permission) return <TaskPanel task={props.task} media={null} />;
+  if (!permission) return <TaskPanel task={props.task} media={null} isMediaInteractive />;
   if (isGranted && mode === "scan") {
     return (
       <QrScannerPanel
@@ -80,6 +81,7 @@ interface QrScannerPanelProps extends TaskInputProps {
 }
 
 function QrScannerPanel({
+  hunt,
   task,
   state,
   submission,
@@ -96,8 +98,11 @@ function QrScannerPanel({
   }
 
   return (
-    <TaskPanel
+    <TaskInputPanel
+      hunt={hunt}
+      submission={submission}
       task={task}
+      isMediaInteractive
       isMediaEssential
       media={
         <View className="flex-1 bg-black">
@@ -159,7 +164,9 @@ function QrSecretPanel({
   const submitSecret = handleSubmit((values) => submission.submit(values));
 
   return (
-    <TaskPanel
+    <TaskInputPanel
+      hunt={hunt}
+      submission={submission}
       task={task}
       media={<TaskArtwork hunt={hunt} illustration="magnifier" />}
       footer={
@@ -183,6 +190,6 @@ function QrSecretPanel({
         inputClassName="font-display tracking-[3px]"
       />
       <AttemptNotice state={state} errorMessage={submission.errorMessage} />
-    </TaskPanel>
+    </TaskInputPanel>
   );
 }

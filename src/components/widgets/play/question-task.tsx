@@ -12,7 +12,7 @@ import { REQUEST_LIMITS } from "@/shared/api/limits.generated";
 import { AttemptNotice } from "./attempt-notice";
 import { TaskArtwork } from "./task-artwork";
 import type { TaskInputProps } from "./task-input";
-import { TaskPanel } from "./task-panel";
+import { TaskInputPanel } from "./task-input-panel";
 
 const answerSchema = z.object({
   answer: createRequiredTextSchema(REQUEST_LIMITS.createCompletion.answer, "Enter your answer"),
@@ -26,7 +26,9 @@ export function QuestionTask({ hunt, task, state, submission }: TaskInputProps):
   const submitAnswer = handleSubmit((values) => submission.submit(values));
 
   return (
-    <TaskPanel
+    <TaskInputPanel
+      hunt={hunt}
+      submission={submission}
       task={task}
       media={<TaskArtwork hunt={hunt} illustration="thinkingFace" />}
       footer={<Button label="Submit" isLoading={submission.isSubmitting} onPress={submitAnswer} />}
@@ -57,6 +59,6 @@ export function QuestionTask({ hunt, task, state, submission }: TaskInputProps):
           />
         )}
       />
-    </TaskPanel>
+    </TaskInputPanel>
   );
 }

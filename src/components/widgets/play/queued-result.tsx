@@ -29,7 +29,7 @@ export function QueuedResult({ task, state }: TaskWithState): ReactElement {
     const message = state.status === "refused" ? describeRefusal(state.entry) : undefined;
     return <EmptyState illustration="thinkingFace" title="That didn’t count" message={message} />;
   }
-  const points = formatCount(task.points, "point");
+  const points = formatCount(task.availablePoints, "point");
   const outcome =
     task.type === "question" ? `If it’s right, you get ${points}.` : `It’s worth ${points}.`;
   return (

@@ -17,6 +17,8 @@ import type { TaskState, TaskWithState } from "@/shared/domain/task-state";
 import { useOpenHuntTab } from "@/shared/hooks/use-open-hunt-tab";
 
 import { AttemptNotice } from "./attempt-notice";
+import { PrerequisiteNotice } from "./chain-notice";
+import { RevealCard } from "./reveal-card";
 import { TaskArtwork } from "./task-artwork";
 import { TaskMap } from "./task-map";
 import { TaskPanel } from "./task-panel";
@@ -37,22 +39,29 @@ interface ReadOnlyTaskProps extends TaskWithState {
 }
 
 /** A task that takes no submission: done, waiting, locked, ended, or viewed by an organizer. */
-export function ReadOnlyTask({ hunt, task, state, nextTask }: ReadOnlyTaskProps): ReactElement {
+export function ReadOnlyTask({
+  hunt,
+  task,
+  state,
+  prerequisite,
+  nextTask,
+}: ReadOnlyTaskProps): ReactElement {
   const navigation = useNavigation();
   const openHuntTab = useOpenHuntTab(hunt.id);
   // A locked task shows a player its instructions, but not its question or map.
   const isRevealed = state.status !== "locked" || !hunt.isParticipant;
-  const media =
-    task.type === "gps" && isRevealed ? (
-      <TaskMap hunt={hunt} task={task} isDone={state.status === "done"} />
-    ) : (
-      <TaskArtwork hunt={hunt} illustration={statusIllustrations[state.status]} />
-    );
+  const hasMap = task.lat !== null && isRevealed;
+  const media = hasMap ? (
+    <TaskMap hunt={hunt} task={task} isDone={state.status === "done"} />
+  ) : (
+    <TaskArtwork hunt={hunt} illustration={statusIllustrations[state.status]} />
+  );
 
   return (
     <TaskPanel
       task={task}
       media={media}
+      isMediaInteractive={hasMap}
       footer={
         nextTask ? (
           <Button
@@ -69,7 +78,12 @@ export function ReadOnlyTask({ hunt, task, state, nextTask }: ReadOnlyTaskProps)
       }
     >
       {task.question && isRevealed ? <Text variant="bodyStrong">{task.question}</Text> : null}
-      <StatusNotice hunt={hunt} state={state} />
+      {prerequisite && state.status === "locked" ? (
+        <PrerequisiteNotice {...prerequisite} />
+      ) : (
+        <StatusNotice hunt={hunt} state={state} />
+      )}
+      <RevealCard hunt={hunt} task={task} state={state} />
     </TaskPanel>
   );
 }

@@ -1,19 +1,26 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Chip } from "@/components/ui/chip";
 import { TaskFrame } from "@/components/ui/task-frame";
 import { Text } from "@/components/ui/text";
+import { MediaImage } from "@/components/widgets/media/media-image";
 import { taskTypeAppearances } from "@/components/widgets/task/task-types";
 import type { Task } from "@/shared/api/types";
-import { formatCount } from "@/shared/domain/format-number";
+import { getTaskTitle } from "@/shared/domain/clue-chain";
+import { formatCount, formatNumber } from "@/shared/domain/format-number";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
+
+import { TaskImageButton, TaskImageRow } from "./task-image";
 
 const LONG_TITLE_LENGTH = 40;
 
-interface TaskPanelProps {
+export interface TaskPanelProps {
   task: Task;
+  /** The task's image replaces it, unless `isMediaInteractive` is set. */
   media: ReactNode;
+  /** True for a map or a scanner. The task's image then moves into the panel. */
+  isMediaInteractive?: boolean;
   isMediaEssential?: boolean;
   headerRight?: ReactNode;
   footer?: ReactNode;
@@ -24,31 +31,69 @@ interface TaskPanelProps {
 export function TaskPanel({
   task,
   media,
+  isMediaInteractive = false,
   isMediaEssential,
   headerRight,
   footer,
   children,
 }: TaskPanelProps): ReactElement {
   const { icon, actionLabel } = taskTypeAppearances[task.type];
+  const coverKey = isMediaInteractive ? null : task.imageKey;
   return (
     <TaskFrame
       left={useBackButton()}
-      right={headerRight}
-      media={media}
+      right={coverKey ? <TaskImageButton imageKey={coverKey} /> : headerRight}
+      media={
+        coverKey ? (
+          <MediaImage mediaKey={coverKey} size="full" style={StyleSheet.absoluteFill} />
+        ) : (
+          media
+        )
+      }
       isMediaEssential={isMediaEssential}
+      hasImage={coverKey !== null}
       footer={footer}
     >
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Chip icon={icon} label={actionLabel} />
-        <Text variant="label" tone="accent">
-          +{formatCount(task.points, "point")}
-        </Text>
+        <TaskAward task={task} />
       </View>
       <Text role="heading" variant={task.title.length > LONG_TITLE_LENGTH ? "subheading" : "title"}>
-        {task.title}
+        {getTaskTitle(task)}
       </Text>
-      {task.instructions ? <Text tone="secondary">{task.instructions}</Text> : null}
+      <TaskInstructions task={task} />
+      {isMediaInteractive && task.imageKey ? <TaskImageRow imageKey={task.imageKey} /> : null}
       {children}
     </TaskFrame>
+  );
+}
+
+function TaskAward({ task: { points, availablePoints } }: { task: Task }): ReactElement {
+  return (
+    <View className="flex-row items-center gap-2">
+      {availablePoints < points && (
+        <Text aria-hidden variant="detailStrong" tone="secondary" className="line-through">
+          {formatNumber(points)}
+        </Text>
+      )}
+      <Text aria-live="polite" variant="label" tone="accent">
+        +{formatCount(availablePoints, "point")}
+      </Text>
+    </View>
+  );
+}
+
+/** An information stop's text is the task itself, so it is set for reading at length. */
+function TaskInstructions({ task: { type, instructions } }: { task: Task }): ReactElement | null {
+  if (!instructions) return null;
+  if (type !== "info") return <Text tone="secondary">{instructions}</Text>;
+  return (
+    <View className="gap-3.5">
+      {instructions.split(/\n\s*\n/).map((paragraph, index) => (
+        <Text key={index} className="text-[17px] leading-[27px]">
+          {paragraph}
+        </Text>
+      ))}
+    </View>
   );
 }

@@ -13,11 +13,15 @@ import { Text } from "@/components/ui/text";
 import { TaskTypeIcon } from "@/components/widgets/task/task-type-icon";
 import { taskTypeAppearances } from "@/components/widgets/task/task-types";
 import { StopNumber } from "@/components/widgets/tour/stop-number";
+import { describePrerequisite, getTaskTitle } from "@/shared/domain/clue-chain";
 import { formatCount, formatNumber } from "@/shared/domain/format-number";
 import type { TaskWithState } from "@/shared/domain/task-state";
 import { colors } from "@/shared/theme/tokens";
 
-export function describeTask({ task, state }: TaskWithState): { text: string; tone: Tone } {
+export function describeTask({ task, state, prerequisite }: TaskWithState): {
+  text: string;
+  tone: Tone;
+} {
   switch (state.status) {
     case "done": {
       const label = state.teammateName ? `Done by ${state.teammateName}` : "Done";
@@ -30,6 +34,10 @@ export function describeTask({ task, state }: TaskWithState): { text: string; to
     case "refused":
       return { text: "Try again", tone: "danger" };
     case "locked":
+      if (prerequisite?.state.status === "waiting") {
+        return { text: "Unlocking needs a connection", tone: "warning" };
+      }
+      if (prerequisite) return { text: describePrerequisite(prerequisite.task), tone: "secondary" };
       return { text: `Locked · ${formatCount(task.points, "point")}`, tone: "secondary" };
     case "open":
     case "closed":
@@ -59,7 +67,7 @@ function TaskMark({ task, state }: TaskWithState): ReactElement {
     case "closed":
       return (
         <Text variant="label" tone={state.status === "open" ? "primary" : "secondary"} isTabular>
-          +{formatNumber(task.points)}
+          +{formatNumber(task.availablePoints)}
         </Text>
       );
   }
@@ -85,15 +93,15 @@ export const TaskRow = memo(function TaskRow({
   return (
     <Pressable
       role="button"
-      aria-label={task.title}
-      accessibilityHint={`${text}. ${formatCount(task.points, "point")}`}
+      aria-label={getTaskTitle(task)}
+      accessibilityHint={`${text}. ${formatCount(task.availablePoints, "point")}`}
       onPress={() => navigation.navigate("TaskDetail", { huntId: task.huntId, taskId: task.id })}
       className="min-h-[72px] flex-row items-center gap-3.5 rounded-row bg-surface p-3 pr-4 active:opacity-80"
     >
       {stopNumber ? <StopNumber number={stopNumber} /> : <TaskTypeIcon type={task.type} />}
       <View className="flex-1">
         <Text variant="bodyStrong" numberOfLines={2}>
-          {task.title}
+          {getTaskTitle(task)}
         </Text>
         <Text variant="detail" tone={tone} numberOfLines={2}>
           {text}

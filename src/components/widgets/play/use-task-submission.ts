@@ -4,10 +4,10 @@ import { useRef, useState } from "react";
 import { getErrorMessage } from "@/shared/api/error-messages";
 import { useOwnStanding } from "@/shared/api/leaderboard.queries";
 import type { Task } from "@/shared/api/types";
+import { type SubmittedTask, usePlayActions } from "@/shared/hooks/use-play-actions";
 import type { RootStackParams } from "@/shared/interfaces/routes";
 import type { OutboxPayload } from "@/shared/outbox/outbox-entry";
 import { useDevice } from "@/shared/providers/device.provider";
-import { useUserServices } from "@/shared/providers/user-services.provider";
 
 export interface TaskSubmission {
   /** Stays true after a success, while the result overlay replaces the screen. */
@@ -15,16 +15,19 @@ export interface TaskSubmission {
   /** Why the last attempt on this screen failed, in the user's words. */
   errorMessage: string | null;
   submit: (payload: OutboxPayload<"completion">, photoUri?: string) => Promise<void>;
+  /** Completes the task without evidence. Only a preview has it. */
+  skip?: () => Promise<void>;
   /** Shows an error that the phone detected, with the error haptic. */
   showError: (message: string) => void;
   clearError: () => void;
 }
 
-/** Submits a task through the outbox, and opens the result overlay unless it is refused. */
-export function useTaskSubmission({ id: taskId, huntId }: Task): TaskSubmission {
+/** Submits a task, and opens the result overlay unless it is refused. */
+export function useTaskSubmission(task: Task): TaskSubmission {
+  const { id: taskId, huntId } = task;
   const navigation = useNavigation();
   const { haptics } = useDevice();
-  const { outbox } = useUserServices();
+  const { submitTask, skipTask } = usePlayActions();
   const previousRank = useOwnStanding(huntId)?.rank ?? undefined;
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -41,25 +44,30 @@ export function useTaskSubmission({ id: taskId, huntId }: Task): TaskSubmission 
     setErrorMessage(message);
   }
 
-  function openResult(earnedRewardIds: string[]): void {
+  function openResult({ earnedRewardIds }: SubmittedTask): void {
     if (!navigation.isFocused()) return updateIsSubmitting(false);
     const params: RootStackParams["TaskResult"] = { huntId, taskId, previousRank, earnedRewardIds };
     navigation.dispatch(StackActions.replace("TaskResult", params));
   }
 
-  async function submit(payload: OutboxPayload<"completion">, photoUri?: string): Promise<void> {
+  async function runSubmission(send: () => Promise<SubmittedTask>): Promise<void> {
     if (isSubmittingRef.current) return;
     updateIsSubmitting(true);
     setErrorMessage(null);
-    const outcome = await outbox
-      .submit({ kind: "completion", huntId, subjectId: taskId, payload, photoUri })
-      .catch((error: unknown) => ({ status: "failed" as const, error }));
-
-    if (outcome.status === "applied") return openResult(outcome.result.earnedRewardIds);
-    if (outcome.status === "queued") return openResult([]);
-    updateIsSubmitting(false);
-    showError(getErrorMessage(outcome.error));
+    try {
+      openResult(await send());
+    } catch (error) {
+      updateIsSubmitting(false);
+      showError(getErrorMessage(error));
+    }
   }
 
-  return { isSubmitting, errorMessage, submit, showError, clearError: () => setErrorMessage(null) };
+  return {
+    isSubmitting,
+    errorMessage,
+    submit: (payload, photoUri) => runSubmission(() => submitTask(task, payload, photoUri)),
+    skip: skipTask && (() => runSubmission(() => skipTask(task))),
+    showError,
+    clearError: () => setErrorMessage(null),
+  };
 }

@@ -8,6 +8,7 @@ export type EditorParams = {
   TaskList: { huntId: string };
   /** Without `taskId`, the editor creates a task. */
   TaskEditor: { huntId: string; taskId?: string };
+  Preview: { huntId: string };
   RewardList: { huntId: string };
   /** Without `rewardId`, the editor creates a reward. */
   RewardEditor: { huntId: string; rewardId?: string };

@@ -1,3 +1,4 @@
+import Eye from "lucide-react-native/icons/eye";
 import Gift from "lucide-react-native/icons/gift";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import type { ReactElement } from "react";
@@ -43,7 +44,7 @@ function formatTaskSummary(hunt?: Hunt): string {
 function HuntEditor({ hunt, format }: { hunt?: Hunt; format: Hunt["format"] }): ReactElement {
   const words = getVocabulary({ format });
   const backButton = useBackButton();
-  const { form, action, saveHunt, launchHunt, openList } = useHuntForm(hunt, format);
+  const { form, action, saveHunt, launchHunt, openPreview, openList } = useHuntForm(hunt, format);
   const { control } = form;
   const logo = useImageField({ control, name: "logoKey", label: "logo", format: "logo" });
   const background = useImageField({
@@ -112,6 +113,15 @@ function HuntEditor({ hunt, format }: { hunt?: Hunt; format: Hunt["format"] }): 
           isDisabled={areListsDisabled}
           onPress={() => void openList("RewardList")}
         />
+        {hunt && hunt.taskCount > 0 && (
+          <ListRow
+            label={`Preview as a ${words.player}`}
+            description={hasChanges ? "Saves your changes first" : undefined}
+            icon={Eye}
+            isDisabled={isUploading || action.isRunning}
+            onPress={() => void openPreview()}
+          />
+        )}
       </ListGroup>
       <VisibilitySection control={control} words={words} isDisabled={isArchived} />
     </Screen>

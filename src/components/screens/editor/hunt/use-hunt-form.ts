@@ -25,6 +25,8 @@ interface HuntForm {
   action: EditorAction;
   saveHunt: () => Promise<void>;
   launchHunt: () => Promise<void>;
+  /** Saves the form first, so that the preview shows its edits. */
+  openPreview: () => Promise<void>;
   /** Creates the draft first if there is none. */
   openList: (routeName: "TaskList" | "RewardList") => Promise<void>;
   /** Saves first, because teams need the stored hunt to be in team mode. */
@@ -100,5 +102,9 @@ export function useHuntForm(hunt: Hunt | undefined, format: Hunt["format"]): Hun
     return submitForm(({ id }) => navigation.navigate("Players", { huntId: id, tab: "teams" }));
   }
 
-  return { form, action, saveHunt, launchHunt, openList, openTeams };
+  function openPreview(): Promise<void> {
+    return submitForm(({ id }) => navigation.navigate("Preview", { huntId: id }));
+  }
+
+  return { form, action, saveHunt, launchHunt, openPreview, openList, openTeams };
 }

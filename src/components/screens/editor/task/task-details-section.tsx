@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useWatch } from "react-hook-form";
 
 import { FormNumberField, FormTextField } from "@/components/widgets/form/form-fields";
 
@@ -19,13 +20,16 @@ export function TaskTitleField({ control }: { control: TaskFormControl }): React
 }
 
 export function TaskDetailsSection({ control }: { control: TaskFormControl }): ReactElement {
+  const isInfo = useWatch({ control, name: "type" }) === "info";
   return (
     <>
       <FormTextField
         control={control}
         name="instructions"
-        label="Instructions"
-        placeholder="Optional: a clue, a story or directions"
+        label={isInfo ? "Text to read" : "Instructions"}
+        placeholder={
+          isInfo ? "A blank line starts a new paragraph" : "Optional: a clue, a story or directions"
+        }
         characterLimit={TASK_LIMITS.instructions.maxLength}
         multiline
       />

@@ -9,6 +9,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
 import { StatusPill } from "@/components/ui/status-pill";
 import { useDiscardGuard } from "@/components/widgets/form/use-discard-guard";
+import { useImageField } from "@/components/widgets/media/use-image-field";
 import { getQueryData } from "@/components/widgets/query/query-content";
 import { taskTypeAppearances } from "@/components/widgets/task/task-types";
 import { getErrorCodeMessage } from "@/shared/api/error-messages";
@@ -25,6 +26,7 @@ import { GpsSection } from "./gps-section";
 import { QrSection } from "./qr-section";
 import { QuestionSection } from "./question-section";
 import { TaskDetailsSection, TaskTitleField } from "./task-details-section";
+import { TaskExtrasSection } from "./task-extras-section";
 import { getTaskValues, taskFormSchema, type TaskRequest } from "./task-form.schema";
 import { TaskTypeSection } from "./task-type-section";
 import { useTaskActions } from "./use-task-actions";
@@ -56,7 +58,9 @@ function TaskEditor({ hunt, task }: { hunt: Hunt; task?: Task }): ReactElement {
   const type = useWatch({ control, name: "type" });
   const { label: typeLabel, icon: typeIcon } = taskTypeAppearances[type];
   const { isDirty } = formState;
-  const { leaveScreen } = useDiscardGuard(isDirty);
+  const image = useImageField({ control, name: "imageKey", label: "image", format: "photo" });
+  const isUploading = image.progress !== null;
+  const { leaveScreen } = useDiscardGuard(isDirty || isUploading);
 
   async function saveTask(request: TaskRequest): Promise<void> {
     if (task) {
@@ -100,7 +104,12 @@ function TaskEditor({ hunt, task }: { hunt: Hunt; task?: Task }): ReactElement {
       footer={
         <>
           <EditorNotice errorMessage={errorMessage} />
-          <Button label={getSaveLabel()} onPress={() => runAction(handleSubmit(saveTask))} />
+          <Button
+            label={getSaveLabel()}
+            isDisabled={isUploading}
+            disabledReason="Wait for the image to upload."
+            onPress={() => runAction(handleSubmit(saveTask))}
+          />
         </>
       }
     >
@@ -113,6 +122,7 @@ function TaskEditor({ hunt, task }: { hunt: Hunt; task?: Task }): ReactElement {
       {task?.type === "question" && hunt.status !== "draft" && <WrongAnswersLink task={task} />}
       {type === "gps" && <GpsSection control={control} />}
       <TaskDetailsSection control={control} />
+      <TaskExtrasSection control={control} hunt={hunt} task={task} image={image} />
       {task && <DuplicateTaskButton task={task} hasChanges={isDirty} runAction={runAction} />}
     </Screen>
   );

@@ -9,10 +9,12 @@ import { Text } from "@/components/ui/text";
 import { TaskTypeIcon } from "@/components/widgets/task/task-type-icon";
 import { taskTypeAppearances } from "@/components/widgets/task/task-types";
 import type { Task } from "@/shared/api/types";
+import { describePrerequisite } from "@/shared/domain/clue-chain";
 import { formatCount } from "@/shared/domain/format-number";
 
 interface TaskListRowProps {
   task: Task;
+  prerequisite?: Task;
   isFirst: boolean;
   isLast: boolean;
   isReadOnly: boolean;
@@ -22,6 +24,7 @@ interface TaskListRowProps {
 
 export function TaskListRow({
   task,
+  prerequisite,
   isFirst,
   isLast,
   isReadOnly,
@@ -47,6 +50,11 @@ export function TaskListRow({
           <Text variant="detail" tone="secondary">
             {points}
           </Text>
+          {prerequisite && (
+            <Text variant="detail" tone="accent" numberOfLines={2}>
+              {describePrerequisite(prerequisite)}
+            </Text>
+          )}
         </View>
       </Pressable>
       {!isReadOnly && (

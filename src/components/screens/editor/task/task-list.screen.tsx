@@ -73,6 +73,7 @@ function TaskList({ hunt }: { hunt: Hunt }): ReactElement {
             renderItem={({ item: task, index }) => (
               <TaskListRow
                 task={task}
+                prerequisite={tasks.find(({ id }) => id === task.prerequisiteTaskId)}
                 isFirst={index === 0}
                 isLast={index === tasks.length - 1}
                 isReadOnly={hunt.status === "archived"}

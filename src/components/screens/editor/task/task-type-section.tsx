@@ -8,12 +8,12 @@ import type { TaskType } from "@/shared/api/types";
 import { TilePicker } from "../common/tile-picker";
 import type { TaskFormControl } from "./task-form.schema";
 
-const TASK_TYPES: TaskType[] = ["photo", "question", "qr", "gps"];
+const TASK_TYPES: TaskType[] = ["photo", "question", "qr", "gps", "info"];
 const typeOptions = TASK_TYPES.map((type) => ({ value: type, ...taskTypeAppearances[type] }));
 
 const typeHints: Record<TaskType, string> = {
   photo: "Players take a photo or pick one.",
-  question: "Players type an answer, with unlimited tries.",
+  question: "Players type an answer or pick one of your choices.",
   qr: "Players find and scan a code that you print.",
   gps: "Players check in when they reach a place.",
   info: "Players read your text and move on.",

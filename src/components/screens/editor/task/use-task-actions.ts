@@ -4,14 +4,17 @@ import {
   useCreateTask,
   useDeleteTask,
   useFetchTaskImpact,
+  useTasks,
   useUpdateTask,
 } from "@/shared/api/tasks.queries";
 import type { Hunt, Task } from "@/shared/api/types";
-import { formatCount, formatNumber } from "@/shared/domain/format-number";
+import { listDependants } from "@/shared/domain/clue-chain";
+import { formatCount } from "@/shared/domain/format-number";
 import { createQrSecret } from "@/shared/domain/qr-secret";
 import { useDevice } from "@/shared/providers/device.provider";
 
 import { getChangedFields } from "../common/changed-fields";
+import { describeScoreEdit, isScoreEdit } from "./score-edit";
 import type { TaskRequest } from "./task-form.schema";
 
 interface TaskActions {
@@ -27,6 +30,7 @@ export function useTaskActions({ id: huntId, status }: Hunt): TaskActions {
   const { random } = useDevice();
   const confirm = useConfirm();
   const showToast = useToast();
+  const tasks = useTasks(huntId).data ?? [];
   const fetchImpact = useFetchTaskImpact();
   const createMutation = useCreateTask(huntId);
   const updateMutation = useUpdateTask(huntId);
@@ -37,19 +41,15 @@ export function useTaskActions({ id: huntId, status }: Hunt): TaskActions {
     return createMutation.mutateAsync({ ...request, qrSecret });
   }
 
-  async function confirmPointsChange(task: Task, points: number): Promise<boolean> {
+  async function confirmScoreEdit(task: Task, request: TaskRequest): Promise<boolean> {
+    if (!isScoreEdit(task, request)) return true;
     const { playerCount } = await fetchImpact(task.id);
-    if (playerCount === 0) return true;
-    return confirm({
-      title: "Change the points?",
-      message: `This task will be worth ${formatNumber(points)} instead of ${formatCount(task.points, "point")}. That changes the score of ${formatCount(playerCount, "player")}.`,
-      confirmLabel: "Change points",
-    });
+    return playerCount === 0 || confirm(describeScoreEdit(task, request, playerCount));
   }
 
   async function updateTask(task: Task, request: TaskRequest): Promise<boolean> {
     const { type: _type, ...changes } = getChangedFields(request, task);
-    if (changes.points && !(await confirmPointsChange(task, changes.points))) return false;
+    if (!(await confirmScoreEdit(task, request))) return false;
     await updateMutation.mutateAsync({ taskId: task.id, ...changes });
     const hasNewAnswer = changes.answers?.some((answer) => !task.answers?.includes(answer));
     if (hasNewAnswer && status !== "draft") {
@@ -68,9 +68,16 @@ export function useTaskActions({ id: huntId, status }: Hunt): TaskActions {
         ? "Nobody has completed it, so no scores change."
         : `${formatCount(playerCount, "player")} will lose this task’s points.`;
     const keepsPhotos = task.type === "photo" && playerCount > 0;
+    const dependantCount = listDependants(tasks, task.id).length;
+    const effects = [
+      scoreEffect,
+      keepsPhotos && "The photos stay.",
+      dependantCount > 0 &&
+        `Deleting it unlocks the ${formatCount(dependantCount, "task")} waiting for it.`,
+    ];
     const isConfirmed = await confirm({
       title: "Delete this task?",
-      message: keepsPhotos ? `${scoreEffect} The photos stay.` : scoreEffect,
+      message: effects.filter(Boolean).join(" "),
       confirmLabel: "Delete",
       isDestructive: true,
     });
