@@ -20,6 +20,7 @@ import { HuntOverview } from "@/components/widgets/play/hunt-overview";
 import { TaskRow } from "@/components/widgets/play/task-row";
 import { QueryFallback } from "@/components/widgets/query/query-content";
 import { QueryOfflineBanner } from "@/components/widgets/query/query-offline-banner";
+import { LeaveHuntButton } from "@/components/widgets/roster/leave-hunt-button";
 import { RouteCard } from "@/components/widgets/tour/route-card";
 import { refetchQueries } from "@/shared/api/cache-updates";
 import { huntKeys } from "@/shared/api/hunts.queries";
@@ -133,6 +134,7 @@ function TaskList({ hunt }: { hunt: Hunt }): ReactElement {
       )}
       onRefresh={() => refetchQueries(queryClient, huntKeys.scope(hunt.id))}
       ListEmptyComponent={renderEmptyList()}
+      ListFooterComponent={isPreview ? undefined : <LeaveHuntButton hunt={hunt} />}
       ListHeaderComponent={
         <View className="gap-3 pb-3">
           <HuntHeading hunt={hunt} team={play?.progress?.team} />

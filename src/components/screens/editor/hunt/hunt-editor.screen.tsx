@@ -21,6 +21,7 @@ import { BrandingSection } from "./branding-section";
 import { DetailsSection } from "./details-section";
 import { HuntEditorFooter } from "./hunt-editor-footer";
 import { HuntMenu } from "./hunt-menu";
+import { PeopleSection } from "./people-section";
 import { ScheduleSection } from "./schedule-section";
 import { TeamModeRow } from "./team-mode-row";
 import { useHuntForm } from "./use-hunt-form";
@@ -44,7 +45,10 @@ function formatTaskSummary(hunt?: Hunt): string {
 function HuntEditor({ hunt, format }: { hunt?: Hunt; format: Hunt["format"] }): ReactElement {
   const words = getVocabulary({ format });
   const backButton = useBackButton();
-  const { form, action, saveHunt, launchHunt, openPreview, openList } = useHuntForm(hunt, format);
+  const { form, action, saveHunt, launchHunt, openPreview, openList, openTeams } = useHuntForm(
+    hunt,
+    format,
+  );
   const { control } = form;
   const logo = useImageField({ control, name: "logoKey", label: "logo", format: "logo" });
   const background = useImageField({
@@ -123,6 +127,14 @@ function HuntEditor({ hunt, format }: { hunt?: Hunt; format: Hunt["format"] }): 
           />
         )}
       </ListGroup>
+      {!isLaunched && (
+        <PeopleSection
+          control={control}
+          hunt={hunt}
+          isDisabled={isUploading || action.isRunning}
+          onOpenTeams={() => void openTeams()}
+        />
+      )}
       <VisibilitySection control={control} words={words} isDisabled={isArchived} />
     </Screen>
   );
