@@ -1,0 +1,44 @@
+import { expect, test } from "vitest";
+
+import { setUpTestServer } from "../support/test-server.js";
+import { ALLOWED_ROLES } from "./access-table.js";
+import { OPERATIONS } from "./operations.js";
+import { buildValidRequest, createWorld, type Role, ROLES, sendOperation } from "./world.js";
+
+const server = await setUpTestServer();
+const readOnlyWorld = await createWorld(server);
+
+/** A refusal by a rule of the game, such as 409, shows that the caller has passed the access check. */
+function describeAccess(status: number): string {
+  if (status === 401) return "unauthenticated";
+  if (status === 403 || status === 404) return "denied";
+  return status < 500 ? "allowed" : `failed with ${status}`;
+}
+
+function getExpectedAccess(role: Role, allowedRoles: readonly Role[]): string {
+  if (allowedRoles.includes(role)) return "allowed";
+  return role === "anonymous" ? "unauthenticated" : "denied";
+}
+
+test("the access table lists exactly the operations of the OpenAPI file", () => {
+  expect([...ALLOWED_ROLES.keys()].sort()).toEqual(OPERATIONS.map(({ id }) => id).sort());
+});
+
+test.for(OPERATIONS)("$id admits only its roles", async (operation) => {
+  const allowedRoles = ALLOWED_ROLES.get(operation.id) ?? [];
+  const world = operation.method === "GET" ? readOnlyWorld : await createWorld(server);
+  const request = buildValidRequest(world, operation);
+  const deniedRoles = ROLES.filter((role) => !allowedRoles.includes(role));
+  // A write can remove what the next caller needs, so only the least privileged allowed role tries.
+  const triedRoles = [
+    ...deniedRoles,
+    ...(operation.method === "GET" ? allowedRoles : allowedRoles.slice(0, 1)),
+  ];
+
+  const results = [];
+  for (const role of triedRoles) {
+    const { statusCode } = await sendOperation(world.users[role], operation, request);
+    results.push([role, describeAccess(statusCode)]);
+  }
+  expect(results).toEqual(triedRoles.map((role) => [role, getExpectedAccess(role, allowedRoles)]));
+});
