@@ -37,6 +37,7 @@ function toProgress({ tasks, completedTaskIds }: Schemas["PlayPreview"], hunt: H
     participantId: PREVIEW_PLAYER_ID,
     competitorId: PREVIEW_PLAYER_ID,
     team: null,
+    isDisqualified: false,
     score: completedTasks.reduce((sum, task) => sum + task.availablePoints, 0),
     completions: completedTasks.map(({ id, availablePoints }) => ({
       id,
