@@ -47,12 +47,13 @@ export const files: Files = {
     return { status, body };
   },
 
-  async downloadFile({ url, token, fileName, signal, onProgress }) {
+  async downloadFile({ url, token, fileName, signal, onProgress, onBytesReceived }) {
     const file = await File.downloadFileAsync(url, new File(Paths.cache, fileName), {
       headers: { Authorization: `Bearer ${token}` },
       idempotent: true,
       signal,
       onProgress({ bytesWritten, totalBytes }) {
+        onBytesReceived?.(bytesWritten);
         if (totalBytes > 0) onProgress?.(bytesWritten / totalBytes);
       },
     });

@@ -1,6 +1,7 @@
 import { AnnounceScreen } from "@/components/screens/organizer/announce/announce.screen";
 import { WrongAnswersScreen } from "@/components/screens/organizer/answers/wrong-answers.screen";
 import { AuditLogScreen } from "@/components/screens/organizer/audit/audit-log.screen";
+import { BigScreenScreen } from "@/components/screens/organizer/big-screen/big-screen.screen";
 import { DashboardScreen } from "@/components/screens/organizer/dashboard/dashboard.screen";
 import {
   OrganizerLeaderboardScreen,
@@ -8,6 +9,7 @@ import {
 } from "@/components/screens/organizer/dashboard/hunt-tab.screens";
 import { JoinAsOrganizerScreen } from "@/components/screens/organizer/organizers/join-as-organizer.screen";
 import { OrganizersScreen } from "@/components/screens/organizer/organizers/organizers.screen";
+import { ExportScreen } from "@/components/screens/organizer/export/export.screen";
 import { CreditTaskScreen } from "@/components/screens/organizer/review/credit-task.screen";
 import { ReviewScreen } from "@/components/screens/organizer/review/review.screen";
 import { JoiningRulesScreen } from "@/components/screens/organizer/roster/joining-rules.screen";
@@ -34,4 +36,6 @@ export const organizerRoutes: StackRoute[] = [
   defineRoute("JoiningRules", "organizer/:huntId/joining", JoiningRulesScreen),
   defineRoute("Organizers", "organizer/:huntId/organizers", OrganizersScreen),
   defineRoute("JoinAsOrganizer", "co-organize/:code?", JoinAsOrganizerScreen),
+  defineRoute("Export", "organizer/:huntId/export", ExportScreen),
+  defineRoute("BigScreen", "organizer/:huntId/big-screen", BigScreenScreen),
 ];

@@ -65,10 +65,11 @@ export function createTestFiles(store: DeviceStore): Files {
       return { status: response.status, body: await response.text() };
     },
 
-    async downloadFile({ url, token, fileName, signal, onProgress }) {
+    async downloadFile({ url, token, fileName, signal, onProgress, onBytesReceived }) {
       const response = await sendRequest(url, token, { signal });
       if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}`);
       const uri = writeCacheFile(fileName, Buffer.from(await response.arrayBuffer()));
+      onBytesReceived?.(readFile(uri).length);
       onProgress?.(1);
       return uri;
     },

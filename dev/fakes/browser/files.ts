@@ -37,10 +37,11 @@ export async function createFakeFiles(): Promise<Files> {
       return { status: response.status, body: await response.text() };
     },
 
-    async downloadFile({ url, token, signal, onProgress }) {
+    async downloadFile({ url, token, signal, onProgress, onBytesReceived }) {
       const response = await fetch(url, { headers: { Authorization: `Bearer ${token}` }, signal });
       if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}`);
       const blob = await response.blob();
+      onBytesReceived?.(blob.size);
       onProgress?.(1);
       return URL.createObjectURL(blob);
     },

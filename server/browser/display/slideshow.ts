@@ -3,11 +3,18 @@ import { createElement, getElement } from "./dom.js";
 import { downloadImage, getMediaPath } from "./images.js";
 
 const SLIDE_DURATION_MS = 7000;
+/** A photo whose aspect ratio is within this fraction of the frame's is cropped to fill it. */
+const MAX_CROP_FRACTION = 0.15;
 
 interface Slide {
   photo: DisplayedPhoto;
   url: string;
   element: HTMLElement;
+}
+
+function fitImage(image: HTMLImageElement): void {
+  const ratio = image.naturalWidth / image.naturalHeight / (image.clientWidth / image.clientHeight);
+  image.classList.toggle("is-cropped", Math.abs(ratio - 1) <= MAX_CROP_FRACTION);
 }
 
 function createSlide(photo: DisplayedPhoto, url: string): Slide {
@@ -17,6 +24,7 @@ function createSlide(photo: DisplayedPhoto, url: string): Slide {
     src: url,
     alt: `Photo by ${playerName}`,
   });
+  image.addEventListener("load", () => fitImage(image));
   const credit = createElement("figcaption", "", createElement("bdi", "author", playerName));
   if (teamName !== null) credit.append(createElement("bdi", "team", teamName));
   if (caption !== null) credit.append(createElement("bdi", "caption", caption));

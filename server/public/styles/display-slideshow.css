@@ -18,6 +18,10 @@
 .photo {
   object-fit: contain;
 }
+.photo.is-cropped {
+  object-fit: cover;
+}
+
 figcaption {
   position: absolute;
   bottom: 1.5rem;

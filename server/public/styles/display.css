@@ -119,7 +119,7 @@ section {
   min-width: 0;
   overflow: hidden;
   border-radius: 3rem;
-  background-color: #1b1b1be6;
+  background-color: #1b1b1b;
 }
 
 #join,
@@ -149,7 +149,7 @@ section {
   padding: 1.5rem 0;
   border-radius: 1.75rem;
   background: var(--surface-inverse-raised);
-  font: 600 3.25rem var(--font-display);
+  font: 600 3rem var(--font-display);
   letter-spacing: 0.06em;
   white-space: nowrap;
 }
@@ -171,7 +171,7 @@ section {
 
 /* With neither a leaderboard nor photos, the remaining card takes the stage. */
 main:has(#leaderboard[hidden]):has(#slideshow[hidden]) :is(#join, #summary) {
-  flex-basis: 52rem;
+  flex-basis: 48rem;
 }
 
 .message {

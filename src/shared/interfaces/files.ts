@@ -20,6 +20,8 @@ export interface UploadResponse {
 export interface DownloadOptions extends TransferOptions {
   /** The name in the cache directory, which the share sheet shows. An existing file is replaced. */
   fileName: string;
+  /** Receives the running total, also while the total size is unknown. */
+  onBytesReceived?: (byteCount: number) => void;
 }
 
 export interface Files {

@@ -8,6 +8,7 @@ import {
   createApiClient,
 } from "@/shared/api/client";
 import { createTransferClient, type TransferClient } from "@/shared/api/transfer-client";
+import { createExportClient, type ExportClient } from "@/shared/api/export-client";
 import { createMediaClient, type MediaClient } from "@/shared/api/media-client";
 import { createQueryClient } from "@/shared/api/query-client";
 import type { Session } from "@/shared/api/types";
@@ -30,6 +31,7 @@ export interface UserServices {
   api: ApiClient;
   media: MediaClient;
   transfers: TransferClient;
+  exportClient: ExportClient;
   queryClient: QueryClient;
   realtime: RealtimeClient;
   outbox: Outbox;
@@ -82,6 +84,7 @@ export function createUserServices(
     api,
     media,
     transfers,
+    exportClient: createExportClient(clientOptions, files),
     queryClient,
     realtime,
     outbox,

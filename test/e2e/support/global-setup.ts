@@ -1,3 +1,6 @@
+import { execSync } from "node:child_process";
+
+import { SERVER_DIRECTORY } from "../../../dev/scripts/environment";
 import { type RunningServer, startTemporaryServer } from "../../support/temporary-server";
 import { exportPreview, startPreviewServer } from "./preview-server";
 
@@ -12,6 +15,7 @@ export default async function startServers(): Promise<() => Promise<void>> {
   };
 
   try {
+    execSync("npm run build:pages", { cwd: SERVER_DIRECTORY });
     const apiServer = await startTemporaryServer();
     servers.push(apiServer);
     process.env.TEST_API_URL = apiServer.origin;

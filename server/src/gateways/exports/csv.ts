@@ -50,7 +50,7 @@ export function createCsvStream<Row>(
     cast: {
       boolean: (isTrue) => (isTrue ? "yes" : "no"),
       date: (time) => time.toISOString(),
-      object: (list) => Object.values(list).join(", "),
+      object: (list) => ({ value: Object.values(list).join(", "), quoted: true }),
     },
   });
   // A failure destroys `stringifier`, whose consumer receives the error.

@@ -23,7 +23,8 @@ async function addFiles(
 /** Streams an uncompressed archive. It takes files as fast as it is read, and none once destroyed. */
 export function createZipStream(files: AsyncIterable<AlbumFile>): Readable {
   const zipFile = new ZipFile();
-  const output = zipFile.outputStream as Readable;
+  const output = zipFile.outputStream;
+  if (!(output instanceof PassThrough)) throw new Error("outputStream is not a PassThrough");
   const controller = new AbortController();
   output.on("close", () => controller.abort());
   zipFile.on("error", (error: Error) => output.destroy(error));

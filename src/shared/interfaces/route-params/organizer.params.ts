@@ -10,6 +10,8 @@ export type OrganizerParams = {
   Winners: { huntId: string };
   PrizeScanner: { huntId: string };
   WrongAnswers: { huntId: string; taskId?: string };
+  Export: { huntId: string };
+  BigScreen: { huntId: string };
   AuditLog: { huntId: string };
   Players: { huntId: string; tab?: "players" | "teams" };
   MovePlayer: { huntId: string; participantId: string; displayName: string; currentTeamId: string };

@@ -1,6 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import BadgeCheck from "lucide-react-native/icons/badge-check";
+import Download from "lucide-react-native/icons/download";
 import Lightbulb from "lucide-react-native/icons/lightbulb";
+import Monitor from "lucide-react-native/icons/monitor";
 import Play from "lucide-react-native/icons/play";
 import ScrollText from "lucide-react-native/icons/scroll-text";
 import UserCog from "lucide-react-native/icons/user-cog";
@@ -48,6 +50,16 @@ export function DashboardLinks({ hunt }: { hunt: Hunt }): ReactElement {
         label="Organizers"
         icon={UserCog}
         onPress={() => navigation.navigate("Organizers", { huntId })}
+      />
+      <ListRow
+        label="Big screen"
+        icon={Monitor}
+        onPress={() => navigation.navigate("BigScreen", { huntId })}
+      />
+      <ListRow
+        label="Export"
+        icon={Download}
+        onPress={() => navigation.navigate("Export", { huntId })}
       />
       <ListRow
         label="Audit log"
