@@ -172,7 +172,9 @@ describe("an open page", () => {
 
   test("receives no join code while joining is closed", async () => {
     const launched = await createLaunchedHunt(server);
-    await updateHunt(launched, { isJoiningClosed: true });
+    await launched.organizer.fetchJson("PATCH", `/hunts/${launched.hunt.id}/joining-rules`, {
+      isJoiningClosed: true,
+    });
 
     expect((await readState(launched)).hunt.joinCode).toBeNull();
   });
