@@ -11,6 +11,7 @@ import { QueuedResult } from "@/components/widgets/play/queued-result";
 import { RevealCard } from "@/components/widgets/play/reveal-card";
 import { type LoadedTask, TaskLoader } from "@/components/widgets/play/task-loader";
 import { canSubmitTask, findNextTask } from "@/shared/domain/task-state";
+import { getVocabulary } from "@/shared/domain/vocabulary";
 import { useOpenHuntTab } from "@/shared/hooks/use-open-hunt-tab";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
 
@@ -56,6 +57,7 @@ export function TaskResultOverlay({ route }: RootScreenProps<"TaskResult">): Rea
 }
 
 function ResultActions({ hunt, play, task, state }: LoadedTask): ReactElement {
+  const words = getVocabulary(hunt);
   const navigation = useNavigation();
   const openHuntTab = useOpenHuntTab(hunt.id);
   const nextTask = findNextTask(play.items, task.id);
@@ -66,7 +68,7 @@ function ResultActions({ hunt, play, task, state }: LoadedTask): ReactElement {
 
   return (
     <>
-      {nextTask && <Button label="Next task" onPress={() => openTask(nextTask.id)} />}
+      {nextTask && <Button label={`Next ${words.task}`} onPress={() => openTask(nextTask.id)} />}
       {canSubmitTask(task, state, play.phase) && (
         <Button
           label={state.status === "waiting" ? "Add another guess" : "Try again"}
@@ -75,7 +77,7 @@ function ResultActions({ hunt, play, task, state }: LoadedTask): ReactElement {
         />
       )}
       <Button
-        label="Back to tasks"
+        label={`Back to ${words.tasks}`}
         variant={nextTask ? "plain" : "primary"}
         onPress={() => openHuntTab("Tasks")}
       />

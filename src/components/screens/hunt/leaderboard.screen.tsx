@@ -17,6 +17,7 @@ import { getPagingProps } from "@/shared/api/paging";
 import type { Hunt } from "@/shared/api/types";
 import { formatCount } from "@/shared/domain/format-number";
 import type { HuntPhase } from "@/shared/domain/hunt-phase";
+import { getVocabulary } from "@/shared/domain/vocabulary";
 import { useMenuButton } from "@/shared/hooks/use-header-buttons";
 import { useIsOffline } from "@/shared/hooks/use-is-offline";
 import { useHuntPhase } from "@/shared/hooks/use-now";
@@ -85,8 +86,9 @@ interface StatePillProps {
 }
 
 function StatePill({ hunt, phase, rankedCount }: StatePillProps): ReactElement {
+  const words = getVocabulary(hunt);
   const isOffline = useIsOffline();
-  const count = formatCount(rankedCount, hunt.teamMode ? "team" : "player");
+  const count = formatCount(rankedCount, hunt.teamMode ? "team" : words.player);
   const formatLabel = (state: string): string => (rankedCount > 0 ? `${state} · ${count}` : state);
 
   if (phase === "ended" || phase === "archived") {

@@ -20,6 +20,7 @@ import {
   getRewardProgress,
   type PlayerResult,
 } from "@/shared/domain/reward-status";
+import { getVocabulary } from "@/shared/domain/vocabulary";
 import { useMenuButton } from "@/shared/hooks/use-header-buttons";
 import { useHuntPhase } from "@/shared/hooks/use-now";
 import { useCurrentHunt } from "@/shared/providers/current-hunt.provider";
@@ -27,6 +28,7 @@ import { useUserServices } from "@/shared/providers/user-services.provider";
 
 export function RewardsScreen(): ReactElement {
   const hunt = useCurrentHunt();
+  const words = getVocabulary(hunt);
   const query = useRewards(hunt.id);
   return (
     <Screen title="Rewards" left={useMenuButton()} hasTabBar onRefresh={() => query.refetch()}>
@@ -44,7 +46,7 @@ export function RewardsScreen(): ReactElement {
               title="No rewards yet"
               message={
                 hunt.isOrganizer
-                  ? "Add rewards in the hunt editor to give players something to aim for."
+                  ? `Add rewards in the ${words.hunt} editor to give ${words.players} something to aim for.`
                   : "This one is for the glory. Rewards appear here if the organizer adds any."
               }
               className="px-0"

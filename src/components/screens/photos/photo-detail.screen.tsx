@@ -20,6 +20,7 @@ import { useHunt } from "@/shared/api/hunts.queries";
 import { usePhoto } from "@/shared/api/photos.queries";
 import type { Hunt } from "@/shared/api/types";
 import type { Photo } from "@/shared/domain/photos";
+import { getVocabulary } from "@/shared/domain/vocabulary";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import { useHuntPhase } from "@/shared/hooks/use-now";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
@@ -71,6 +72,7 @@ interface LoadedPhotoProps {
 }
 
 function LoadedPhoto({ hunt, photo, query }: LoadedPhotoProps): ReactElement {
+  const words = getVocabulary(hunt);
   const navigation = useNavigation();
   const backButton = useBackButton();
   const [menuContent, setMenuContent] = useState<MenuContent | null>(null);
@@ -96,7 +98,10 @@ function LoadedPhoto({ hunt, photo, query }: LoadedPhotoProps): ReactElement {
       layout="fill"
       footer={
         isReadOnly ? (
-          <Notice icon={Lock} message="This hunt has ended, so likes and comments are closed." />
+          <Notice
+            icon={Lock}
+            message={`This ${words.hunt} has ended, so likes and comments are closed.`}
+          />
         ) : (
           <CommentComposer photo={photo} />
         )

@@ -14,6 +14,7 @@ import { useOpenReportCount } from "@/shared/api/moderation.queries";
 import { type PhotoScope, usePhotos } from "@/shared/api/photos.queries";
 import type { Hunt } from "@/shared/api/types";
 import type { HuntPhase } from "@/shared/domain/hunt-phase";
+import { getVocabulary } from "@/shared/domain/vocabulary";
 import { useMenuButton } from "@/shared/hooks/use-header-buttons";
 import { useHuntPhase } from "@/shared/hooks/use-now";
 import { useHuntOutboxEntries } from "@/shared/outbox/use-outbox";
@@ -94,6 +95,7 @@ function getEmptyContent(phase: HuntPhase, scope: PhotoScope): { title: string; 
 }
 
 function NoPhotos({ hunt, scope }: { hunt: Hunt; scope: PhotoScope }): ReactElement {
+  const words = getVocabulary(hunt);
   const navigation = useNavigation();
   const phase = useHuntPhase(hunt);
   const openTasks = (): void =>
@@ -101,7 +103,7 @@ function NoPhotos({ hunt, scope }: { hunt: Hunt; scope: PhotoScope }): ReactElem
   return (
     <EmptyState illustration="camera" {...getEmptyContent(phase, scope)} className="pt-[28%]">
       {hunt.isParticipant && phase === "live" && (
-        <Button label="See tasks" variant="secondary" onPress={openTasks} />
+        <Button label={`See ${words.tasks}`} variant="secondary" onPress={openTasks} />
       )}
     </EmptyState>
   );

@@ -10,6 +10,7 @@ import { JoinCodeForm } from "@/components/widgets/join/join-code-form";
 import { JoinDetailsForm } from "@/components/widgets/join/join-details-form";
 import { useEnterHunt } from "@/components/widgets/join/use-enter-hunt";
 import { usePreviewHunt } from "@/shared/api/join.queries";
+import { getVocabulary } from "@/shared/domain/vocabulary";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
 import { useAppServices } from "@/shared/providers/app-services.provider";
 
@@ -84,7 +85,7 @@ function JoinHuntSheet({ linkedCode }: { linkedCode: string }): ReactElement {
       {/* With the card, the name field would not fit above the keyboard. */}
       {!isKeyboardVisible && <HuntPreviewCard hunt={hunt} joinCode={joinCode} />}
       <JoinDetailsForm
-        submitLabel={hunt.teamMode ? "Choose a team" : "Join this hunt"}
+        submitLabel={hunt.teamMode ? "Choose a team" : getVocabulary(hunt).joinLabel}
         onSubmit={() =>
           hunt.teamMode ? navigation.navigate("JoinTeam", { joinCode }) : enterHunt({ joinCode })
         }

@@ -48,7 +48,7 @@ export function JoinDetailsForm({
         control={control}
         name="displayName"
         label="Your name"
-        hint="Other players see this name."
+        hint="Others who join see this name."
         autoCapitalize="words"
         autoComplete="name"
         returnKeyType="done"

@@ -1,14 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
+import MapPin from "lucide-react-native/icons/map-pin";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
+import { IconTile } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { describeTask } from "@/components/widgets/play/task-row";
-import { TaskTypeIcon } from "@/components/widgets/task/task-type-icon";
 import { StopNumber } from "@/components/widgets/tour/stop-number";
 import type { Hunt } from "@/shared/api/types";
 import { formatTaskDistance } from "@/shared/domain/hunt-map";
@@ -42,7 +43,7 @@ export function SelectedTaskCard({
         {hunt.format === "tour" ? (
           <StopNumber number={item.number} size={TILE_SIZE} />
         ) : (
-          <TaskTypeIcon type={task.type} size={TILE_SIZE} />
+          <IconTile icon={MapPin} tone="warning" size={TILE_SIZE} />
         )}
         <View aria-live="polite" className="flex-1 gap-0.5">
           <Text role="heading" variant="subheading" numberOfLines={2}>

@@ -7,6 +7,7 @@ import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { Notice } from "@/components/ui/notice";
 import { getCheckInTarget, measureCheckIn } from "@/shared/domain/check-in";
+import { getVocabulary } from "@/shared/domain/vocabulary";
 import { usePermission } from "@/shared/hooks/use-permission";
 import { usePosition } from "@/shared/hooks/use-position";
 import type { MapHandle } from "@/shared/interfaces/maps";
@@ -20,6 +21,7 @@ import { TaskInputPanel } from "./task-input-panel";
 import { TaskMap } from "./task-map";
 
 export function GpsTask({ hunt, task, state, submission }: TaskInputProps): ReactElement {
+  const words = getVocabulary(hunt);
   const { location, maps } = useDevice();
   const locationAccess = usePermission(location);
   const isGranted = locationAccess.permission?.status === "granted";
@@ -68,7 +70,7 @@ export function GpsTask({ hunt, task, state, submission }: TaskInputProps): Reac
         {...locationAccess}
         icon={MapPin}
         title="Checking in needs your location"
-        message="Waypost uses it to see that you’ve reached this spot, and only while this task is open."
+        message={`Waypost uses it to see that you’ve reached this spot, and only while this ${words.task} is open.`}
         allowLabel="Allow location"
       />
       {areServicesOff && <ServicesOffNotice />}

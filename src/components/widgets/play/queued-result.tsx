@@ -36,7 +36,7 @@ export function QueuedResult({ task, state }: TaskWithState): ReactElement {
     <EmptyState
       illustration="satellite"
       title={headlines[task.type]}
-      message={`Keep playing: we’ll send it as soon as we can. ${outcome}`}
+      message={`Keep going: we’ll send it as soon as we can. ${outcome}`}
     >
       <View className="items-center gap-4">
         <StatusPill variant="tinted" tone="warning" icon={CloudUpload} label="Waiting to upload" />

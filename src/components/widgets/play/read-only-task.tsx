@@ -14,6 +14,7 @@ import type { Hunt, Task } from "@/shared/api/types";
 import { formatCount } from "@/shared/domain/format-number";
 import { formatDateTime } from "@/shared/domain/format-time";
 import type { TaskState, TaskWithState } from "@/shared/domain/task-state";
+import { capitalize, getVocabulary } from "@/shared/domain/vocabulary";
 import { useOpenHuntTab } from "@/shared/hooks/use-open-hunt-tab";
 
 import { AttemptNotice } from "./attempt-notice";
@@ -46,6 +47,7 @@ export function ReadOnlyTask({
   prerequisite,
   nextTask,
 }: ReadOnlyTaskProps): ReactElement {
+  const words = getVocabulary(hunt);
   const navigation = useNavigation();
   const openHuntTab = useOpenHuntTab(hunt.id);
   // A locked task shows a player its instructions, but not its question or map.
@@ -65,7 +67,7 @@ export function ReadOnlyTask({
       footer={
         nextTask ? (
           <Button
-            label="Next task"
+            label={`Next ${words.task}`}
             onPress={() =>
               navigation.dispatch(
                 StackActions.replace("TaskDetail", { huntId: hunt.id, taskId: nextTask.id }),
@@ -73,7 +75,11 @@ export function ReadOnlyTask({
             }
           />
         ) : (
-          <Button label="Back to tasks" variant="secondary" onPress={() => openHuntTab("Tasks")} />
+          <Button
+            label={`Back to ${words.tasks}`}
+            variant="secondary"
+            onPress={() => openHuntTab("Tasks")}
+          />
         )
       }
     >
@@ -89,6 +95,7 @@ export function ReadOnlyTask({
 }
 
 function StatusNotice({ hunt, state }: { hunt: Hunt; state: TaskState }): ReactElement {
+  const words = getVocabulary(hunt);
   switch (state.status) {
     case "done":
       return (
@@ -114,8 +121,8 @@ function StatusNotice({ hunt, state }: { hunt: Hunt; state: TaskState }): ReactE
           title="Locked"
           message={
             hunt.status === "draft"
-              ? "This hunt hasn’t been launched yet."
-              : `This task unlocks on ${formatDateTime(hunt.startsAt)}.`
+              ? `This ${words.hunt} hasn’t been launched yet.`
+              : `This ${words.task} unlocks on ${formatDateTime(hunt.startsAt)}.`
           }
         />
       );
@@ -123,11 +130,20 @@ function StatusNotice({ hunt, state }: { hunt: Hunt; state: TaskState }): ReactE
       return (
         <>
           <AttemptNotice state={state} />
-          <Notice icon={Flag} title="This hunt has ended" message="Tasks can’t be completed now." />
+          <Notice
+            icon={Flag}
+            title={`This ${words.hunt} has ended`}
+            message={`${capitalize(words.tasks)} can’t be completed now.`}
+          />
         </>
       );
     case "open":
     case "refused":
-      return <Notice icon={Eye} message="Join this hunt with its code to play this task." />;
+      return (
+        <Notice
+          icon={Eye}
+          message={`Join this ${words.hunt} with its code to play this ${words.task}.`}
+        />
+      );
   }
 }

@@ -13,18 +13,20 @@ import {
   getGrantStatus,
   type RewardProgress,
 } from "@/shared/domain/reward-status";
+import { getVocabulary } from "@/shared/domain/vocabulary";
 
 import { ClaimCard } from "./claim-card";
 import { RewardProgressBar } from "./reward-cards";
 import { RewardImage } from "./reward-image";
 
 function getNotice(reward: RewardWithGrant, hunt: Hunt): NoticeContent {
+  const words = getVocabulary(hunt);
   const { grant } = reward;
   const condition = formatRewardCondition(reward);
   if (!grant) {
-    const recipient = hunt.teamMode ? "every member of a team" : "every player";
+    const recipient = hunt.teamMode ? "every member of a team" : `every ${words.player}`;
     const rule =
-      reward.topRank === null ? "with this score" : "in this position when the hunt ends";
+      reward.topRank === null ? "with this score" : `in this position when the ${words.hunt} ends`;
     return { title: condition, message: `Goes to ${recipient} ${rule}.` };
   }
   if (getGrantStatus(reward, grant, hunt.winnersStatus) === "provisional") {

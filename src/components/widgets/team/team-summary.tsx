@@ -63,6 +63,7 @@ function TeamSettings({
   progress,
   hasEnded,
 }: TeamSummaryProps & { hasEnded: boolean }): ReactElement {
+  const words = getVocabulary(hunt);
   const navigation = useNavigation();
   const showToast = useToast();
   const setTeamClosed = useSetTeamClosed(hunt.id);
@@ -76,7 +77,11 @@ function TeamSettings({
   if (hasEnded) {
     return (
       <ListGroup>
-        <ListRow icon={Lock} label="Teams are final" description="This hunt has ended." />
+        <ListRow
+          icon={Lock}
+          label="Teams are final"
+          description={`This ${words.hunt} has ended.`}
+        />
       </ListGroup>
     );
   }
@@ -97,8 +102,8 @@ function TeamSettings({
         label="Switch team"
         description={
           canSwitch
-            ? "Possible until you complete a task."
-            : "You’ve completed a task, so you stay with this team."
+            ? `Possible until you complete a ${words.task}.`
+            : `You’ve completed a ${words.task}, so you stay with this team.`
         }
         onPress={
           canSwitch ? () => navigation.navigate("SwitchTeam", { huntId: hunt.id }) : undefined

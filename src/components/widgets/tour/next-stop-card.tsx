@@ -94,7 +94,7 @@ function NextStop({ stop: { task, number } }: { stop: NumberedTask }): ReactElem
 function TourComplete(): ReactElement {
   return (
     <View className="flex-row items-center gap-3.5">
-      <Illustration name="flag" size={PICTURE_SIZE} />
+      <Illustration name="medal" size={PICTURE_SIZE} />
       <View className="flex-1 gap-0.5">
         <Text role="heading" variant="subheading">
           Tour complete

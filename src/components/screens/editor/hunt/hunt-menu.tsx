@@ -12,6 +12,7 @@ import { useToast } from "@/components/ui/toast.provider";
 import { useArchiveHunt, useDeleteHunt, useDuplicateHunt } from "@/shared/api/hunts.queries";
 import type { Hunt } from "@/shared/api/types";
 import { formatCount } from "@/shared/domain/format-number";
+import { capitalize, getVocabulary } from "@/shared/domain/vocabulary";
 import { useIsOwner } from "@/shared/hooks/use-is-owner";
 import { useHuntPhase } from "@/shared/hooks/use-now";
 
@@ -34,6 +35,7 @@ function getDeletionMessage({ title, participantCount }: Hunt): string {
 }
 
 export function HuntMenu({ hunt, action, hasChanges, leaveScreen }: HuntMenuProps): ReactElement {
+  const words = getVocabulary(hunt);
   const navigation = useNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
@@ -58,21 +60,21 @@ export function HuntMenu({ hunt, action, hasChanges, leaveScreen }: HuntMenuProp
 
   async function archiveHunt(): Promise<void> {
     const isConfirmed = await confirm({
-      title: "Archive this hunt?",
+      title: `Archive this ${words.hunt}?`,
       message: "Its results and photos stay visible, but it can’t be edited again.",
       illustration: "parcel",
       confirmLabel: "Archive",
     });
     if (!isConfirmed) return;
     await archiveMutation.mutateAsync();
-    returnToMyHunts("Hunt archived");
+    returnToMyHunts(`${capitalize(words.hunt)} archived`);
   }
 
   async function deleteHunt(): Promise<void> {
     // A hunt that returned to draft keeps its join code and its players.
     const wasLaunched = hunt.joinCode !== null;
     const isConfirmed = await confirm({
-      title: "Delete this hunt?",
+      title: `Delete this ${words.hunt}?`,
       message: getDeletionMessage(hunt),
       confirmLabel: "Delete",
       isDestructive: true,
@@ -80,25 +82,27 @@ export function HuntMenu({ hunt, action, hasChanges, leaveScreen }: HuntMenuProp
     });
     if (!isConfirmed) return;
     await deleteMutation.mutateAsync();
-    returnToMyHunts("Hunt deleted");
+    returnToMyHunts(`${capitalize(words.hunt)} deleted`);
   }
 
   const duplicateAction: SheetAction = {
     label: "Duplicate",
-    description: hasChanges ? "Save your changes first" : "A new draft, without the players",
+    description: hasChanges
+      ? "Save your changes first"
+      : `A new draft, without the ${words.players}`,
     icon: Copy,
     isDisabled: hasChanges,
     onPress: () => action.runAction(duplicateHunt),
   };
   const archiveAction: SheetAction = {
-    label: "Archive hunt",
-    description: phase === "ended" ? undefined : "Available once the hunt has ended",
+    label: `Archive ${words.hunt}`,
+    description: phase === "ended" ? undefined : `Available once the ${words.hunt} has ended`,
     icon: Archive,
     isDisabled: phase !== "ended",
     onPress: () => action.runAction(archiveHunt),
   };
   const deleteAction: SheetAction = {
-    label: "Delete hunt",
+    label: `Delete ${words.hunt}`,
     icon: Trash,
     isDestructive: true,
     onPress: () => action.runAction(deleteHunt),
@@ -112,11 +116,15 @@ export function HuntMenu({ hunt, action, hasChanges, leaveScreen }: HuntMenuProp
 
   return (
     <>
-      <IconButton icon={Ellipsis} label="Hunt options" onPress={() => setIsOpen(true)} />
+      <IconButton
+        icon={Ellipsis}
+        label={`${capitalize(words.hunt)} options`}
+        onPress={() => setIsOpen(true)}
+      />
       <ActionSheet
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
-        title="Hunt options"
+        title={`${capitalize(words.hunt)} options`}
         actions={actions}
       />
     </>

@@ -68,6 +68,7 @@ function InvitationContent({ hunt }: { hunt: Hunt }): ReactElement {
 }
 
 function Invitation({ hunt, joinCode }: { hunt: Hunt; joinCode: string }): ReactElement {
+  const words = getVocabulary(hunt);
   const navigation = useNavigation<RootScreenProps<"Invitation">["navigation"]>();
   const closeButton = useBackButton("close");
   const { apiUrl } = useAppServices();
@@ -112,7 +113,10 @@ function Invitation({ hunt, joinCode }: { hunt: Hunt; joinCode: string }): React
       }
     >
       {hunt.isJoiningClosed && (
-        <Notice tone="warning" message="Joining is closed, so this code admits no new players." />
+        <Notice
+          tone="warning"
+          message={`Joining is closed, so this code admits no new ${words.players}.`}
+        />
       )}
       {hunt.isJoiningClosed && (
         <Notice tone="warning" title="Joining is closed" message="This code admits nobody new.">
@@ -142,7 +146,7 @@ function Invitation({ hunt, joinCode }: { hunt: Hunt; joinCode: string }): React
         {!hunt.hasCompletions && (
           <ListRow
             label="Return to draft"
-            description="Possible until the first task is completed"
+            description={`Possible until the first ${words.task} is completed`}
             icon={Undo}
             hasChevron={false}
             onPress={() => void runAction(returnToDraft)}

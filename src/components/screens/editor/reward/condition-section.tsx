@@ -8,6 +8,7 @@ import { Notice } from "@/components/ui/notice";
 import { FormNumberField } from "@/components/widgets/form/form-fields";
 import type { Hunt } from "@/shared/api/types";
 import { formatCount } from "@/shared/domain/format-number";
+import { getVocabulary } from "@/shared/domain/vocabulary";
 import { colors } from "@/shared/theme/tokens";
 
 import { type TileOption, TilePicker } from "../common/tile-picker";
@@ -26,6 +27,7 @@ interface ConditionSectionProps {
 }
 
 export function ConditionSection({ control, hunt }: ConditionSectionProps): ReactElement {
+  const words = getVocabulary(hunt);
   const { field } = useController({ control, name: "condition" });
   return (
     <>
@@ -44,7 +46,7 @@ export function ConditionSection({ control, hunt }: ConditionSectionProps): Reac
           control={control}
           name="topRank"
           label="Top places"
-          hint={`Goes to the leading ${hunt.teamMode ? "teams" : "players"} when the hunt ends.`}
+          hint={`Goes to the leading ${hunt.teamMode ? "teams" : words.players} when the ${words.hunt} ends.`}
           min={REWARD_LIMITS.topRank.minimum}
           max={REWARD_LIMITS.topRank.maximum}
         />
@@ -54,6 +56,7 @@ export function ConditionSection({ control, hunt }: ConditionSectionProps): Reac
 }
 
 function ThresholdField({ control, hunt }: ConditionSectionProps): ReactElement {
+  const words = getVocabulary(hunt);
   const thresholdPoints = Number(useWatch({ control, name: "thresholdPoints" }));
   const isUnreachable = hunt.taskCount > 0 && thresholdPoints > hunt.totalPoints;
   return (
@@ -70,7 +73,7 @@ function ThresholdField({ control, hunt }: ConditionSectionProps): ReactElement 
       {isUnreachable && (
         <Notice
           tone="warning"
-          message={`The tasks add up to ${formatCount(hunt.totalPoints, "point")}, so nobody can earn this yet.`}
+          message={`The ${words.tasks} add up to ${formatCount(hunt.totalPoints, "point")}, so nobody can earn this yet.`}
         />
       )}
     </>

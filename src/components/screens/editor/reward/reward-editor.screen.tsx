@@ -19,6 +19,7 @@ import {
   useUpdateReward,
 } from "@/shared/api/rewards.queries";
 import type { Hunt } from "@/shared/api/types";
+import { capitalize, getVocabulary } from "@/shared/domain/vocabulary";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
 
@@ -48,6 +49,7 @@ export function RewardEditorScreen({ route }: RootScreenProps<"RewardEditor">): 
 }
 
 function RewardEditor({ hunt, reward }: { hunt: Hunt; reward?: Reward }): ReactElement {
+  const words = getVocabulary(hunt);
   const backButton = useBackButton();
   const confirm = useConfirm();
   const { errorMessage, runAction } = useEditorAction();
@@ -73,7 +75,7 @@ function RewardEditor({ hunt, reward }: { hunt: Hunt; reward?: Reward }): ReactE
     const isConfirmed = await confirm({
       title: "Delete this reward?",
       message: hunt.hasCompletions
-        ? `Players who have earned “${name}” will lose it.`
+        ? `${capitalize(words.players)} who have earned “${name}” will lose it.`
         : `Nobody has earned “${name}” yet.`,
       confirmLabel: "Delete",
       isDestructive: true,
@@ -113,7 +115,7 @@ function RewardEditor({ hunt, reward }: { hunt: Hunt; reward?: Reward }): ReactE
         control={control}
         name="name"
         label="Name"
-        placeholder="What do players win?"
+        placeholder={`What do ${words.players} win?`}
         characterLimit={REWARD_LIMITS.name.maxLength}
       />
       <FormTextField

@@ -15,6 +15,7 @@ import { taskTypeAppearances } from "@/components/widgets/task/task-types";
 import { getErrorCodeMessage } from "@/shared/api/error-messages";
 import { useTasks } from "@/shared/api/tasks.queries";
 import type { Hunt, Task } from "@/shared/api/types";
+import { getVocabulary } from "@/shared/domain/vocabulary";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
 
@@ -46,6 +47,7 @@ export function TaskEditorScreen({ route }: RootScreenProps<"TaskEditor">): Reac
 }
 
 function TaskEditor({ hunt, task }: { hunt: Hunt; task?: Task }): ReactElement {
+  const words = getVocabulary(hunt);
   const navigation = useNavigation<RootScreenProps<"TaskEditor">["navigation"]>();
   const backButton = useBackButton();
   const { errorMessage, setErrorMessage, runAction } = useEditorAction();
@@ -82,12 +84,12 @@ function TaskEditor({ hunt, task }: { hunt: Hunt; task?: Task }): ReactElement {
 
   function getSaveLabel(): string {
     if (task) return isDirty ? "Save changes" : "Done";
-    return type === "qr" ? "Save and show code" : "Save task";
+    return type === "qr" ? "Save and show code" : `Save ${words.task}`;
   }
 
   return (
     <Screen
-      title={task ? "Edit task" : "New task"}
+      title={task ? `Edit ${words.task}` : `New ${words.task}`}
       subtitle={
         task && <StatusPill label={typeLabel} icon={typeIcon} tone="accent" variant="plain" />
       }
@@ -96,7 +98,7 @@ function TaskEditor({ hunt, task }: { hunt: Hunt; task?: Task }): ReactElement {
         task && (
           <IconButton
             icon={Trash}
-            label="Delete task"
+            label={`Delete ${words.task}`}
             onPress={() => void runAction(() => removeTask(task))}
           />
         )

@@ -16,6 +16,7 @@ import { API_LIMITS } from "@/shared/api/limits.generated";
 import { useTasks } from "@/shared/api/tasks.queries";
 import type { Hunt } from "@/shared/api/types";
 import { formatCount } from "@/shared/domain/format-number";
+import { capitalize, getVocabulary } from "@/shared/domain/vocabulary";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
 
@@ -33,6 +34,7 @@ export function TaskListScreen({ route }: RootScreenProps<"TaskList">): ReactEle
 }
 
 function TaskList({ hunt }: { hunt: Hunt }): ReactElement {
+  const words = getVocabulary(hunt);
   const navigation = useNavigation();
   const backButton = useBackButton();
   const huntId = hunt.id;
@@ -47,10 +49,10 @@ function TaskList({ hunt }: { hunt: Hunt }): ReactElement {
 
   return (
     <Screen
-      title="Tasks"
+      title={capitalize(words.tasks)}
       subtitle={
         hunt.taskCount > 0 &&
-        `${formatCount(hunt.taskCount, "task")} · ${formatCount(hunt.totalPoints, "point")}`
+        `${formatCount(hunt.taskCount, words.task)} · ${formatCount(hunt.totalPoints, "point")}`
       }
       left={backButton}
       right={canImport && <IconButton icon={FileUp} label="Import" onPress={openImport} />}
@@ -58,7 +60,7 @@ function TaskList({ hunt }: { hunt: Hunt }): ReactElement {
       footer={
         <AddItemFooter
           hunt={hunt}
-          label="Add task"
+          label={`Add ${words.task}`}
           limitMessage={isFull ? getErrorCodeMessage("task_limit_reached") : undefined}
           onPress={() => navigation.navigate("TaskEditor", { huntId })}
         />
@@ -91,7 +93,7 @@ function TaskList({ hunt }: { hunt: Hunt }): ReactElement {
             ListEmptyComponent={
               <EmptyState
                 illustration="map"
-                title="No tasks yet"
+                title={`No ${words.tasks} yet`}
                 message="Add a photo to take, a question to answer, a code to scan or a place to reach."
                 className="px-0 pt-[25%]"
               >

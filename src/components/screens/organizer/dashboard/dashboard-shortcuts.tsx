@@ -9,9 +9,11 @@ import { Card } from "@/components/ui/card";
 import { Icon, type IconComponent } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import type { Hunt } from "@/shared/api/types";
+import { getVocabulary } from "@/shared/domain/vocabulary";
 import { useHuntPhase } from "@/shared/hooks/use-now";
 
 export function DashboardShortcuts({ hunt }: { hunt: Hunt }): ReactElement {
+  const words = getVocabulary(hunt);
   const navigation = useNavigation();
   const params = { huntId: hunt.id };
   const phase = useHuntPhase(hunt);
@@ -29,7 +31,7 @@ export function DashboardShortcuts({ hunt }: { hunt: Hunt }): ReactElement {
       />
       {(phase === "upcoming" || phase === "live") && (
         <Shortcut
-          label="Invite players"
+          label={`Invite ${words.players}`}
           icon={QrCode}
           onPress={() => navigation.navigate("Invitation", params)}
         />

@@ -49,20 +49,22 @@ function useOpenEditor(huntId: string): () => void {
 }
 
 function DraftDashboard({ hunt }: { hunt: Hunt }): ReactElement {
+  const words = getVocabulary(hunt);
   return (
     <Screen title={hunt.title} left={useBackButton()}>
       <EmptyState
         illustration="rocket"
         title="Still a draft"
-        message="Launch the hunt to follow it from here."
+        message={`Launch the ${words.hunt} to follow it from here.`}
       >
-        <Button label="Edit hunt" onPress={useOpenEditor(hunt.id)} />
+        <Button label={`Edit ${words.hunt}`} onPress={useOpenEditor(hunt.id)} />
       </EmptyState>
     </Screen>
   );
 }
 
 function LaunchedDashboard({ hunt }: { hunt: Hunt }): ReactElement {
+  const words = getVocabulary(hunt);
   const { queryClient } = useUserServices();
   const query = useDashboard(hunt.id);
   useActivityRefetch(hunt.id, query.refetch);
@@ -73,7 +75,9 @@ function LaunchedDashboard({ hunt }: { hunt: Hunt }): ReactElement {
       title={hunt.title}
       subtitle={<HuntStatusPill hunt={hunt} variant="plain" />}
       left={useBackButton()}
-      right={<IconButton icon={Pencil} label="Edit hunt" onPress={useOpenEditor(hunt.id)} />}
+      right={
+        <IconButton icon={Pencil} label={`Edit ${words.hunt}`} onPress={useOpenEditor(hunt.id)} />
+      }
       footer={hunt.status === "launched" && <DashboardFooter hunt={hunt} />}
       contentClassName="gap-2 pt-0"
       onRefresh={() => refetchQueries(queryClient, huntKeys.scope(hunt.id))}

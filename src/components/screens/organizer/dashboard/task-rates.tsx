@@ -13,6 +13,7 @@ import type { Dashboard } from "@/shared/api/dashboard.queries";
 import { useTasks } from "@/shared/api/tasks.queries";
 import type { Hunt, Task } from "@/shared/api/types";
 import { formatCompetitorCount } from "@/shared/domain/format-competitors";
+import { getVocabulary } from "@/shared/domain/vocabulary";
 
 const PAGE_SIZE = 15;
 
@@ -23,6 +24,7 @@ interface TaskRatesProps {
 
 /** The share of competitors that have completed each task. */
 export function TaskRates({ hunt, dashboard }: TaskRatesProps): ReactElement | null {
+  const words = getVocabulary(hunt);
   const { data: tasks } = useTasks(hunt.id);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   if (!tasks) return null;
@@ -49,7 +51,7 @@ export function TaskRates({ hunt, dashboard }: TaskRatesProps): ReactElement | n
         ))}
         {tasks.length > visibleCount && (
           <Button
-            label="Show more tasks"
+            label={`Show more ${words.tasks}`}
             variant="link"
             size="small"
             onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
