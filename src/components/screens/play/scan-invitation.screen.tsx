@@ -1,15 +1,13 @@
-import { useIsFocused } from "@react-navigation/native";
 import CameraIcon from "lucide-react-native/icons/camera";
 import Keyboard from "lucide-react-native/icons/keyboard";
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { TaskFrame } from "@/components/ui/task-frame";
 import { Text } from "@/components/ui/text";
 import { PermissionNotice } from "@/components/widgets/play/permission-notice";
-import { ScannerViewfinder } from "@/components/widgets/play/scanner-viewfinder";
+import { ScannerView } from "@/components/widgets/play/scanner-view";
 import { TaskArtwork } from "@/components/widgets/play/task-artwork";
 import { findLinkedJoinCode } from "@/shared/domain/invitation";
 import { isTaskPayload } from "@/shared/domain/qr-payload";
@@ -39,7 +37,6 @@ export function ScanInvitationScreen({
   const { camera, haptics } = useDevice();
   const cameraAccess = usePermission(camera);
   const backButton = useBackButton();
-  const isFocused = useIsFocused();
   const [problem, setProblem] = useState<keyof typeof PROBLEMS | null>(null);
   const { permission } = cameraAccess;
   const isCameraUnavailable =
@@ -64,18 +61,11 @@ export function ScanInvitationScreen({
         isCameraUnavailable ? (
           <TaskArtwork hunt={DEFAULT_COVER} illustration="camera" />
         ) : (
-          <View className="flex-1 bg-black">
-            {isFocused && permission && (
-              <>
-                <camera.QrScanner
-                  onScan={handleScan}
-                  onError={() => setProblem("cameraFailed")}
-                  style={StyleSheet.absoluteFill}
-                />
-                <ScannerViewfinder label="Point at the QR code" />
-              </>
-            )}
-          </View>
+          <ScannerView
+            isCameraAllowed={permission !== null}
+            onScan={handleScan}
+            onError={() => setProblem("cameraFailed")}
+          />
         )
       }
       footer={

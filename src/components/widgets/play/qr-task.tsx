@@ -1,12 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useIsFocused } from "@react-navigation/native";
 import CameraIcon from "lucide-react-native/icons/camera";
 import Flashlight from "lucide-react-native/icons/flashlight";
 import FlashlightOff from "lucide-react-native/icons/flashlight-off";
 import Keyboard from "lucide-react-native/icons/keyboard";
 import { type ReactElement, useState } from "react";
 import { useForm } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
 import { z } from "zod";
 
 import { Button } from "@/components/ui/button";
@@ -21,7 +19,7 @@ import { useDevice } from "@/shared/providers/device.provider";
 
 import { AttemptNotice } from "./attempt-notice";
 import { PermissionNotice } from "./permission-notice";
-import { ScannerViewfinder } from "./scanner-viewfinder";
+import { ScannerView } from "./scanner-view";
 import { TaskArtwork } from "./task-artwork";
 import type { TaskInputProps } from "./task-input";
 import { TaskInputPanel } from "./task-input-panel";
@@ -88,8 +86,6 @@ function QrScannerPanel({
   onTypeCode,
   onCameraError,
 }: QrScannerPanelProps): ReactElement {
-  const { QrScanner } = useDevice().camera;
-  const isFocused = useIsFocused();
   const [isTorchOn, setIsTorchOn] = useState(false);
 
   function handleScan(qrPayload: string): void {
@@ -105,20 +101,13 @@ function QrScannerPanel({
       isMediaInteractive
       isMediaEssential
       media={
-        <View className="flex-1 bg-black">
-          {isFocused && (
-            <QrScanner
-              isTorchOn={isTorchOn}
-              isPaused={submission.isSubmitting}
-              onScan={handleScan}
-              onError={onCameraError}
-              style={StyleSheet.absoluteFill}
-            />
-          )}
-          <ScannerViewfinder
-            label={submission.isSubmitting ? "Checking the code…" : "Point at the QR code"}
-          />
-        </View>
+        <ScannerView
+          label={submission.isSubmitting ? "Checking the code…" : undefined}
+          isTorchOn={isTorchOn}
+          isPaused={submission.isSubmitting}
+          onScan={handleScan}
+          onError={onCameraError}
+        />
       }
       headerRight={
         <IconButton

@@ -1,10 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useIsFocused } from "@react-navigation/native";
 import CameraIcon from "lucide-react-native/icons/camera";
 import KeyboardIcon from "lucide-react-native/icons/keyboard";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useForm } from "react-hook-form";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard } from "react-native";
 import { z } from "zod";
 
 import { EditorGate } from "@/components/screens/editor/common/editor-gate";
@@ -14,7 +13,7 @@ import { TaskFrame } from "@/components/ui/task-frame";
 import { Text } from "@/components/ui/text";
 import { FormTextField } from "@/components/widgets/form/form-fields";
 import { PermissionNotice } from "@/components/widgets/play/permission-notice";
-import { ScannerViewfinder } from "@/components/widgets/play/scanner-viewfinder";
+import { ScannerView } from "@/components/widgets/play/scanner-view";
 import { TaskArtwork } from "@/components/widgets/play/task-artwork";
 import type { Hunt } from "@/shared/api/types";
 import { CLAIM_CODE_LENGTH, parseClaimPayload } from "@/shared/domain/claim-code";
@@ -99,8 +98,7 @@ function ScanPanel({
   onTypeCode,
   onCameraError,
 }: ScanPanelProps): ReactElement {
-  const { camera, haptics } = useDevice();
-  const isFocused = useIsFocused();
+  const { haptics } = useDevice();
   const [isOtherCode, setIsOtherCode] = useState(false);
 
   function handleScan(payload: string): void {
@@ -116,19 +114,12 @@ function ScanPanel({
       left={useBackButton()}
       isMediaEssential
       media={
-        <View className="flex-1 bg-black">
-          {isFocused && isCameraAllowed && (
-            <>
-              <camera.QrScanner
-                isPaused={isPaused}
-                onScan={handleScan}
-                onError={onCameraError}
-                style={StyleSheet.absoluteFill}
-              />
-              <ScannerViewfinder label="Point at the QR code" />
-            </>
-          )}
-        </View>
+        <ScannerView
+          isCameraAllowed={isCameraAllowed}
+          isPaused={isPaused}
+          onScan={handleScan}
+          onError={onCameraError}
+        />
       }
       footer={
         <Button
