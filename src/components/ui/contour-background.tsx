@@ -2,10 +2,10 @@ import { memo, type ReactElement, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
+import { CONTOUR_VIEW_SIZE, createContourPath } from "@/shared/theme/contour-path";
 import { selectGradient } from "@/shared/theme/seed";
 import { colors, type Gradient } from "@/shared/theme/tokens";
 
-import { CONTOUR_VIEW_SIZE, createContourPath } from "./contour-path";
 import { BackgroundFade, GradientFill } from "./gradient-fill";
 
 interface ContourBackgroundProps {

@@ -1,7 +1,7 @@
-import { CONTOUR_VIEW_SIZE, createContourPath } from "@/components/ui/contour-path";
 import type { Hunt } from "@/shared/api/types";
 import { formatTimeWindow } from "@/shared/domain/format-time";
 import { getVocabulary } from "@/shared/domain/vocabulary";
+import { CONTOUR_VIEW_SIZE, createContourPath } from "@/shared/theme/contour-path";
 
 import { BRAND_MARKUP, escapeHtml, renderQrCode } from "./markup";
 import type { PrintAssets } from "./print-assets";

@@ -65,7 +65,7 @@ export function JoinCodeForm({
       <Button
         label="Scan an invitation"
         icon={ScanLine}
-        variant="plain"
+        variant="link"
         size="small"
         className="-my-2"
         onPress={onScan}

@@ -1,4 +1,4 @@
-import { createSeededRandom } from "@/shared/theme/seed";
+import { createSeededRandom } from "./seed";
 
 export const CONTOUR_VIEW_SIZE = 400;
 
