@@ -27,7 +27,7 @@ async function pressPlayer(hunt: Partial<Hunt>, player: Partial<RosterPlayer> = 
     .on("GET /hunts/hunt-1", () => createHunt({ isOrganizer: true, ...hunt }))
     .on("GET /hunts/hunt-1/participants", () => createPage([{ ...ANA, ...player }]));
   await renderApp(context, { path: "organizer/hunt-1/players" });
-  await fireEvent.press(await screen.findByRole("button", { name: "Ana" }));
+  fireEvent.press(await screen.findByRole("button", { name: "Ana" }));
 }
 
 it("offers moving instead of disqualifying for a team's player", async () => {
