@@ -63,6 +63,7 @@ test.each<[string, Buffer | string]>([
     CLEAN_FILE.replace("Type,Title", " TYPE , title").replace("gps", " GPS Check-in "),
   ],
   ["a space between thousands", CLEAN_FILE.replace("1000", "1\u00a0000")],
+  ["scientific notation", CLEAN_FILE.replace("48.858", "4.8858E+01")],
   ["decomposed accents", CLEAN_FILE.normalize("NFD")],
   [
     "another column order and numbered columns",

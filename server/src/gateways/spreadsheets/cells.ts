@@ -24,7 +24,7 @@ const EXCEL_DATE = /^\d\d?-(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)$/;
 const FORMULA_ERROR = /^#(NAME\?|N\/A|REF!|VALUE!|DIV\/0!|NUM!|NULL!|ERROR!)$/;
 const ROUNDED_NUMBER = /^\d([.,]\d+)?E\+\d\d$/i;
 
-const DECIMAL = /^[+-]?\d+([.,]\d+)?$/;
+const DECIMAL = /^[+-]?\d+([.,]\d+)?(E[+-]?\d\d?)?$/i;
 /** One separator before three digits is a decimal mark in some countries and a group mark in others. */
 const AMBIGUOUS_INTEGER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const UNIT_SUFFIX = /(points?|pts?|m|°)$/i;
