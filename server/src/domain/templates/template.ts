@@ -1,5 +1,3 @@
-import type { RewardInput } from "../rewards.js";
-
 export const TEMPLATE_IDS = [
   "office-offsite",
   "city-walk",
@@ -22,6 +20,13 @@ interface TemplateTask {
   revealText?: string;
 }
 
+interface TemplateReward {
+  name: string;
+  description: string;
+  thresholdPoints?: number;
+  topRank?: number;
+}
+
 /** A hunt that can be launched anywhere without editing, so it has no GPS or QR task. */
 export interface Template {
   id: TemplateId;
@@ -32,5 +37,5 @@ export interface Template {
   durationHours: number;
   teamMode: boolean;
   tasks: TemplateTask[];
-  rewards: RewardInput[];
+  rewards: TemplateReward[];
 }

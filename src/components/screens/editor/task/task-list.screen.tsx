@@ -99,6 +99,7 @@ function TaskList({ hunt }: { hunt: Hunt }): ReactElement {
               >
                 <Button
                   label="Import a spreadsheet"
+                  className="px-6"
                   icon={FileUp}
                   variant="secondary"
                   onPress={openImport}
