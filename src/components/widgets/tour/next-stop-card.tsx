@@ -66,16 +66,12 @@ export function NextStopCard({ stops, score }: NextStopCardProps): ReactElement 
 function NextStop({ stop: { task, number } }: { stop: NumberedTask }): ReactElement {
   return (
     <View className="flex-row items-center gap-3.5">
-      {task.imageKey ? (
-        <View
-          className="overflow-hidden rounded-tile bg-surfaceInverseRaised"
-          style={{ width: PICTURE_SIZE, height: PICTURE_SIZE }}
-        >
-          <MediaImage mediaKey={task.imageKey} size="thumbnail" style={StyleSheet.absoluteFill} />
-        </View>
-      ) : (
+      <View className="overflow-hidden rounded-tile">
         <StopNumber number={number} size={PICTURE_SIZE} />
-      )}
+        {task.imageKey ? (
+          <MediaImage mediaKey={task.imageKey} size="thumbnail" style={StyleSheet.absoluteFill} />
+        ) : null}
+      </View>
       <View className="flex-1 gap-0.5">
         <Text variant="detailStrong" tone="accent">
           Next stop
