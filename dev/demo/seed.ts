@@ -1,3 +1,4 @@
+import { sendAnnouncement } from "../api/announcements";
 import { readData } from "../api/client";
 import { type ApiUser, createUser } from "../api/users";
 import { TEST_LOGINS } from "../test-logins";
@@ -16,6 +17,8 @@ const DEMO_HUNTS = [
   ALFAMA_TOUR,
   OLD_TOWN_HUNT,
 ];
+
+const DEMO_ANNOUNCEMENT = "Welcome! Mind the trams, and collect your prizes by the river.";
 
 async function hasHunts(organizer: ApiUser): Promise<boolean> {
   const params = { query: { role: "organizing" } } as const;
@@ -44,5 +47,8 @@ export async function seedDemoData(apiUrl: string): Promise<void> {
   if (await hasHunts(organizer)) return;
 
   const users = await createDemoUsers(apiUrl, TEST_LOGINS);
-  for (const demoHunt of DEMO_HUNTS) await seedHunt(organizer, demoHunt, users);
+  for (const demoHunt of DEMO_HUNTS) {
+    const hunt = await seedHunt(organizer, demoHunt, users);
+    if (demoHunt === OLD_TOWN_HUNT) await sendAnnouncement(organizer, hunt, DEMO_ANNOUNCEMENT);
+  }
 }
