@@ -125,7 +125,13 @@ function TaskEditor({ hunt, task }: { hunt: Hunt; task?: Task }): ReactElement {
       {type === "gps" && <GpsSection control={control} />}
       <TaskDetailsSection control={control} />
       <TaskExtrasSection control={control} hunt={hunt} task={task} image={image} />
-      {task && <DuplicateTaskButton task={task} hasChanges={isDirty} runAction={runAction} />}
+      {task && (
+        <DuplicateTaskButton
+          task={task}
+          hasChanges={isDirty || isUploading}
+          runAction={runAction}
+        />
+      )}
     </Screen>
   );
 }
