@@ -51,7 +51,6 @@ function PreviewStack({ hunt }: { hunt: Hunt }): ReactElement {
             <Stack.Navigator screenOptions={{ headerShown: false }}>
               <Stack.Screen name="Main" component={HuntHomeScreen} />
               <Stack.Screen name="HuntMap" component={HuntMapScreen} />
-              <Stack.Screen name="HuntMap" component={HuntMapScreen} />
               <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
               <Stack.Screen
                 name="TaskResult"

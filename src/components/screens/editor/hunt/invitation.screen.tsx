@@ -113,12 +113,6 @@ function Invitation({ hunt, joinCode }: { hunt: Hunt; joinCode: string }): React
       }
     >
       {hunt.isJoiningClosed && (
-        <Notice
-          tone="warning"
-          message={`Joining is closed, so this code admits no new ${words.players}.`}
-        />
-      )}
-      {hunt.isJoiningClosed && (
         <Notice tone="warning" title="Joining is closed" message="This code admits nobody new.">
           <Button
             label="Change joining"
