@@ -95,7 +95,7 @@ test("a wrong choice lowers the award for a teammate too", async ({
   await submitChoice(phone, "Louvre");
 
   await expect(teammatePhone.getByRole("radio", { name: "Louvre, wrong" })).toBeDisabled();
-  await expect(teammatePhone.getByText("+60 points")).toBeVisible();
+  await expect(teammatePhone.getByText("+60 points", { exact: true })).toBeVisible();
 });
 
 test("a team pays for a hint once", async ({ createGame, createUser, openHuntHome }) => {
@@ -197,7 +197,7 @@ test("a draft is played in a preview that stores nothing", async ({ createUser, 
   await pressButton(phone, "Open hint");
   await expect(phone.getByText("Look up")).toBeVisible();
   await submitChoice(phone, "Louvre");
-  await expect(phone.getByText("+50 points")).toBeVisible();
+  await expect(phone.getByText("+50 points", { exact: true })).toBeVisible();
   await submitChoice(phone, "Eiffel Tower");
   await pressButton(phone, "Next task");
   await pressButton(phone, "Pretend I’m there");

@@ -51,11 +51,11 @@ test("playing tasks with extras", async ({ createGame, openHuntHome }) => {
 
   await phone.getByRole("radio", { name: "1783" }).click();
   await pressButton(phone, "Submit");
-  await expect(phone.getByText("+60 points")).toBeVisible();
+  await expect(phone.getByText("+60 points", { exact: true })).toBeVisible();
   await pressButton(phone, "Show hint · −20 points");
   await captureScreen(phone, "extras-hint-confirmation");
   await pressButton(phone, "Open hint");
-  await expect(phone.getByText("+40 points")).toBeVisible();
+  await expect(phone.getByText("+40 points", { exact: true })).toBeVisible();
   await phone.getByRole("radio", { name: "1873" }).click();
   await captureScreen(phone, "extras-choices");
   await pressButton(phone, "Submit");
