@@ -21,6 +21,7 @@ export interface Transaction extends Queryable {
 
 export interface Database extends Queryable {
   readonly pool: pg.Pool;
+  /** Runs `work` again after a conflict, so its effects outside `transaction` must be repeatable. */
   runTransaction<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 }
@@ -88,6 +89,19 @@ function createQueryable(runStatement: StatementRunner): Queryable {
   };
 }
 
+const MAX_TRANSACTION_ATTEMPTS = 3;
+const DEADLOCK_DETECTED = "40P01";
+const FOREIGN_KEY_VIOLATION = "23503";
+
+/**
+ * Deleting an account or a hunt cascades through rows in no fixed order. A concurrent transaction
+ * can deadlock with it, or reference a row that it has just deleted.
+ */
+function isConflict(error: unknown): boolean {
+  if (!(error instanceof pg.DatabaseError)) return false;
+  return error.code === DEADLOCK_DETECTED || error.code === FOREIGN_KEY_VIOLATION;
+}
+
 interface DatabaseOptions {
   databaseUrl: string;
   poolSize: number;
@@ -108,7 +122,7 @@ export function createDatabase(options: DatabaseOptions): Database {
   pool.on("connect", (client) => client.on("error", options.onConnectionError));
   pool.on("error", () => undefined);
 
-  async function runTransaction<Result>(
+  async function attemptTransaction<Result>(
     work: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result> {
     const client = await pool.connect();
@@ -123,6 +137,18 @@ export function createDatabase(options: DatabaseOptions): Database {
       throw error;
     } finally {
       client.release(isClientBroken);
+    }
+  }
+
+  async function runTransaction<Result>(
+    work: (transaction: Transaction) => Promise<Result>,
+  ): Promise<Result> {
+    for (let attemptNumber = 1; ; attemptNumber++) {
+      try {
+        return await attemptTransaction(work);
+      } catch (error) {
+        if (attemptNumber === MAX_TRANSACTION_ATTEMPTS || !isConflict(error)) throw error;
+      }
     }
   }
 
