@@ -24,7 +24,7 @@ export function listOwnedHunts(
     SELECT hunts.id, hunts.title, hunts.created_at,
       successor.id AS successor_id, successor.display_name AS successor_name,
       EXISTS (
-        SELECT FROM participants WHERE hunt_id = hunts.id AND user_id <> ${userId}
+        SELECT FROM participants WHERE hunt_id = hunts.id AND user_id <> ${userId} AND status = 'active'
         ORDER BY user_id OFFSET 0 -- Keeps this an index lookup for a hunt without players.
       ) AS has_other_players
     FROM hunts

@@ -211,6 +211,22 @@ describe("deleting an owner's account", () => {
     });
   });
 
+  test("deletes a hunt whose other players have all left", async () => {
+    const { hunt, organizer } = await createLaunchedHunt(server);
+    await (await createPlayer(server, hunt)).fetchJson("POST", `/hunts/${hunt.id}/leave`);
+    await deleteAccount(organizer);
+    expect(await listTablesContaining([hunt.id])).toEqual([]);
+  });
+
+  test("revokes the big screen of a hunt that nobody organizes any more", async () => {
+    const { hunt, organizer } = await createLaunchedHunt(server);
+    await createPlayer(server, hunt);
+    const path = `/hunts/${hunt.id}/public-display`;
+    const { url } = await organizer.fetchJson<{ url: string }>("PUT", path);
+    await deleteAccount(organizer);
+    expect(await listTablesContaining([new URL(url).hash.slice(1)])).toEqual([]);
+  });
+
   test("archives a hunt that has not started", async () => {
     const { hunt, organizer } = await createLaunchedHunt(server, {
       hunt: { startsAt: "2030-06-01T10:00:00Z" },

@@ -18,6 +18,7 @@ import {
 } from "../../repositories/account-deletion.js";
 import type { Transaction } from "../../repositories/database.js";
 import { lockHunt, updateHunt } from "../../repositories/hunts.js";
+import { deletePublicDisplay } from "../../repositories/public-displays.js";
 import { deleteUser, lockUser } from "../../repositories/users.js";
 import type { Actor, Context } from "../context.js";
 import { deleteLockedHunt } from "../hunts/remove-hunt.js";
@@ -67,6 +68,8 @@ async function releaseOwnedHunts(
         break;
       case "archived":
         await updateHunt(transaction, toOwnerlessHunt(hunt, now));
+        // No organizer remains who could revoke it.
+        await deletePublicDisplay(transaction, hunt.id);
         archivedHunts.push(await settleWinnersIfDue(transaction, hunt.id, now));
         break;
     }
@@ -93,6 +96,9 @@ function publishPhotoContent(
 export async function deleteAccount(context: Context, { userId }: Actor): Promise<void> {
   const { database, clock, rateLimiters, signals } = context;
   const deletion = await database.runTransaction(async (transaction) => {
+    // Hunts come first, because whoever holds one may notify the user. The second call adds any
+    // hunt that the user joined before `lockUser`.
+    await lockHuntsOfUser(transaction, userId);
     await lockUser(transaction, userId);
     const huntIds = await lockHuntsOfUser(transaction, userId);
     const released = await releaseOwnedHunts(transaction, userId, clock.getTime());
