@@ -91,6 +91,18 @@ export async function deleteUncollectedGrantsOfParticipant(
   );
 }
 
+export async function deleteUncollectedGrantsOfCompetitor(
+  transaction: Transaction,
+  competitorId: string,
+): Promise<void> {
+  await withdrawGrants(
+    transaction,
+    sql`
+      DELETE FROM reward_grants WHERE collected_at IS NULL
+        AND participant_id IN (SELECT id FROM participants WHERE competitor_id = ${competitorId})`,
+  );
+}
+
 export function listGrants(database: Queryable, participantIds: string[]): Promise<RewardGrant[]> {
   return database.queryRows(sql`
     SELECT reward_id, participant_id, claim_code, granted_at, collected_at FROM reward_grants

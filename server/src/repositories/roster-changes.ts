@@ -1,4 +1,4 @@
-import sql from "sql-template-tag";
+import sql, { empty } from "sql-template-tag";
 
 import type { ParticipantStatus } from "../domain/participants.js";
 import type { Transaction } from "./database.js";
@@ -76,19 +76,22 @@ export interface Move {
 }
 
 /**
- * Adds the source team's deductions to the target team's, for each task that the participant has a
- * completion of and the target team has not scored. Call it before `moveCompletions`.
+ * Adds the source team's deductions to the target team's, for the tasks that the target team has
+ * not scored: all of them, or those that the participant has a completion of.
  */
 export async function copyDeductions(
   transaction: Transaction,
   { participantId, sourceTeamId, targetTeamId }: Move,
+  taskScope: "all" | "completed",
 ): Promise<void> {
+  const completedCondition = sql`
+    AND task_id IN (SELECT task_id FROM completions WHERE participant_id = ${participantId})`;
   await transaction.execute(sql`
     INSERT INTO deductions (competitor_id, task_id, is_hint_opened, wrong_choices, competitor_version)
     SELECT target.id, task_id, is_hint_opened, wrong_choices, target.version
     FROM deductions JOIN competitors AS target ON target.id = ${targetTeamId}
     WHERE competitor_id = ${sourceTeamId}
-      AND task_id IN (SELECT task_id FROM completions WHERE participant_id = ${participantId})
+      ${taskScope === "completed" ? completedCondition : empty}
       AND task_id NOT IN (
         SELECT task_id FROM completions
         WHERE competitor_id = ${targetTeamId} AND scored_at IS NOT NULL
@@ -112,14 +115,4 @@ export async function moveCompletions(
     WHERE target.id = ${targetTeamId} AND participant_id = ${participantId}
     RETURNING task_id`);
   return rows.map(({ taskId }) => taskId);
-}
-
-export async function deleteUncollectedGrantsOfCompetitor(
-  transaction: Transaction,
-  competitorId: string,
-): Promise<void> {
-  await transaction.execute(sql`
-    DELETE FROM reward_grants
-    WHERE collected_at IS NULL
-      AND participant_id IN (SELECT id FROM participants WHERE competitor_id = ${competitorId})`);
 }

@@ -8,6 +8,7 @@ import {
   createLaunchedHunt,
   createPlayer,
   createReward,
+  getProgress,
   type HuntJson,
   type LaunchedHunt,
 } from "../support/fixtures.js";
@@ -110,6 +111,14 @@ describe("a claim code", () => {
     const game = await createGame();
     await decideCompletion(game, "rejected");
     expect(getOutcome(await sendCollection(game))).toBe("409 prize_withdrawn");
+  });
+
+  test("is refused as withdrawn once its team is disqualified", async () => {
+    const game = await createGame();
+    const { competitorId } = await getProgress(game.ana, game.hunt);
+    const path = `/hunts/${game.hunt.id}/competitors/${competitorId}/disqualification`;
+    await game.organizer.fetchJson("PUT", path, { isDisqualified: true });
+    expect(getOutcome(await lookUpPrize(game))).toBe("409 prize_withdrawn");
   });
 
   test("is valid again once the reward is earned again", async () => {

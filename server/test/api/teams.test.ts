@@ -125,3 +125,14 @@ describe("scoring", () => {
     });
   });
 });
+
+test("a team's only member takes its hint costs along when switching teams", async () => {
+  const { hunt, task } = await createLaunchedHunt(server, {
+    hunt: { teamMode: true },
+    task: { hint: "It is in Paris", hintCost: 30 },
+  });
+  const ana = await createPlayer(server, hunt, { teamName: "Owls" });
+  await ana.fetchJson("POST", `/tasks/${task.id}/open-hint`);
+  await ana.fetchJson("PUT", `/hunts/${hunt.id}/team`, { teamName: "Foxes" });
+  expect((await completeTask(ana, task)).score).toBe(70);
+});

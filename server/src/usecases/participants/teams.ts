@@ -12,7 +12,7 @@ import type { Queryable, Transaction } from "../../repositories/database.js";
 import { deleteUncollectedGrantsOfParticipant } from "../../repositories/grants.js";
 import { findHunt, lockHunt } from "../../repositories/hunts.js";
 import { findParticipant, updateParticipantCompetitor } from "../../repositories/participants.js";
-import { updateVacancies } from "../../repositories/roster-changes.js";
+import { copyDeductions, updateVacancies } from "../../repositories/roster-changes.js";
 import {
   listTeamMembers,
   listTeams,
@@ -120,6 +120,12 @@ export async function switchTeam(
     if (teamId === competitorId) return;
     if (await hasParticipantCompletions(transaction, participantId)) {
       throw new DomainError("team_switch_locked", "The participant has already completed a task");
+    }
+    // A team's only member caused its deductions, which switching must not erase.
+    const [sourceTeam] = await listTeamsById(transaction, [competitorId]);
+    if (sourceTeam?.memberCount === 1) {
+      const move = { participantId, sourceTeamId: competitorId, targetTeamId: teamId };
+      await copyDeductions(transaction, move, "all");
     }
     await updateParticipantCompetitor(transaction, participantId, teamId);
     await updateVacancies(transaction, [competitorId, teamId]);

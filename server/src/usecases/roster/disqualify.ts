@@ -1,10 +1,8 @@
 import { requireFound } from "../../domain/errors.js";
 import { lockCompetitors } from "../../repositories/competitors.js";
+import { deleteUncollectedGrantsOfCompetitor } from "../../repositories/grants.js";
 import { findCompetitorDetails } from "../../repositories/roster.js";
-import {
-  deleteUncollectedGrantsOfCompetitor,
-  updateDisqualification,
-} from "../../repositories/roster-changes.js";
+import { updateDisqualification } from "../../repositories/roster-changes.js";
 import type { Actor, Context } from "../context.js";
 import { applyCorrection, grantReachedRewards } from "../scores/recompute-scores.js";
 import { changeRoster } from "./change-roster.js";

@@ -82,7 +82,7 @@ export function movePlayer(
     await lockCompetitors(transaction, huntId, competitorIds);
     await updateParticipantCompetitor(transaction, participantId, targetTeamId);
     await updateVacancies(transaction, competitorIds);
-    await copyDeductions(transaction, move);
+    await copyDeductions(transaction, move, "completed");
     const taskIds = await moveCompletions(transaction, move);
     await deleteUncollectedGrantsOfParticipant(transaction, participantId);
     await applyCorrection(transaction, hunt, { taskIds, competitorIds }, now);
