@@ -16,7 +16,7 @@ export interface ActivityRange {
 
 export interface Dashboard {
   playerCount: number;
-  /** The teams in team mode, otherwise the players. */
+  /** The teams in team mode, otherwise the players. Includes former ones that `tasks` counts. */
   competitorCount: number;
   completionCount: number;
   photoCount: number;

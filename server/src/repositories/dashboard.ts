@@ -56,7 +56,10 @@ export function getDashboardCounts(
       ) AS counts
       GROUP BY 1
     )
-    SELECT count(*)::int AS player_count, count(DISTINCT competitor_id)::int AS competitor_count,
+    SELECT count(*)::int AS player_count, count(DISTINCT competitor_id)::int + (
+        SELECT count(*)::int FROM competitors
+        WHERE hunt_id = ${huntId} AND is_vacant AND task_count > 0
+      ) AS competitor_count,
       (SELECT coalesce(sum(completion_count), 0)::int FROM buckets) AS completion_count,
       (SELECT count(*)::int FROM photos WHERE hunt_id = ${huntId}) AS photo_count,
       (

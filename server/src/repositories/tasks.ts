@@ -81,7 +81,7 @@ export async function deleteTask(transaction: Transaction, taskId: string): Prom
   await transaction.execute(sql`DELETE FROM tasks WHERE id = ${taskId}`);
 }
 
-/** Counts the participants whose score includes the task, teammates included. */
+/** Counts the active participants whose score includes the task, teammates included. */
 export async function countPlayersScoredByTask(
   database: Queryable,
   taskId: string,
@@ -89,6 +89,6 @@ export async function countPlayersScoredByTask(
   const { playerCount } = await database.queryOne<{ playerCount: number }>(sql`
     SELECT count(*)::int AS player_count
     FROM completions JOIN participants USING (competitor_id)
-    WHERE task_id = ${taskId} AND scored_at IS NOT NULL`);
+    WHERE task_id = ${taskId} AND scored_at IS NOT NULL AND participants.status = 'active'`);
   return playerCount;
 }

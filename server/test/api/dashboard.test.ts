@@ -179,3 +179,16 @@ test.each([
     outcome,
   );
 });
+
+test("a task's completion rate stays within 100% after a scoring player leaves", async () => {
+  const { hunt, organizer, task } = await createLaunchedHunt(server);
+  const [ana, ben] = [await createPlayer(server, hunt), await createPlayer(server, hunt)];
+  await completeTask(ana, task);
+  await completeTask(ben, task);
+  await ben.fetchJson("POST", `/hunts/${hunt.id}/leave`);
+  expect(await organizer.fetchJson("GET", `/hunts/${hunt.id}/dashboard`)).toMatchObject({
+    playerCount: 1,
+    competitorCount: 2,
+    tasks: [{ competitorCount: 2 }],
+  });
+});

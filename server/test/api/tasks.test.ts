@@ -148,6 +148,16 @@ describe("editing and deleting", () => {
     );
   });
 
+  test("the impact leaves out a player who has left", async () => {
+    const { hunt, organizer, task } = await createLaunchedHunt(server);
+    const player = await createPlayer(server, hunt);
+    await completeTask(player, task);
+    await player.fetchJson("POST", `/hunts/${hunt.id}/leave`);
+    expect(await organizer.fetchJson("GET", `/tasks/${task.id}/impact`)).toEqual({
+      playerCount: 0,
+    });
+  });
+
   test("the impact counts every member of a team that scored", async () => {
     const { hunt, organizer, task } = await createLaunchedHunt(server, {
       hunt: { teamMode: true },
