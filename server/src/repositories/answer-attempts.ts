@@ -43,8 +43,10 @@ export function listCreditableAttempts(
     WHERE task_id = ${taskId} AND normalized_answer = ANY (${normalizedAnswers})
       AND NOT EXISTS (
         SELECT FROM completions
-        WHERE completions.task_id = ${taskId} AND completions.participant_id = participants.id
-          AND (completions.status = 'rejected' OR completions.client_id = answer_attempts.client_id)
+        WHERE completions.participant_id = participants.id AND (
+          completions.client_id = answer_attempts.client_id
+          OR completions.task_id = ${taskId} AND completions.status = 'rejected'
+        )
       )
     ORDER BY participant_id, attempted_at`);
 }

@@ -1,9 +1,12 @@
+import { randomUUID } from "node:crypto";
+
 import { expect, test } from "vitest";
 
 import {
   completeTask,
   createLaunchedHunt,
   createPlayer,
+  createTask,
   getProgress,
   getRanking,
   type LaunchedHunt,
@@ -92,4 +95,15 @@ test("attempts that race with the correction all score", async () => {
   expect((await getRanking(game.organizer, game.hunt)).map(([, score]) => score)).toEqual(
     Array(12).fill(100),
   );
+});
+
+test("an attempt whose clientId was reused for another task does not block the correction", async () => {
+  const game = await createGame();
+  const otherTask = await createTask(game.organizer, game.hunt);
+  const ana = await createPlayer(server, game.hunt, { name: "Ana" });
+  const clientId = randomUUID();
+  await sendCompletion(ana, game.task, { clientId });
+  await completeTask(ana, otherTask, { clientId });
+  await acceptAnswer(game);
+  expect(await getRanking(ana, game.hunt)).toEqual([["Ana", 100]]);
 });
