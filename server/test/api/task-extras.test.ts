@@ -11,6 +11,7 @@ import {
   createTask,
   getProgress,
   type HuntFields,
+  joinHunt,
   type LaunchedHunt,
   sendCompletion,
   type TaskFields,
@@ -237,5 +238,28 @@ describe("clue chains", () => {
     const game = await createChain();
     await game.organizer.fetchJson("DELETE", `/tasks/${game.task.id}`);
     expect(await listPlayerTasks(game)).toMatchObject([{ title: "Secret title", isLocked: false }]);
+  });
+});
+
+describe("an organizer who has completed a prerequisite receives its dependant unlocked", () => {
+  async function createDependant(): Promise<{ organizer: TestUser; dependant: TaskJson }> {
+    const { organizer, hunt, task } = await createLaunchedHunt(server);
+    await joinHunt(organizer, hunt);
+    await completeTask(organizer, task);
+    const dependant = await createTask(organizer, hunt, { prerequisiteTaskId: task.id });
+    return { organizer, dependant };
+  }
+
+  test("on creating it", async () => {
+    expect((await createDependant()).dependant.isLocked).toBe(false);
+  });
+
+  test.each([
+    ["editing", "PATCH", "", { title: "Renamed" }],
+    ["duplicating", "POST", "/duplicate", {}],
+  ] as const)("on %s it", async (_action, method, suffix, body) => {
+    const { organizer, dependant } = await createDependant();
+    const path = `/tasks/${dependant.id}${suffix}`;
+    expect(await organizer.fetchJson(method, path, body)).toMatchObject({ isLocked: false });
   });
 });

@@ -1,12 +1,13 @@
 import { copyTasks, getCopyTitle, MAX_TASK_TITLE_LENGTH } from "../../domain/drafts.js";
 import { requireFound } from "../../domain/errors.js";
-import { type TaskView, toOrganizerView } from "../../domain/task-views.js";
+import type { TaskView } from "../../domain/task-views.js";
 import { findTask, listTasks, updateTaskOrder } from "../../repositories/tasks.js";
 import { lockEditablePart } from "../access.js";
 import type { Actor, Context } from "../context.js";
 import { createOnce, type RepeatableRequest } from "../create-once.js";
 import { appendTasks } from "./append-tasks.js";
 import { publishTaskChanges } from "./edit-tasks.js";
+import { presentTaskToActor } from "./present-tasks.js";
 
 /** Adds a copy directly after the original. */
 export async function duplicateTask(
@@ -33,5 +34,5 @@ export async function duplicateTask(
     return { copy: requireFound(copy, "task"), changedIds };
   });
   publishTaskChanges(context, copy.huntId, changedIds);
-  return toOrganizerView(copy);
+  return presentTaskToActor(context.database, actor, copy);
 }

@@ -1,6 +1,6 @@
 import { requireFound } from "../../domain/errors.js";
 import { assertValidPrerequisite } from "../../domain/task-rules.js";
-import { type TaskView, toOrganizerView } from "../../domain/task-views.js";
+import type { TaskView } from "../../domain/task-views.js";
 import {
   buildTaskContent,
   type Task,
@@ -18,6 +18,7 @@ import type { Page } from "../pagination.js";
 import { publishScoreChange } from "../scores/publish-scores.js";
 import { appendTasks } from "./append-tasks.js";
 import { applyTaskEdit } from "./apply-task-edit.js";
+import { presentTaskToActor } from "./present-tasks.js";
 import { listHuntTasks } from "./read-tasks.js";
 
 export function publishTaskChanges(context: Context, huntId: string, taskIds: string[]): void {
@@ -60,7 +61,7 @@ export async function createTask(
     );
   });
   publishTaskChanges(context, huntId, [task.id]);
-  return toOrganizerView(task);
+  return presentTaskToActor(context.database, actor, task);
 }
 
 export async function editTask(
@@ -81,7 +82,7 @@ export async function editTask(
   });
   publishTaskChanges(context, task.huntId, [taskId]);
   await removeUnusedMedia(context, [previousTask.imageKey]);
-  return toOrganizerView(task);
+  return presentTaskToActor(context.database, actor, task);
 }
 
 /** Moves a task to the index `order`, or to the end if that is beyond it. */

@@ -6,7 +6,7 @@ import { upsertDeductions } from "../../repositories/task-states.js";
 import { requirePlayer } from "../access.js";
 import { assertUnlocked, lockCompletionState } from "../completions/completion-state.js";
 import type { Actor, Context } from "../context.js";
-import { presentTasks } from "./present-tasks.js";
+import { presentTaskToActor } from "./present-tasks.js";
 
 /** Opens a task's hint for the player's competitor. Opening it again costs nothing more. */
 export async function openHint(
@@ -16,8 +16,7 @@ export async function openHint(
 ): Promise<TaskView> {
   const task = requireFound(await findTask(database, taskId), "task");
   const { huntId } = task;
-  const player = await requirePlayer(database, actor, huntId);
-  const { competitorId } = player;
+  const { competitorId } = await requirePlayer(database, actor, huntId);
   await database.runTransaction(async (transaction) => {
     const key = { taskId, userId: actor.userId, clientId: null };
     const state = await lockCompletionState(transaction, huntId, competitorId, key);
@@ -34,6 +33,5 @@ export async function openHint(
     await upsertDeductions(transaction, { ...state, taskId, isHintOpened: true });
   });
   signals.publish({ topic: "scores", huntId });
-  const [view] = await presentTasks(database, huntId, [task], player);
-  return requireFound(view, "task");
+  return presentTaskToActor(database, actor, task);
 }

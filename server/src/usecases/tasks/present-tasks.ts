@@ -13,6 +13,8 @@ import type { Queryable } from "../../repositories/database.js";
 import { findHunt } from "../../repositories/hunts.js";
 import type { Membership } from "../../repositories/memberships.js";
 import { listDeductions, listScoredTasks } from "../../repositories/task-states.js";
+import { requireMember } from "../access.js";
+import type { Actor } from "../context.js";
 
 export type TaskViewer = Pick<Membership, "isOrganizer" | "competitorId">;
 
@@ -66,4 +68,15 @@ export async function presentTasks(
 ): Promise<TaskView[]> {
   const presentTask = await loadTaskPresenter(database, huntId, tasks, [viewer]);
   return tasks.map((task) => presentTask(task, viewer));
+}
+
+/** Returns `task` as the actor sees it, with the state of their own play. */
+export async function presentTaskToActor(
+  database: Queryable,
+  actor: Actor,
+  task: Task,
+): Promise<TaskView> {
+  const viewer = await requireMember(database, actor, task.huntId);
+  const presentTask = await loadTaskPresenter(database, task.huntId, [task], [viewer]);
+  return presentTask(task, viewer);
 }
