@@ -73,9 +73,10 @@ test("only audit entries, hunts, media and participants outlive the user that th
     FROM information_schema.referential_constraints AS reference
     JOIN information_schema.key_column_usage AS source USING (constraint_schema, constraint_name)
     WHERE reference.unique_constraint_name = 'users_pkey' AND reference.delete_rule <> 'CASCADE'
-    ORDER BY source.table_name`);
+    ORDER BY source.table_name, source.column_name`);
   expect(foreignKeys).toEqual([
     { tableName: "audit_entries", columnName: "actor_id", deleteRule: "SET NULL" },
+    { tableName: "audit_entries", columnName: "organizer_id", deleteRule: "SET NULL" },
     { tableName: "hunts", columnName: "owner_id", deleteRule: "SET NULL" },
     // A media row is removed with its files, after the commit.
     { tableName: "media", columnName: "uploader_id", deleteRule: "SET NULL" },
