@@ -1,10 +1,11 @@
 import sql from "sql-template-tag";
 import { expect, test } from "vitest";
 
+import { lockCompetitors } from "../../src/repositories/competitors.js";
 import { lockHunt } from "../../src/repositories/hunts.js";
 import { notifyAudience } from "../../src/repositories/notifications.js";
 import { deleteUser, lockUser } from "../../src/repositories/users.js";
-import { createLaunchedHunt, createPlayer } from "../support/fixtures.js";
+import { createLaunchedHunt, createPlayer, sendCompletion } from "../support/fixtures.js";
 import { createHuntWithPhoto } from "../support/photos.js";
 import { addCoOrganizer } from "../support/roster.js";
 import { setUpTestServer } from "../support/test-server.js";
@@ -64,4 +65,19 @@ test("an account deletion that waits for a hunt does not block notifying its pla
     return { response };
   });
   expect(await response).toBe("204");
+});
+
+test("a completion that races with an early end is retried, so that it counts as late", async () => {
+  const { hunt, task } = await createLaunchedHunt(server);
+  const player = await createPlayer(server, hunt);
+  const { response } = await database.runTransaction(async (transaction) => {
+    const endsAt = server.clock.getTime();
+    await transaction.execute(sql`UPDATE hunts SET ends_at = ${endsAt} WHERE id = ${hunt.id}`);
+    await lockCompetitors(transaction, hunt.id);
+    const completedAt = "2030-06-01T09:29:00Z";
+    const response = sendCompletion(player, task, { completedAt }).then(getOutcome);
+    await waitUntilBlocked();
+    return { response };
+  });
+  expect(await response).toBe("503 service_unavailable");
 });

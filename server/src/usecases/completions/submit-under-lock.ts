@@ -1,5 +1,5 @@
 import { isAcceptedAnswer, normalizeAnswer } from "../../domain/answers.js";
-import type { DomainError } from "../../domain/errors.js";
+import { DomainError } from "../../domain/errors.js";
 import { checkEvidence } from "../../domain/evidence.js";
 import { assertLaunched, assertNotEnded } from "../../domain/hunts.js";
 import { insertAnswerAttempt } from "../../repositories/answer-attempts.js";
@@ -73,6 +73,10 @@ export async function submitUnderLock(
   const existingResult = await findExistingResult(transaction, state);
   if (existingResult) return existingResult;
   assertLaunched(state);
+  // The winners may just have been settled. A retry takes the hunt's lock and marks them outdated.
+  if (state.endsAt < staleState.endsAt) {
+    throw new DomainError("service_unavailable", "endsAt moved earlier meanwhile; retry");
+  }
 
   const verdict = checkEvidence(state, submission.evidence);
   if (!verdict.isValid) {
