@@ -106,20 +106,33 @@ export async function deletePhotoContentOfUser(
   return { photos, likes, comments };
 }
 
-/** Removes a user's uploads from the hunts, tasks and rewards that show them, and returns every key. */
+export interface DetachedUploads {
+  keys: string[];
+  /** The hunts whose branding or rewards lost an image. The user may have left them since. */
+  huntIds: string[];
+  tasks: { huntId: string; taskId: string }[];
+}
+
+/** Removes a user's uploads from the hunts, tasks and rewards that show them. */
 export async function detachUploadsOfUser(
   transaction: Transaction,
   userId: string,
-): Promise<string[]> {
+): Promise<DetachedUploads> {
   const uploadKeys = sql`SELECT key FROM media WHERE uploader_id = ${userId}`;
-  await transaction.execute(sql`
-    UPDATE hunts SET logo_key = NULL WHERE logo_key IN (${uploadKeys})`);
-  await transaction.execute(sql`
-    UPDATE hunts SET background_key = NULL WHERE background_key IN (${uploadKeys})`);
-  await transaction.execute(sql`
-    UPDATE rewards SET image_key = NULL WHERE image_key IN (${uploadKeys})`);
-  await transaction.execute(sql`
-    UPDATE tasks SET image_key = NULL WHERE image_key IN (${uploadKeys})`);
-  const rows = await transaction.queryRows<{ key: string }>(uploadKeys);
-  return rows.map(({ key }) => key);
+  const logos = await transaction.queryRows<{ huntId: string }>(sql`
+    UPDATE hunts SET logo_key = NULL WHERE logo_key IN (${uploadKeys}) RETURNING id AS hunt_id`);
+  const backgrounds = await transaction.queryRows<{ huntId: string }>(sql`
+    UPDATE hunts SET background_key = NULL WHERE background_key IN (${uploadKeys})
+    RETURNING id AS hunt_id`);
+  const rewards = await transaction.queryRows<{ huntId: string }>(sql`
+    UPDATE rewards SET image_key = NULL WHERE image_key IN (${uploadKeys}) RETURNING hunt_id`);
+  const tasks = await transaction.queryRows<{ huntId: string; taskId: string }>(sql`
+    UPDATE tasks SET image_key = NULL WHERE image_key IN (${uploadKeys})
+    RETURNING hunt_id, id AS task_id`);
+  const uploads = await transaction.queryRows<{ key: string }>(uploadKeys);
+  return {
+    keys: uploads.map(({ key }) => key),
+    huntIds: [...logos, ...backgrounds, ...rewards].map(({ huntId }) => huntId),
+    tasks,
+  };
 }

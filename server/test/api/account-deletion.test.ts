@@ -251,6 +251,16 @@ describe("deleting an owner's account", () => {
     });
   });
 
+  test("pushes the tasks whose images it removes", async () => {
+    const { hunt, organizer } = await createLaunchedHunt(server);
+    const task = await createTask(organizer, hunt, { imageKey: await uploadImage(organizer) });
+    const socket = await subscribeToHunt(await createPlayer(server, hunt), hunt);
+    await deleteAccount(organizer);
+    expect(await socket.waitForMessage("tasks")).toMatchObject({
+      items: [{ id: task.id, imageKey: null }],
+    });
+  });
+
   test("removes its images from a hunt that remains", async () => {
     const { hunt, organizer } = await createLaunchedHunt(server);
     await createPlayer(server, hunt);

@@ -104,17 +104,20 @@ export async function deleteAccount(context: Context, { userId }: Actor): Promis
     const released = await releaseOwnedHunts(transaction, userId, clock.getTime());
     await deleteEvidenceOfUser(transaction, userId);
     const photoContent = await deletePhotoContentOfUser(transaction, userId);
-    const uploadKeys = await detachUploadsOfUser(transaction, userId);
+    const uploads = await detachUploadsOfUser(transaction, userId);
     await deleteUser(transaction, userId);
-    return { ...released, huntIds, photoContent, uploadKeys };
+    return { ...released, huntIds, photoContent, uploads };
   });
 
   signals.publish({ topic: "sessions", userId });
-  for (const huntId of deletion.huntIds) {
+  for (const huntId of new Set([...deletion.huntIds, ...deletion.uploads.huntIds])) {
     for (const topic of AFFECTED_TOPICS) signals.publish({ topic, huntId });
   }
+  for (const { huntId, taskId } of deletion.uploads.tasks) {
+    signals.publish({ topic: "task", huntId, subjectId: taskId });
+  }
   publishPhotoContent(context, deletion.photoContent);
-  await removeUnusedMedia(context, [...deletion.uploadKeys, ...deletion.mediaKeys]);
+  await removeUnusedMedia(context, [...deletion.uploads.keys, ...deletion.mediaKeys]);
   await rateLimiters.failedLookupsByUser.delete(userId);
   for (const hunt of deletion.archivedHunts) await scheduleWinnerJobs(context, hunt);
 }
