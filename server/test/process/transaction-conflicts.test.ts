@@ -71,10 +71,11 @@ test("a completion that races with an early end is retried, so that it counts as
   const { hunt, task } = await createLaunchedHunt(server);
   const player = await createPlayer(server, hunt);
   const { response } = await database.runTransaction(async (transaction) => {
+    server.clock.setTime("2030-06-01T10:00:00Z");
     const endsAt = server.clock.getTime();
     await transaction.execute(sql`UPDATE hunts SET ends_at = ${endsAt} WHERE id = ${hunt.id}`);
     await lockCompetitors(transaction, hunt.id);
-    const completedAt = "2030-06-01T09:29:00Z";
+    const completedAt = "2030-06-01T09:59:00Z";
     const response = sendCompletion(player, task, { completedAt }).then(getOutcome);
     await waitUntilBlocked();
     return { response };
