@@ -19,7 +19,7 @@ export function connectDisplay(token: string, listeners: ConnectionListeners): v
   const socket = new WebSocket(location.origin.replace(/^http/, "ws") + EVENTS_PATH);
   const controller = new AbortController();
   const options = { signal: controller.signal };
-  let silenceTimer = setTimeout(reconnect, SILENCE_TIMEOUT_MS);
+  let silenceTimer = setTimeout(scheduleReconnect, SILENCE_TIMEOUT_MS);
 
   function closeSocket(): void {
     clearTimeout(silenceTimer);
@@ -27,7 +27,7 @@ export function connectDisplay(token: string, listeners: ConnectionListeners): v
     socket.close();
   }
 
-  function reconnect(): void {
+  function scheduleReconnect(): void {
     closeSocket();
     listeners.onDisconnect();
     setTimeout(() => connectDisplay(token, listeners), RECONNECT_DELAY_MS * (0.5 + Math.random()));
@@ -35,7 +35,7 @@ export function connectDisplay(token: string, listeners: ConnectionListeners): v
 
   function handleMessage({ data }: MessageEvent<string>): void {
     clearTimeout(silenceTimer);
-    silenceTimer = setTimeout(reconnect, SILENCE_TIMEOUT_MS);
+    silenceTimer = setTimeout(scheduleReconnect, SILENCE_TIMEOUT_MS);
     listeners.onMessage(JSON.parse(data) as DisplayMessage);
   }
 
@@ -44,12 +44,12 @@ export function connectDisplay(token: string, listeners: ConnectionListeners): v
       closeSocket();
       listeners.onRevoke();
     } else {
-      reconnect();
+      scheduleReconnect();
     }
   }
 
   socket.addEventListener("open", () => socket.send(token), options);
   socket.addEventListener("message", handleMessage, options);
   socket.addEventListener("close", handleClose, options);
-  addEventListener("offline", reconnect, options);
+  addEventListener("offline", scheduleReconnect, options);
 }

@@ -1,8 +1,4 @@
-export const SCHEDULE_CHANGE_KINDS = [
-  "start_delayed",
-  "hunt_extended",
-  "hunt_ended_early",
-] as const;
+const SCHEDULE_CHANGE_KINDS = ["start_delayed", "hunt_extended", "hunt_ended_early"] as const;
 export type ScheduleChangeKind = (typeof SCHEDULE_CHANGE_KINDS)[number];
 
 export const ANNOUNCEMENT_KINDS = ["announcement", ...SCHEDULE_CHANGE_KINDS] as const;

@@ -15,7 +15,7 @@ export interface Participant {
   /** The team's score in team mode. */
   score: number;
   status: ParticipantStatus;
-  /** Whether the competitor is. */
+  /** Whether the participant's competitor is disqualified. */
   isDisqualified: boolean;
   joinedAt: Date;
 }

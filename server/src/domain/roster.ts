@@ -10,7 +10,7 @@ export interface RosterPlayer {
   status: ParticipantStatus;
   /** Whether an organizer's name for them replaces their account name. */
   isRenamed: boolean;
-  /** Whether their competitor is: the team in team mode. */
+  /** In team mode, whether their team is disqualified. */
   isDisqualified: boolean;
   isOrganizer: boolean;
   /** The points of the participant's own completions. */

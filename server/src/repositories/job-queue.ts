@@ -3,7 +3,7 @@ import PgBoss from "pg-boss";
 import type { Database } from "./database.js";
 
 /** Each job looks up the work that is due, so a repeated or outdated job is harmless. */
-export const JOB_NAMES = [
+const JOB_NAMES = [
   "settle-winners",
   "send-reminders",
   "remove-unused-media",

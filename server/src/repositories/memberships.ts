@@ -36,16 +36,6 @@ export function listMemberships(
     WHERE organizers.user_id IS NOT NULL OR participants.id IS NOT NULL`);
 }
 
-export async function insertOrganizer(
-  database: Queryable,
-  organizer: { huntId: string; userId: string; joinedAt: Date },
-): Promise<void> {
-  await database.execute(sql`
-    INSERT INTO organizers (hunt_id, user_id, joined_at)
-    VALUES (${organizer.huntId}, ${organizer.userId}, ${organizer.joinedAt})
-    ON CONFLICT DO NOTHING`);
-}
-
 /** Returns whether `viewerId` is a member of a hunt that `userId` has organized or played. */
 export async function shareAnyHunt(
   database: Queryable,

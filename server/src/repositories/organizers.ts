@@ -72,3 +72,13 @@ export async function deleteInvitation(
     DELETE FROM organizer_invitations WHERE hunt_id = ${huntId} AND id = ${invitationId}`);
   return rowCount > 0;
 }
+
+export async function insertOrganizer(
+  database: Queryable,
+  organizer: { huntId: string; userId: string; joinedAt: Date },
+): Promise<void> {
+  await database.execute(sql`
+    INSERT INTO organizers (hunt_id, user_id, joined_at)
+    VALUES (${organizer.huntId}, ${organizer.userId}, ${organizer.joinedAt})
+    ON CONFLICT DO NOTHING`);
+}

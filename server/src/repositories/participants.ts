@@ -57,3 +57,10 @@ export async function listPlayedHuntIds(database: Queryable, userId: string): Pr
     SELECT hunt_id FROM participants WHERE user_id = ${userId}`);
   return rows.map(({ huntId }) => huntId);
 }
+
+/** Returns whether anyone has ever joined the hunt, including those who have since left. */
+export async function hasParticipants(database: Queryable, huntId: string): Promise<boolean> {
+  const row = await database.queryOptional(sql`
+    SELECT FROM participants WHERE hunt_id = ${huntId} LIMIT 1`);
+  return row !== undefined;
+}

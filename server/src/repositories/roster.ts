@@ -68,13 +68,6 @@ export function listRosterPlayers(
     ${selectRosterPlayers(page)} ORDER BY player.joined_at DESC, player.id DESC`);
 }
 
-/** Returns whether anyone has ever joined the hunt, including those who have since left. */
-export async function hasParticipants(database: Queryable, huntId: string): Promise<boolean> {
-  const row = await database.queryOptional(sql`
-    SELECT FROM participants WHERE hunt_id = ${huntId} LIMIT 1`);
-  return row !== undefined;
-}
-
 export interface CompetitorDetails {
   teamName: string | null;
   isDisqualified: boolean;

@@ -20,15 +20,19 @@ interface CompetitorTask {
   taskId: string;
 }
 
-export function listScoredTasks(
+/** Loads which of `taskIds` each of `competitorIds` has scored, in at most one query. */
+export async function loadScoredTaskCheck(
   database: Queryable,
   competitorIds: string[],
   taskIds: string[],
-): Promise<CompetitorTask[]> {
-  return database.queryRows(sql`
+): Promise<(competitorId: string | null, taskId: string | null) => boolean> {
+  if (competitorIds.length === 0 || taskIds.length === 0) return () => false;
+  const rows = await database.queryRows<CompetitorTask>(sql`
     SELECT competitor_id, task_id FROM completions
     WHERE competitor_id = ANY (${competitorIds}) AND task_id = ANY (${taskIds})
       AND scored_at IS NOT NULL`);
+  const scoredKeys = new Set(rows.map((row) => `${row.competitorId} ${row.taskId}`));
+  return (competitorId, taskId) => scoredKeys.has(`${competitorId} ${taskId}`);
 }
 
 export function listDeductions(

@@ -25,13 +25,17 @@ export async function requireMember(
   return requireFound(await findMembership(database, actor, huntId), "hunt");
 }
 
+export function assertOrganizer({ isOrganizer }: Pick<Membership, "isOrganizer">): void {
+  if (!isOrganizer) throw new DomainError("forbidden", "Only an organizer may do this");
+}
+
 export async function requireOrganizer(
   database: Queryable,
   actor: Actor,
   huntId: string,
 ): Promise<Membership> {
   const membership = await requireMember(database, actor, huntId);
-  if (!membership.isOrganizer) throw new DomainError("forbidden", "Only an organizer may do this");
+  assertOrganizer(membership);
   return membership;
 }
 

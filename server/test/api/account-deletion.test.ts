@@ -4,7 +4,6 @@ import sql, { raw } from "sql-template-tag";
 import { describe, expect, test } from "vitest";
 
 import type { OwnedHunt } from "../../src/gateways/schemas/users.js";
-import { insertOrganizer } from "../../src/repositories/memberships.js";
 import { createRecoveryCode, sendRestore, sendSignIn } from "../support/accounts.js";
 import {
   completeTask,
@@ -18,6 +17,7 @@ import {
   sendCompletion,
 } from "../support/fixtures.js";
 import { listMediaFiles, uploadImage } from "../support/images.js";
+import { addCoOrganizer } from "../support/roster.js";
 import { setUpTestServer } from "../support/test-server.js";
 import { subscribeToHunt } from "../support/test-socket.js";
 import { createUser, getOutcome, type JsonPage, type TestUser } from "../support/test-user.js";
@@ -27,16 +27,6 @@ const { database } = server.context;
 
 function deleteAccount(user: TestUser): Promise<unknown> {
   return user.fetchJson("DELETE", "/me");
-}
-
-async function createCoOrganizer(hunt: HuntJson, name: string): Promise<TestUser> {
-  const user = await createUser(server, name);
-  await insertOrganizer(database, {
-    huntId: hunt.id,
-    userId: user.id,
-    joinedAt: server.clock.getTime(),
-  });
-  return user;
 }
 
 /** Searches every row of every table, so that a table added later is covered too. */
@@ -185,11 +175,12 @@ describe("deleting an owner's account", () => {
   });
 
   test("passes a hunt with players to its first co-organizer", async () => {
-    const { hunt, organizer } = await createLaunchedHunt(server);
+    const game = await createLaunchedHunt(server);
+    const { hunt, organizer } = game;
     const player = await createPlayer(server, hunt);
-    const successor = await createCoOrganizer(hunt, "Cleo");
+    const successor = await addCoOrganizer(game, "Cleo");
     server.clock.setTime("2030-06-01T09:40:00Z");
-    await createCoOrganizer(hunt, "Dan");
+    await addCoOrganizer(game, "Dan");
     expect(await listOutcomes(organizer)).toMatchObject([
       { outcome: "transferred", successorName: "Cleo" },
     ]);

@@ -3,9 +3,9 @@ import { describe, expect, test } from "vitest";
 import { createLaunchedHunt } from "../support/fixtures.js";
 import {
   addCoOrganizer,
+  fetchAsOwner,
   getLatestAuditEntry,
   inviteOrganizer,
-  organize,
 } from "../support/roster.js";
 import { setUpTestServer } from "../support/test-server.js";
 import { subscribeToHunt } from "../support/test-socket.js";
@@ -23,7 +23,7 @@ describe("an invitation code", () => {
     const game = await createLaunchedHunt(server);
     const { code } = await inviteOrganizer(game);
     await enterCode(` ${code.toLowerCase()}-`, await createUser(server, "Cora"));
-    expect(await organize(game, "GET", "/organizers")).toMatchObject({
+    expect(await fetchAsOwner(game, "GET", "/organizers")).toMatchObject({
       items: [
         { displayName: "Olga", isOwner: true },
         { displayName: "Cora", isOwner: false },
@@ -57,7 +57,7 @@ describe("an invitation code", () => {
   test("can be revoked", async () => {
     const game = await createLaunchedHunt(server);
     const { id, code } = await inviteOrganizer(game);
-    await organize(game, "DELETE", `/organizer-invitations/${id}`);
+    await fetchAsOwner(game, "DELETE", `/organizer-invitations/${id}`);
     expect(await enterCode(code)).toBe("404 unknown_invitation_code");
   });
 
@@ -78,7 +78,7 @@ test("removing a co-organizer ends their live events", async () => {
   const game = await createLaunchedHunt(server);
   const cora = await addCoOrganizer(game);
   const socket = await subscribeToHunt(cora, game.hunt);
-  await organize(game, "DELETE", `/organizers/${cora.id}`);
+  await fetchAsOwner(game, "DELETE", `/organizers/${cora.id}`);
   expect(await socket.waitForMessage("unsubscribed")).toMatchObject({ huntId: game.hunt.id });
 });
 
@@ -91,7 +91,7 @@ test("a co-organizer can leave", async () => {
 
 test("the owner cannot leave", async () => {
   const game = await createLaunchedHunt(server);
-  await expect(organize(game, "DELETE", `/organizers/${game.organizer.id}`)).rejects.toThrow(
+  await expect(fetchAsOwner(game, "DELETE", `/organizers/${game.organizer.id}`)).rejects.toThrow(
     "forbidden",
   );
 });
@@ -100,7 +100,7 @@ describe("a transfer", () => {
   test("passes the right to delete the hunt", async () => {
     const game = await createLaunchedHunt(server);
     const cora = await addCoOrganizer(game);
-    await organize(game, "POST", "/transfer", { ownerId: cora.id });
+    await fetchAsOwner(game, "POST", "/transfer", { ownerId: cora.id });
     const path = `/hunts/${game.hunt.id}`;
     expect(getOutcome(await game.organizer.sendRequest("DELETE", path))).toBe("403 forbidden");
     expect(getOutcome(await cora.sendRequest("DELETE", path))).toBe("204");
@@ -109,12 +109,12 @@ describe("a transfer", () => {
   test("is refused for someone who is not a co-organizer", async () => {
     const game = await createLaunchedHunt(server);
     const { id: ownerId } = await createUser(server);
-    await expect(organize(game, "POST", "/transfer", { ownerId })).rejects.toThrow("not_found");
+    await expect(fetchAsOwner(game, "POST", "/transfer", { ownerId })).rejects.toThrow("not_found");
   });
 
   test("is recorded with the new owner's name", async () => {
     const game = await createLaunchedHunt(server);
-    await organize(game, "POST", "/transfer", { ownerId: (await addCoOrganizer(game)).id });
+    await fetchAsOwner(game, "POST", "/transfer", { ownerId: (await addCoOrganizer(game)).id });
     expect(await getLatestAuditEntry(game)).toMatchObject({
       action: "ownership_transferred",
       actorName: "Olga",

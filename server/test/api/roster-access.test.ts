@@ -4,9 +4,9 @@ import type { RosterTeam } from "../../src/gateways/schemas/roster.js";
 import {
   addCoOrganizer,
   createTeamGame,
+  fetchAsOwner,
   getLatestAuditEntry,
   inviteOrganizer,
-  organize,
   type TeamGame,
 } from "../support/roster.js";
 import { setUpTestServer } from "../support/test-server.js";
@@ -26,8 +26,8 @@ type BuildRequest = (game: Game) => [method: Method, path: string, payload?: obj
 
 async function createGame(): Promise<Game> {
   const game = await createTeamGame(server);
-  await organize(game, "POST", "/teams", { teamName: "Bears" });
-  const { items } = await organize<JsonPage<typeof RosterTeam>>(game, "GET", "/roster-teams");
+  await fetchAsOwner(game, "POST", "/teams", { teamName: "Bears" });
+  const { items } = await fetchAsOwner<JsonPage<typeof RosterTeam>>(game, "GET", "/roster-teams");
   return {
     ...game,
     emptyTeamId: items[0]?.id ?? "",
@@ -131,6 +131,6 @@ test.each<[keyof typeof REQUESTS, string]>([
 ])("%s is recorded as %s", async (name, action) => {
   const game = await createGame();
   const buildRequest: BuildRequest = REQUESTS[name];
-  await organize(game, ...buildRequest(game));
+  await fetchAsOwner(game, ...buildRequest(game));
   expect(await getLatestAuditEntry(game)).toMatchObject({ action, actorName: "Olga" });
 });

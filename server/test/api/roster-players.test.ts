@@ -14,11 +14,11 @@ import { uploadImage } from "../support/images.js";
 import {
   addPlayer,
   createTeamGame,
+  fetchAsOwner,
   getLatestAuditEntry,
   type JoinedPlayer,
   listGrantedRewardNames,
   listTeamSizes,
-  organize,
 } from "../support/roster.js";
 import { setUpTestServer } from "../support/test-server.js";
 import { subscribeToHunt } from "../support/test-socket.js";
@@ -40,15 +40,15 @@ function renamePlayer(
   player: JoinedPlayer,
   displayName: string | null,
 ): Promise<void> {
-  return organize(game, "PUT", `/participants/${player.participantId}/name`, { displayName });
+  return fetchAsOwner(game, "PUT", `/participants/${player.participantId}/name`, { displayName });
 }
 
 function movePlayer(game: LaunchedHunt, player: JoinedPlayer, teamId: string): Promise<void> {
-  return organize(game, "PUT", `/participants/${player.participantId}/team`, { teamId });
+  return fetchAsOwner(game, "PUT", `/participants/${player.participantId}/team`, { teamId });
 }
 
 function setRemoved(game: LaunchedHunt, player: JoinedPlayer, isRemoved: boolean): Promise<void> {
-  return organize(game, "PUT", `/participants/${player.participantId}/removal`, { isRemoved });
+  return fetchAsOwner(game, "PUT", `/participants/${player.participantId}/removal`, { isRemoved });
 }
 
 function setDisqualified(
@@ -57,7 +57,7 @@ function setDisqualified(
   isDisqualified: boolean,
 ): Promise<void> {
   const path = `/competitors/${competitorId}/disqualification`;
-  return organize(game, "PUT", path, { isDisqualified, reason: "Took a taxi" });
+  return fetchAsOwner(game, "PUT", path, { isDisqualified, reason: "Took a taxi" });
 }
 
 function leaveHunt({ hunt }: LaunchedHunt, { user }: JoinedPlayer): Promise<void> {
@@ -117,7 +117,7 @@ describe("moving a player", () => {
 
   test("is refused for a full team", async () => {
     const game = await createTeamGame(server);
-    await organize(game, "PATCH", "/joining-rules", { maxTeamSize: 2 });
+    await fetchAsOwner(game, "PATCH", "/joining-rules", { maxTeamSize: 2 });
     await expect(movePlayer(game, game.cy, game.ana.competitorId)).rejects.toThrow("team_full");
   });
 
@@ -141,7 +141,7 @@ describe("removing a player", () => {
     const game = await createSoloGame();
     await setRemoved(game, game.ana, true);
     expect(await getRanking(game.organizer, game.hunt)).toEqual([]);
-    expect(await organize(game, "GET", "")).toMatchObject({ participantCount: 0 });
+    expect(await fetchAsOwner(game, "GET", "")).toMatchObject({ participantCount: 0 });
   });
 
   test("leaves their points with their team", async () => {
@@ -167,7 +167,7 @@ describe("removing a player", () => {
   test("ends their access to the hunt's media", async () => {
     const game = await createSoloGame();
     const key = await uploadImage(game.organizer);
-    await organize(game, "PATCH", "", { logoKey: key });
+    await fetchAsOwner(game, "PATCH", "", { logoKey: key });
     expect(getOutcome(await game.ana.user.sendRequest("GET", `/media/${key}`))).toBe("200");
     await setRemoved(game, game.ana, true);
     expect(getOutcome(await game.ana.user.sendRequest("GET", `/media/${key}`))).toBe(
@@ -232,7 +232,7 @@ describe("leaving", () => {
 
   test("frees a seat, so that a team which filled up refuses the return", async () => {
     const game = await createTeamGame(server);
-    await organize(game, "PATCH", "/joining-rules", { maxTeamSize: 2 });
+    await fetchAsOwner(game, "PATCH", "/joining-rules", { maxTeamSize: 2 });
     await leaveHunt(game, game.ana);
     await addPlayer(game, "Dee", "Foxes");
     await expect(joinHunt(game.ana.user, game.hunt)).rejects.toThrow("team_full");
@@ -251,7 +251,7 @@ describe("leaving", () => {
   test("keeps team mode locked", async () => {
     const game = await createSoloGame();
     await leaveHunt(game, game.ana);
-    await expect(organize(game, "PATCH", "", { teamMode: true })).rejects.toThrow(
+    await expect(fetchAsOwner(game, "PATCH", "", { teamMode: true })).rejects.toThrow(
       "team_mode_locked",
     );
   });

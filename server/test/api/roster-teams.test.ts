@@ -1,7 +1,13 @@
 import { describe, expect, test } from "vitest";
 
 import { createHunt, type HuntJson, joinHunt } from "../support/fixtures.js";
-import { addPlayer, createTeamGame, listTeamSizes, organize, sendJoin } from "../support/roster.js";
+import {
+  addPlayer,
+  createTeamGame,
+  fetchAsOwner,
+  listTeamSizes,
+  sendJoin,
+} from "../support/roster.js";
 import { setUpTestServer } from "../support/test-server.js";
 import { createUser, getOutcome } from "../support/test-user.js";
 
@@ -10,7 +16,7 @@ const server = await setUpTestServer();
 describe("renaming a team", () => {
   test("may change only the case of its name", async () => {
     const game = await createTeamGame(server);
-    await organize(game, "PUT", `/teams/${game.ana.competitorId}/name`, { teamName: "FOXES" });
+    await fetchAsOwner(game, "PUT", `/teams/${game.ana.competitorId}/name`, { teamName: "FOXES" });
     expect(await listTeamSizes(game)).toEqual([
       ["FOXES", 2],
       ["Owls", 1],
@@ -20,7 +26,7 @@ describe("renaming a team", () => {
   test("refuses a name that equals another team's", async () => {
     const game = await createTeamGame(server);
     await expect(
-      organize(game, "PUT", `/teams/${game.ana.competitorId}/name`, { teamName: " ówls" }),
+      fetchAsOwner(game, "PUT", `/teams/${game.ana.competitorId}/name`, { teamName: " ówls" }),
     ).rejects.toThrow("team_name_taken");
   });
 });
@@ -37,7 +43,7 @@ describe("prepared teams", () => {
 
   test("stay when their last member switches teams", async () => {
     const game = await createTeamGame(server);
-    await organize(game, "POST", "/teams", { teamName: "Bears" });
+    await fetchAsOwner(game, "POST", "/teams", { teamName: "Bears" });
     const { user } = await addPlayer(game, "Dee", "Bears");
     await user.fetchJson("PUT", `/hunts/${game.hunt.id}/team`, { teamName: "Owls" });
     expect(await listTeamSizes(game)).toContainEqual(["Bears", 0]);
@@ -49,14 +55,14 @@ describe("prepared teams", () => {
     ["Wolves", "409 prepared_team_required"],
   ])("when they are required, joining %s gives %s", async (teamName, expectedOutcome) => {
     const game = await createTeamGame(server);
-    await organize(game, "POST", "/teams", { teamName: "Bears" });
-    await organize(game, "PATCH", "/joining-rules", { requiresPreparedTeam: true });
+    await fetchAsOwner(game, "POST", "/teams", { teamName: "Bears" });
+    await fetchAsOwner(game, "PATCH", "/joining-rules", { requiresPreparedTeam: true });
     expect(getOutcome(await sendJoin(game, teamName))).toBe(expectedOutcome);
   });
 
   test("a team with members cannot be deleted", async () => {
     const game = await createTeamGame(server);
-    await expect(organize(game, "DELETE", `/teams/${game.cy.competitorId}`)).rejects.toThrow(
+    await expect(fetchAsOwner(game, "DELETE", `/teams/${game.cy.competitorId}`)).rejects.toThrow(
       "team_not_empty",
     );
   });
@@ -64,7 +70,7 @@ describe("prepared teams", () => {
 
 test("the maximum team size holds under concurrent joins", async () => {
   const game = await createTeamGame(server);
-  await organize(game, "PATCH", "/joining-rules", { maxTeamSize: 3 });
+  await fetchAsOwner(game, "PATCH", "/joining-rules", { maxTeamSize: 3 });
   const responses = await Promise.all(Array.from({ length: 5 }, () => sendJoin(game, "Owls")));
   expect(responses.map(getOutcome).sort()).toEqual([
     "200",
@@ -78,21 +84,21 @@ test("the maximum team size holds under concurrent joins", async () => {
 describe("closed joining", () => {
   test("refuses a newcomer", async () => {
     const game = await createTeamGame(server);
-    await organize(game, "PATCH", "/joining-rules", { isJoiningClosed: true });
+    await fetchAsOwner(game, "PATCH", "/joining-rules", { isJoiningClosed: true });
     expect(getOutcome(await sendJoin(game, "Owls"))).toBe("409 joining_closed");
   });
 
   test("admits a player who had left", async () => {
     const game = await createTeamGame(server);
     await game.ana.user.fetchJson("POST", `/hunts/${game.hunt.id}/leave`);
-    await organize(game, "PATCH", "/joining-rules", { isJoiningClosed: true });
+    await fetchAsOwner(game, "PATCH", "/joining-rules", { isJoiningClosed: true });
     expect(await joinHunt(game.ana.user, game.hunt)).toMatchObject({ teamName: "Foxes" });
   });
 });
 
 test("only the new code joins once the code is replaced", async () => {
   const game = await createTeamGame(server);
-  const hunt = await organize<HuntJson>(game, "POST", "/replace-join-code");
+  const hunt = await fetchAsOwner<HuntJson>(game, "POST", "/replace-join-code");
   expect(getOutcome(await sendJoin(game, "Owls"))).toBe("404 unknown_join_code");
   expect(getOutcome(await sendJoin({ ...game, hunt }, "Owls"))).toBe("200");
 });

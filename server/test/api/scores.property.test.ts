@@ -16,9 +16,9 @@ import {
 } from "../support/fixtures.js";
 import {
   addPlayer,
+  fetchAsOwner,
   type JoinedPlayer,
   listGrantedRewardNames,
-  organize,
 } from "../support/roster.js";
 import {
   computeRanking,
@@ -101,7 +101,7 @@ async function createGame(): Promise<Game> {
     server.clock.setTime(`2030-06-01T09:4${index}:00Z`);
     // A prepared team outlives its last member, so every team stays a target for moves.
     if (TEAM_NAMES.indexOf(teamName) === index)
-      await organize(game, "POST", "/teams", { teamName });
+      await fetchAsOwner(game, "POST", "/teams", { teamName });
     players.push({ teamName, ...(await addPlayer(game, `Player ${index}`, teamName)) });
   }
   server.clock.setTime("2030-06-01T10:30:00Z");
@@ -151,14 +151,14 @@ async function applyTeamAction(
   action: Extract<Action, { teamName: string }>,
 ): Promise<void> {
   const { teamName } = action;
-  const { items } = await organize<JsonPage<typeof RosterTeam>>(game, "GET", "/roster-teams");
+  const { items } = await fetchAsOwner<JsonPage<typeof RosterTeam>>(game, "GET", "/roster-teams");
   const teamId = requireFound(
     items.find(({ name }) => name === teamName),
     "team",
   ).id;
   if (action.type === "move") {
     const player = requireFound(game.players[action.memberIndex], "player");
-    await organize(game, "PUT", `/participants/${player.participantId}/team`, { teamId });
+    await fetchAsOwner(game, "PUT", `/participants/${player.participantId}/team`, { teamId });
     moveCompletions(game.model, action.memberIndex, teamName);
     player.teamName = teamName;
     return;
@@ -166,7 +166,7 @@ async function applyTeamAction(
   const { disqualifiedTeamNames } = game.model;
   const isDisqualified = !disqualifiedTeamNames.delete(teamName);
   if (isDisqualified) disqualifiedTeamNames.add(teamName);
-  await organize(game, "PUT", `/competitors/${teamId}/disqualification`, { isDisqualified });
+  await fetchAsOwner(game, "PUT", `/competitors/${teamId}/disqualification`, { isDisqualified });
 }
 
 async function applyCorrection(

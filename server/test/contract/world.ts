@@ -11,7 +11,7 @@ import {
 } from "../support/fixtures.js";
 import { createImage } from "../support/images.js";
 import { postComment, postPhoto } from "../support/photos.js";
-import { addPlayer, organize } from "../support/roster.js";
+import { addPlayer, fetchAsOwner } from "../support/roster.js";
 import { START_TIME, type TestServer } from "../support/test-server.js";
 import { createUser, type JsonPage, TestUser } from "../support/test-user.js";
 import type { JsonSchema, Operation } from "./operations.js";
@@ -51,14 +51,14 @@ export async function createWorld(server: TestServer): Promise<World> {
   const author = await addPlayer(game, "Ana", "Foxes");
   const player = await addPlayer(game, "Ben", "Owls");
   const removed = await addPlayer(game, "Cy", "Owls");
-  await organize(game, "PUT", `/participants/${removed.participantId}/removal`, {
+  await fetchAsOwner(game, "PUT", `/participants/${removed.participantId}/removal`, {
     isRemoved: true,
   });
 
   const coOrganizer = await createUser(server);
-  const { code } = await organize<{ code: string }>(game, "POST", "/organizer-invitations");
+  const { code } = await fetchAsOwner<{ code: string }>(game, "POST", "/organizer-invitations");
   await coOrganizer.fetchJson("POST", "/organizers", { code });
-  const invitation = await organize<{ id: string; code: string }>(
+  const invitation = await fetchAsOwner<{ id: string; code: string }>(
     game,
     "POST",
     "/organizer-invitations",

@@ -1,19 +1,12 @@
 import type { LightMyRequestResponse } from "fastify";
 
-import { insertOrganizer } from "../../src/repositories/memberships.js";
 import { createPlayer, type LaunchedHunt } from "./fixtures.js";
+import { addCoOrganizer } from "./roster.js";
 import { createUser, getOutcome, type TestUser } from "./test-user.js";
-
-async function createCoOrganizer({ organizer: { server }, hunt }: LaunchedHunt): Promise<TestUser> {
-  const user = await createUser(server);
-  const joinedAt = server.clock.getTime();
-  await insertOrganizer(server.context.database, { huntId: hunt.id, userId: user.id, joinedAt });
-  return user;
-}
 
 const USER_FACTORIES: ((game: LaunchedHunt) => TestUser | Promise<TestUser>)[] = [
   ({ organizer }) => organizer,
-  createCoOrganizer,
+  (game) => addCoOrganizer(game),
   ({ organizer, hunt }) =>
     createPlayer(organizer.server, hunt, { teamName: hunt.teamMode ? "Visitors" : undefined }),
   ({ organizer }) => createUser(organizer.server),

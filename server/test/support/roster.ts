@@ -45,7 +45,7 @@ export async function createTeamGame(server: TestServer, task?: TaskFields): Pro
 }
 
 /** Sends the owner's request to a path under the hunt, and throws unless it succeeds. */
-export function organize<Body = unknown>(
+export function fetchAsOwner<Body = unknown>(
   { organizer, hunt }: LaunchedHunt,
   method: Method,
   path: string,
@@ -64,12 +64,12 @@ export async function sendJoin(
 }
 
 export async function listTeamSizes(game: LaunchedHunt): Promise<[string, number][]> {
-  const { items } = await organize<JsonPage<typeof RosterTeam>>(game, "GET", "/roster-teams");
+  const { items } = await fetchAsOwner<JsonPage<typeof RosterTeam>>(game, "GET", "/roster-teams");
   return items.map(({ name, memberCount }) => [name, memberCount]);
 }
 
 export function inviteOrganizer(game: LaunchedHunt): Promise<Json<typeof NewOrganizerInvitation>> {
-  return organize(game, "POST", "/organizer-invitations");
+  return fetchAsOwner(game, "POST", "/organizer-invitations");
 }
 
 export async function addCoOrganizer(game: LaunchedHunt, name = "Cora"): Promise<TestUser> {
@@ -89,5 +89,5 @@ export async function listGrantedRewardNames(user: TestUser, hunt: HuntJson): Pr
 export async function getLatestAuditEntry(
   game: LaunchedHunt,
 ): Promise<Json<typeof AuditEntry> | undefined> {
-  return (await organize<JsonPage<typeof AuditEntry>>(game, "GET", "/audit-log")).items[0];
+  return (await fetchAsOwner<JsonPage<typeof AuditEntry>>(game, "GET", "/audit-log")).items[0];
 }

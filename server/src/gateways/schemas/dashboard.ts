@@ -6,7 +6,9 @@ import { Time } from "./common.js";
 export const Dashboard = Type.Object(
   {
     playerCount: Type.Integer(),
-    competitorCount: Type.Integer({ description: "The teams in team mode, else the players." }),
+    competitorCount: Type.Integer({
+      description: "The teams in team mode, else the players, and former ones that scored.",
+    }),
     completionCount: Type.Integer({ description: "Accepted completions." }),
     photoCount: Type.Integer(),
     pendingReviewCount: Type.Integer({ description: "Flagged completions without a decision." }),

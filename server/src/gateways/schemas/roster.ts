@@ -1,9 +1,10 @@
 import { Type } from "typebox";
 
 import { LIMITS } from "../../domain/limits.js";
-import { createOptionalText, createRequiredText, Id } from "../../domain/value-schemas.js";
+import { createRequiredText, Id } from "../../domain/value-schemas.js";
 import { createBody, createEnum, makeNullable, Time } from "./common.js";
 import { SearchQuery, Team, TeamName } from "./participants.js";
+import { Reason } from "./review.js";
 
 const ParticipantStatus = createEnum("ParticipantStatus", ["active", "left", "removed"]);
 
@@ -45,8 +46,6 @@ export const ParticipantParams = Type.Object({ huntId: Id, participantId: Id });
 export const TeamParams = Type.Object({ huntId: Id, teamId: Id });
 export const CompetitorParams = Type.Object({ huntId: Id, competitorId: Id });
 
-const OptionalReason = Type.Optional(createOptionalText(200));
-
 export const RenamePlayerRequest = createBody("RenamePlayerRequest", {
   displayName: makeNullable(createRequiredText(40)),
 });
@@ -55,12 +54,12 @@ export const MovePlayerRequest = createBody("MovePlayerRequest", { teamId: Id })
 
 export const RemovalRequest = createBody("RemovalRequest", {
   isRemoved: Type.Boolean(),
-  reason: OptionalReason,
+  reason: Type.Optional(Reason),
 });
 
 export const DisqualificationRequest = createBody("DisqualificationRequest", {
   isDisqualified: Type.Boolean(),
-  reason: OptionalReason,
+  reason: Type.Optional(Reason),
 });
 
 export const TeamNameRequest = createBody("TeamNameRequest", { teamName: TeamName });

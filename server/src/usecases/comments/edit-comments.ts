@@ -9,6 +9,7 @@ import {
 } from "../../repositories/comments.js";
 import { notifyAudience } from "../../repositories/notifications.js";
 import { closeReports } from "../../repositories/reports.js";
+import { assertOrganizer } from "../access.js";
 import type { Actor, Context } from "../context.js";
 import {
   publishInboxChange,
@@ -16,7 +17,6 @@ import {
 } from "../notifications/publish-notifications.js";
 import {
   assertAuthor,
-  assertModerator,
   assertOpenForReactions,
   lockVisibleComment,
   lockVisiblePhoto,
@@ -47,7 +47,7 @@ export async function createComment(
 
     await assertOpenForReactions(transaction, photo, createdAt);
     await consumeAttempt(context.rateLimiters.commentsByUser, userId);
-    const fields = { photoId, userId, clientId, body: body.trim(), createdAt };
+    const fields = { photoId, userId, clientId, body, createdAt };
     const inserted = await insertComment(transaction, fields);
     if (!inserted) {
       throw new DomainError("invalid_request", "clientId belongs to a comment on another photo");
@@ -81,7 +81,7 @@ export async function setCommentHidden(
 ): Promise<Comment> {
   const { photo, comment } = await context.database.runTransaction(async (transaction) => {
     const access = await lockVisibleComment(transaction, actor, commentId);
-    assertModerator(access.viewer);
+    assertOrganizer(access.viewer);
     await updateCommentHidden(transaction, commentId, hidden);
     if (hidden) await closeReports(transaction, commentId);
     if (hidden !== access.comment.hidden) {

@@ -6,7 +6,7 @@ import { findAnnouncementByClientId } from "../../repositories/announcements.js"
 import { insertAuditEntry } from "../../repositories/audit.js";
 import { publishAnnouncement, storeAnnouncement } from "../announcements/announcements.js";
 import type { Actor, Context } from "../context.js";
-import { changeHunt } from "./edit-hunt.js";
+import { changeHunt } from "./change-hunt.js";
 
 interface ScheduleRequest {
   clientId: string;

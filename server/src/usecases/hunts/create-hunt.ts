@@ -9,7 +9,7 @@ import type { RewardContent } from "../../domain/rewards.js";
 import type { TaskContent } from "../../domain/tasks.js";
 import type { Transaction } from "../../repositories/database.js";
 import { insertHunt } from "../../repositories/hunts.js";
-import { insertOrganizer } from "../../repositories/memberships.js";
+import { insertOrganizer } from "../../repositories/organizers.js";
 import { insertRewards, listRewards } from "../../repositories/rewards.js";
 import { listTasks } from "../../repositories/tasks.js";
 import { lockOrganizedHunt } from "../access.js";

@@ -11,7 +11,7 @@ import type { Transaction } from "../../repositories/database.js";
 import { findHuntByJoinCode, findHuntSummary, lockJoinCode } from "../../repositories/hunts.js";
 import { countTasks } from "../../repositories/tasks.js";
 import type { Actor, Context } from "../context.js";
-import { changeHunt } from "./edit-hunt.js";
+import { changeHunt } from "./change-hunt.js";
 
 /** Returns an unused join code, which stays reserved until `transaction` ends. */
 export async function reserveJoinCode(transaction: Transaction): Promise<string> {

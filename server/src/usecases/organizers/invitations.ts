@@ -10,11 +10,11 @@ import {
 } from "../../domain/organizers.js";
 import { insertAuditEntry } from "../../repositories/audit.js";
 import { findHunt, lockHunt } from "../../repositories/hunts.js";
-import { insertOrganizer } from "../../repositories/memberships.js";
 import {
   deleteInvitation,
   findOpenInvitation,
   insertInvitation,
+  insertOrganizer,
   listOpenInvitations,
   listOrganizers,
 } from "../../repositories/organizers.js";

@@ -5,7 +5,7 @@ import { insertAuditEntry } from "../../repositories/audit.js";
 import { deleteOrganizer, listOrganizers } from "../../repositories/organizers.js";
 import { lockOrganizedHunt, requireOrganizer } from "../access.js";
 import type { Actor, Context } from "../context.js";
-import { changeHunt } from "../hunts/edit-hunt.js";
+import { changeHunt } from "../hunts/change-hunt.js";
 import { type Page, toSinglePage } from "../pagination.js";
 import { publishRosterChange } from "../roster/change-roster.js";
 

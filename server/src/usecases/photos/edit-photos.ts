@@ -3,10 +3,11 @@ import type { PhotoView } from "../../domain/photos.js";
 import { insertAuditEntry } from "../../repositories/audit.js";
 import { deletePhoto, findPhotoView, updatePhotoHidden } from "../../repositories/photos.js";
 import { closeReports } from "../../repositories/reports.js";
+import { assertOrganizer } from "../access.js";
 import type { Actor, Context } from "../context.js";
 import { removeUnusedMedia } from "../media/remove-media.js";
 import { publishInboxChange } from "../notifications/publish-notifications.js";
-import { assertAuthor, assertModerator, lockVisiblePhoto } from "./photo-access.js";
+import { assertAuthor, lockVisiblePhoto } from "./photo-access.js";
 
 /** Hides or shows a photo. Hiding closes its reports and keeps its points. */
 export async function setPhotoHidden(
@@ -18,7 +19,7 @@ export async function setPhotoHidden(
   const { database, signals } = context;
   const photo = await database.runTransaction(async (transaction) => {
     const { viewer, photo: previous } = await lockVisiblePhoto(transaction, actor, photoId);
-    assertModerator(viewer);
+    assertOrganizer(viewer);
     await updatePhotoHidden(transaction, photoId, hidden);
     if (hidden) await closeReports(transaction, photoId);
     if (hidden !== previous.hidden) {

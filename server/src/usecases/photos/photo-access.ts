@@ -56,10 +56,6 @@ export function assertAuthor(actor: Actor, { author }: Photo | Comment): void {
   if (author.id !== actor.userId) throw new DomainError("forbidden", "Only the author may do this");
 }
 
-export function assertModerator(viewer: Viewer): void {
-  if (!viewer.isOrganizer) throw new DomainError("forbidden", "Only an organizer may do this");
-}
-
 /** Likes and comments stop when the photo's hunt ends. */
 export async function assertOpenForReactions(
   database: Queryable,

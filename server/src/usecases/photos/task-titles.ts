@@ -1,7 +1,7 @@
 import type { Photo, Viewer } from "../../domain/photos.js";
 import { isTaskLocked } from "../../domain/task-views.js";
 import type { Queryable } from "../../repositories/database.js";
-import { listScoredTasks } from "../../repositories/task-states.js";
+import { loadScoredTaskCheck } from "../../repositories/task-states.js";
 
 export type TaskTitleFilter = <Item extends Photo>(viewer: Viewer, photo: Item) => Item;
 
@@ -15,13 +15,12 @@ export async function loadTaskTitleFilter(
   const taskIds = photos.flatMap(({ taskId, prerequisiteTaskId }) =>
     taskId && prerequisiteTaskId ? [taskId, prerequisiteTaskId] : [],
   );
-  const rows = taskIds.length > 0 ? await listScoredTasks(database, competitorIds, taskIds) : [];
-  const scoredKeys = new Set(rows.map((row) => `${row.competitorId} ${row.taskId}`));
+  const hasScored = await loadScoredTaskCheck(database, competitorIds, taskIds);
 
   return ({ isOrganizer, competitorId }, photo) => {
     const isLocked = isTaskLocked(photo, {
-      isCompleted: scoredKeys.has(`${competitorId} ${photo.taskId}`),
-      isPrerequisiteCompleted: scoredKeys.has(`${competitorId} ${photo.prerequisiteTaskId}`),
+      isCompleted: hasScored(competitorId, photo.taskId),
+      isPrerequisiteCompleted: hasScored(competitorId, photo.prerequisiteTaskId),
     });
     return isLocked && !isOrganizer ? { ...photo, taskTitle: null } : photo;
   };

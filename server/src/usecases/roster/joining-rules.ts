@@ -2,7 +2,7 @@ import type { AuditEvent } from "../../domain/audit.js";
 import { assertLaunched, type HuntView, type JoiningRules } from "../../domain/hunts.js";
 import { insertAuditEntry } from "../../repositories/audit.js";
 import type { Actor, Context } from "../context.js";
-import { changeHunt } from "../hunts/edit-hunt.js";
+import { changeHunt } from "../hunts/change-hunt.js";
 import { reserveJoinCode } from "../hunts/hunt-status.js";
 
 function listRuleEvents(

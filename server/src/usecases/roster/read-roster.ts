@@ -4,7 +4,7 @@ import { listRosterPlayers, type RosterFilter } from "../../repositories/roster.
 import { requireOrganizer } from "../access.js";
 import type { Actor, Context } from "../context.js";
 import { type Page, type PageRequest, readPage } from "../pagination.js";
-import { readTeamPage, type TeamPageRequest } from "../participants/teams.js";
+import { readTeamPage, type TeamPageRequest } from "../participants/read-teams.js";
 
 export async function listHuntPlayers(
   { database }: Context,

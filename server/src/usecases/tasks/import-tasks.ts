@@ -8,7 +8,7 @@ import { listTasks } from "../../repositories/tasks.js";
 import { lockEditableHunt, requireOrganizer } from "../access.js";
 import type { Actor, Context } from "../context.js";
 import { createOnce, type RepeatableRequest } from "../create-once.js";
-import type { Page } from "../pagination.js";
+import { type Page, toSinglePage } from "../pagination.js";
 import { appendTasks } from "./append-tasks.js";
 import { publishTaskChanges } from "./edit-tasks.js";
 
@@ -53,5 +53,5 @@ export async function importTasks(
     huntId,
     tasks.map(({ id }) => id),
   );
-  return { items: tasks.map((task) => toOrganizerView(task)), nextCursor: null };
+  return toSinglePage(tasks.map((task) => toOrganizerView(task)));
 }

@@ -12,7 +12,7 @@ import type { Task } from "../../domain/tasks.js";
 import type { Queryable } from "../../repositories/database.js";
 import { findHunt } from "../../repositories/hunts.js";
 import type { Membership } from "../../repositories/memberships.js";
-import { listDeductions, listScoredTasks } from "../../repositories/task-states.js";
+import { listDeductions, loadScoredTaskCheck } from "../../repositories/task-states.js";
 import { requireMember } from "../access.js";
 import type { Actor } from "../context.js";
 
@@ -20,7 +20,7 @@ export type TaskViewer = Pick<Membership, "isOrganizer" | "competitorId">;
 
 export type TaskPresenter = (task: Task, viewer: TaskViewer) => TaskView;
 
-/** Loads what turns any of `tasks` into the view of any of `viewers`, in three queries. */
+/** Loads what turns any of `tasks` into the view of any of `viewers`, in at most three queries. */
 export async function loadTaskPresenter(
   database: Queryable,
   huntId: string,
@@ -34,9 +34,8 @@ export async function loadTaskPresenter(
   const hasState = competitorIds.length > 0 && taskIds.length > 0;
 
   const { format } = requireFound(await findHunt(database, huntId), "hunt");
-  const scoredRows = hasState ? await listScoredTasks(database, competitorIds, taskIds) : [];
+  const hasScored = await loadScoredTaskCheck(database, competitorIds, taskIds);
   const deductionRows = hasState ? await listDeductions(database, competitorIds, taskIds) : [];
-  const scoredKeys = new Set(scoredRows.map((row) => `${row.competitorId} ${row.taskId}`));
   const deductions = new Map(
     deductionRows.map((row) => [`${row.competitorId} ${row.taskId}`, row]),
   );
@@ -45,11 +44,11 @@ export async function loadTaskPresenter(
     if (!dependsOnState(task)) return INITIAL_TASK_STATE;
     const key = `${competitorId} ${task.id}`;
     const { isHintOpened, wrongChoices } = deductions.get(key) ?? NO_DEDUCTIONS;
-    const isPrerequisiteCompleted = scoredKeys.has(`${competitorId} ${task.prerequisiteTaskId}`);
+    const isPrerequisiteCompleted = hasScored(competitorId, task.prerequisiteTaskId);
     return {
       isHintOpened,
       wrongChoices,
-      isCompleted: scoredKeys.has(key),
+      isCompleted: hasScored(competitorId, task.id),
       isPrerequisiteCompleted,
     };
   }

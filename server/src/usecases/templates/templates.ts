@@ -9,10 +9,10 @@ import { TEMPLATES } from "../../domain/templates/templates.js";
 import type { Actor, Context } from "../context.js";
 import type { RepeatableRequest } from "../create-once.js";
 import { createDraft } from "../hunts/create-hunt.js";
-import type { Page } from "../pagination.js";
+import { type Page, toSinglePage } from "../pagination.js";
 
 export function listTemplates(): Page<Template> {
-  return { items: TEMPLATES, nextCursor: null };
+  return toSinglePage(TEMPLATES);
 }
 
 export function createHuntFromTemplate(

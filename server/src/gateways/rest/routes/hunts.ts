@@ -1,10 +1,10 @@
 import type { Context } from "../../../usecases/context.js";
-import { createHunt } from "../../../usecases/hunts/create-hunt.js";
+import { createHunt, duplicateHunt } from "../../../usecases/hunts/create-hunt.js";
 import { editHunt } from "../../../usecases/hunts/edit-hunt.js";
 import { archiveHunt, launchHunt, returnHuntToDraft } from "../../../usecases/hunts/hunt-status.js";
 import { getHunt, listOwnHunts } from "../../../usecases/hunts/read-hunts.js";
 import { removeHunt } from "../../../usecases/hunts/remove-hunt.js";
-import { createPage, HuntParams, NoContent } from "../../schemas/common.js";
+import { CopyRequest, createPage, HuntParams, NoContent } from "../../schemas/common.js";
 import { CreateHuntRequest, Hunt, HuntListQuery, UpdateHuntRequest } from "../../schemas/hunts.js";
 import type { Api } from "../api.js";
 
@@ -78,5 +78,18 @@ export function addHuntRoutes(api: Api, context: Context): void {
     "/hunts/:huntId/archive",
     { schema: { operationId: "archiveHunt", params: HuntParams, response: { 200: Hunt } } },
     ({ actor, params }) => archiveHunt(context, actor, params.huntId),
+  );
+
+  api.post(
+    "/hunts/:huntId/duplicate",
+    {
+      schema: {
+        operationId: "duplicateHunt",
+        params: HuntParams,
+        body: CopyRequest,
+        response: { 201: Hunt },
+      },
+    },
+    ({ actor, params, body }) => duplicateHunt(context, actor, params.huntId, body),
   );
 }

@@ -1,13 +1,13 @@
 import type { Context } from "../../../usecases/context.js";
+import { setTeamClosed, switchTeam } from "../../../usecases/participants/edit-own-team.js";
 import { joinHunt, previewHunt } from "../../../usecases/participants/join-hunt.js";
+import { leaveHunt } from "../../../usecases/participants/participant-status.js";
 import {
   listHuntTeams,
   listJoinableTeams,
   listTeammates,
-  setTeamClosed,
-  switchTeam,
-} from "../../../usecases/participants/teams.js";
-import { createPage, HuntParams, PageQuery } from "../../schemas/common.js";
+} from "../../../usecases/participants/read-teams.js";
+import { createPage, HuntParams, NoContent, PageQuery } from "../../schemas/common.js";
 import { HuntPreview } from "../../schemas/hunts.js";
 import {
   JoinCodeParams,
@@ -103,5 +103,11 @@ export function addParticipantRoutes(api: Api, context: Context): void {
       },
     },
     ({ actor, params, query }) => listTeammates(context, actor, params.huntId, query),
+  );
+
+  api.post(
+    "/hunts/:huntId/leave",
+    { schema: { operationId: "leaveHunt", params: HuntParams, response: { 204: NoContent } } },
+    ({ actor, params }) => leaveHunt(context, actor, params.huntId),
   );
 }

@@ -1,6 +1,6 @@
 import type { Context } from "../../../usecases/context.js";
-import { collectPrize, undoCollection } from "../../../usecases/rewards/collect-prizes.js";
-import { countPrizes, getPrize, listPrizes } from "../../../usecases/rewards/read-prizes.js";
+import { collectPrize, undoCollection } from "../../../usecases/prizes/collect-prizes.js";
+import { countPrizes, getPrize, listPrizes } from "../../../usecases/prizes/read-prizes.js";
 import { createPage, HuntParams } from "../../schemas/common.js";
 import {
   ClaimParams,

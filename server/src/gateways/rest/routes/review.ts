@@ -1,16 +1,12 @@
-import { listAuditLog } from "../../../usecases/audit/read-audit-log.js";
 import type { Context } from "../../../usecases/context.js";
-import { getDashboard } from "../../../usecases/dashboard/read-dashboard.js";
 import { creditTask } from "../../../usecases/review/credit-tasks.js";
 import { decideCompletion } from "../../../usecases/review/decide-completion.js";
 import {
   listFrequentWrongAnswers,
   listHuntCompletions,
 } from "../../../usecases/review/read-review.js";
-import { createPage, HuntParams, PageQuery } from "../../schemas/common.js";
-import { Dashboard } from "../../schemas/dashboard.js";
+import { createPage, HuntParams } from "../../schemas/common.js";
 import {
-  AuditEntry,
   CompletionParams,
   CreditTaskRequest,
   DecideCompletionRequest,
@@ -23,12 +19,6 @@ import { TaskParams } from "../../schemas/tasks.js";
 import type { Api } from "../api.js";
 
 export function addReviewRoutes(api: Api, context: Context): void {
-  api.get(
-    "/hunts/:huntId/dashboard",
-    { schema: { operationId: "getDashboard", params: HuntParams, response: { 200: Dashboard } } },
-    ({ actor, params }) => getDashboard(context, actor, params.huntId),
-  );
-
   api.get(
     "/hunts/:huntId/completions",
     {
@@ -80,18 +70,5 @@ export function addReviewRoutes(api: Api, context: Context): void {
     },
     ({ actor, params, query }) =>
       listFrequentWrongAnswers(context, actor, params.huntId, query.taskId),
-  );
-
-  api.get(
-    "/hunts/:huntId/audit-log",
-    {
-      schema: {
-        operationId: "listAuditLog",
-        params: HuntParams,
-        querystring: PageQuery,
-        response: { 200: createPage(AuditEntry) },
-      },
-    },
-    ({ actor, params, query }) => listAuditLog(context, actor, params.huntId, query),
   );
 }

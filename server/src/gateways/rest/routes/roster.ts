@@ -1,5 +1,4 @@
 import type { Context } from "../../../usecases/context.js";
-import { leaveHunt } from "../../../usecases/participants/participant-status.js";
 import { setDisqualified } from "../../../usecases/roster/disqualify.js";
 import {
   movePlayer,
@@ -156,11 +155,5 @@ export function addRosterRoutes(api: Api, context: Context): void {
     "/hunts/:huntId/replace-join-code",
     { schema: { operationId: "replaceJoinCode", params: HuntParams, response: { 200: Hunt } } },
     ({ actor, params }) => replaceJoinCode(context, actor, params.huntId),
-  );
-
-  api.post(
-    "/hunts/:huntId/leave",
-    { schema: { operationId: "leaveHunt", params: HuntParams, response: { 204: NoContent } } },
-    ({ actor, params }) => leaveHunt(context, actor, params.huntId),
   );
 }

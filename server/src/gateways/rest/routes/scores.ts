@@ -1,31 +1,12 @@
-import { submitCompletion } from "../../../usecases/completions/submit-completion.js";
 import type { Context } from "../../../usecases/context.js";
 import { getLeaderboard } from "../../../usecases/scores/read-leaderboard.js";
 import { getProgress } from "../../../usecases/scores/read-progress.js";
 import { HuntParams, PageQuery } from "../../schemas/common.js";
-import { CompletionResult, CreateCompletionRequest, Progress } from "../../schemas/completions.js";
+import { Progress } from "../../schemas/completions.js";
 import { Leaderboard } from "../../schemas/leaderboard.js";
-import { TaskParams } from "../../schemas/tasks.js";
 import type { Api } from "../api.js";
 
 export function addScoreRoutes(api: Api, context: Context): void {
-  api.post(
-    "/tasks/:taskId/completions",
-    {
-      schema: {
-        operationId: "createCompletion",
-        params: TaskParams,
-        body: CreateCompletionRequest,
-        response: { 200: CompletionResult },
-      },
-    },
-    ({ actor, params, body }) =>
-      submitCompletion(context, actor, params.taskId, {
-        ...body,
-        completedAt: new Date(body.completedAt),
-      }),
-  );
-
   api.get(
     "/hunts/:huntId/progress",
     { schema: { operationId: "getProgress", params: HuntParams, response: { 200: Progress } } },

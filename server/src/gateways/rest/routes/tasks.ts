@@ -1,10 +1,11 @@
 import type { Context } from "../../../usecases/context.js";
+import { duplicateTask } from "../../../usecases/tasks/duplicate-task.js";
 import { createTask, editTask, moveTask } from "../../../usecases/tasks/edit-tasks.js";
 import { openHint } from "../../../usecases/tasks/open-hint.js";
 import { previewPlay } from "../../../usecases/tasks/preview-play.js";
 import { getTaskImpact, listHuntTasks } from "../../../usecases/tasks/read-tasks.js";
 import { removeTask } from "../../../usecases/tasks/remove-task.js";
-import { createPage, HuntParams, NoContent } from "../../schemas/common.js";
+import { CopyRequest, createPage, HuntParams, NoContent } from "../../schemas/common.js";
 import { PlayPreview, PreviewPlayRequest } from "../../schemas/preview.js";
 import {
   CreateTaskRequest,
@@ -93,5 +94,18 @@ export function addTaskRoutes(api: Api, context: Context): void {
     "/tasks/:taskId/impact",
     { schema: { operationId: "getTaskImpact", params: TaskParams, response: { 200: TaskImpact } } },
     ({ actor, params }) => getTaskImpact(context, actor, params.taskId),
+  );
+
+  api.post(
+    "/tasks/:taskId/duplicate",
+    {
+      schema: {
+        operationId: "duplicateTask",
+        params: TaskParams,
+        body: CopyRequest,
+        response: { 201: Task },
+      },
+    },
+    ({ actor, params, body }) => duplicateTask(context, actor, params.taskId, body),
   );
 }

@@ -3,7 +3,7 @@ import type { Context } from "../../../usecases/context.js";
 import type { Feed } from "../subscribers.js";
 import { createActivityFeed } from "./activity-feed.js";
 import { createAnnouncementFeed } from "./announcement-feed.js";
-import { competitorFeed } from "./competitor-feed.js";
+import { resynchronizeMembers } from "./competitor-feed.js";
 import { createHuntFeed, createRewardFeed } from "./content-feeds.js";
 import {
   createCommentFeed,
@@ -19,7 +19,7 @@ export function createFeeds(context: Context, huntId: string): [SignalTopic, Fee
   const huntFeed = createHuntFeed(context, huntId);
   const activityFeed = createActivityFeed(huntId);
   return [
-    ["competitor", competitorFeed],
+    ["competitor", resynchronizeMembers],
     ["scores", createScoreFeed(context, huntId)],
     ["hunt", huntFeed],
     // Only organizers follow the participant count, which changes with every join.
