@@ -112,6 +112,7 @@ const ACCESS_GROUPS: [allowedRoles: readonly Role[], operationIds: string[]][] =
       "moveTask",
       "prepareTeam",
       "previewImport",
+      "previewPlay",
       "removeOrganizer",
       "renamePlayer",
       "renameTeam",
