@@ -18,7 +18,7 @@ import { PlayersScreen } from "@/components/screens/organizer/roster/players.scr
 import { PrizeScannerScreen } from "@/components/screens/organizer/winners/prize-scanner.screen";
 import { WinnersScreen } from "@/components/screens/organizer/winners/winners.screen";
 
-import { defineRoute, MODAL_OPTIONS, type StackRoute } from "./root-stack";
+import { ABOVE_OVERLAY_OPTIONS, defineRoute, MODAL_OPTIONS, type StackRoute } from "./root-stack";
 
 export const organizerRoutes: StackRoute[] = [
   defineRoute("Dashboard", "organizer/:huntId", DashboardScreen),
@@ -35,7 +35,12 @@ export const organizerRoutes: StackRoute[] = [
   defineRoute("MovePlayer", "organizer/:huntId/players/:participantId/move", MovePlayerScreen),
   defineRoute("JoiningRules", "organizer/:huntId/joining", JoiningRulesScreen),
   defineRoute("Organizers", "organizer/:huntId/organizers", OrganizersScreen),
-  defineRoute("JoinAsOrganizer", "co-organize/:code?", JoinAsOrganizerScreen),
+  defineRoute(
+    "JoinAsOrganizer",
+    "co-organize/:code?",
+    JoinAsOrganizerScreen,
+    ABOVE_OVERLAY_OPTIONS,
+  ),
   defineRoute("Export", "organizer/:huntId/export", ExportScreen),
   defineRoute("BigScreen", "organizer/:huntId/big-screen", BigScreenScreen),
 ];

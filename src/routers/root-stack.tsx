@@ -18,6 +18,11 @@ export const OVERLAY_OPTIONS: NativeStackNavigationOptions = {
   contentStyle: { backgroundColor: "transparent" },
 };
 
+/** For a screen that opens above an overlay. By default, iOS would show it as an inset page sheet. */
+export const ABOVE_OVERLAY_OPTIONS: NativeStackNavigationOptions = {
+  presentation: "fullScreenModal",
+};
+
 export interface StackRoute {
   name: keyof RootStackParams;
   path: string;

@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from "react";
-import { Modal, Platform, StyleSheet } from "react-native";
+import { NavigationContext, useIsFocused } from "@react-navigation/native";
+import { useContext, useLayoutEffect, type ReactElement, type ReactNode } from "react";
+import { Keyboard, Modal, Platform, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { FullWindowOverlay } from "react-native-screens";
 
@@ -12,8 +13,23 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** Shows its children above the whole app while it is mounted. */
-export function Overlay({ label, onRequestClose, children }: OverlayProps): ReactElement {
+/** Shows its children above the whole app, for as long as its screen is the focused one. */
+export function Overlay(props: OverlayProps): ReactElement {
+  const isInScreen = useContext(NavigationContext) !== undefined;
+  return isInScreen ? <ScreenOverlay {...props} /> : <WindowOverlay {...props} />;
+}
+
+/** A link or a notification can open another screen at any time, which the overlay would cover. */
+function ScreenOverlay(props: OverlayProps): ReactElement | null {
+  return useIsFocused() ? <WindowOverlay {...props} /> : null;
+}
+
+function WindowOverlay({ label, onRequestClose, children }: OverlayProps): ReactElement {
+  // Unlike a Modal, a FullWindowOverlay leaves the focus in the field that it covers.
+  useLayoutEffect(() => {
+    if (Platform.OS === "ios") Keyboard.dismiss();
+  }, []);
+
   const content = (
     <GestureHandlerRootView style={StyleSheet.absoluteFill} onAccessibilityEscape={onRequestClose}>
       <InverseContext value={false}>{children}</InverseContext>

@@ -14,6 +14,8 @@ import { KeyboardFrame, useBottomPadding } from "./screen-footer";
 import { TitleBlock } from "./title-block";
 
 const ANIMATION_CONFIG = { duration: TRANSITION_DURATION_MS };
+/** By default the sheet takes a drag in any direction, so a row in it cannot scroll on Android. */
+const VERTICAL_DRAG_OFFSETS: [number, number] = [-8, 8];
 
 export interface SheetProps {
   isOpen: boolean;
@@ -53,6 +55,7 @@ export function Sheet({
             accessibilityRole={null}
             accessibilityLabel={null}
             enablePanDownToClose
+            activeOffsetY={VERTICAL_DRAG_OFFSETS}
             enableOverDrag={false}
             overDragResistanceFactor={0}
             topInset={insets.top + 12}

@@ -6,9 +6,10 @@ import {
   useEffect,
   useState,
 } from "react";
-import { AccessibilityInfo, Pressable, View } from "react-native";
+import { AccessibilityInfo, Platform, Pressable, View } from "react-native";
 import Animated, { FadeInUp } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FullWindowOverlay } from "react-native-screens";
 
 import { GUTTER, TRANSITION_DURATION_MS } from "@/shared/theme/tokens";
 
@@ -42,7 +43,11 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   return (
     <ToastContext value={setToast}>
       {children}
-      {toast && <Toast key={toast.message} {...toast} onDismiss={() => setToast(null)} />}
+      {toast && (
+        <ToastLayer key={toast.message}>
+          <Toast {...toast} onDismiss={() => setToast(null)} />
+        </ToastLayer>
+      )}
     </ToastContext>
   );
 }
@@ -52,6 +57,16 @@ export function useToast(): ShowToast {
   const showToast = useContext(ToastContext);
   if (!showToast) throw new Error("useToast requires a ToastProvider ancestor");
   return showToast;
+}
+
+/** iOS draws sheets and modal screens above the app's root view. */
+function ToastLayer({ children }: { children: ReactElement }): ReactElement {
+  if (Platform.OS !== "ios") return children;
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {children}
+    </FullWindowOverlay>
+  );
 }
 
 interface ToastProps extends ToastOptions {

@@ -59,3 +59,15 @@ it("keeps a changed name when the hunt fills up after the preview", async () => 
   expect(await screen.findByText(/This hunt is full/)).toBeOnTheScreen();
   expect(screen.getByLabelText("Your name")).toHaveDisplayValue("Maya C");
 });
+
+it.each(["Scan an invitation", "I have a co-organizer code"])(
+  "opens “%s” full screen above the sheet",
+  async (name) => {
+    await renderApp(context, { path: "join" });
+
+    fireEvent.press(await screen.findByRole("button", { name }));
+
+    await screen.findByRole("button", { name: "Back" });
+    expect(screen.UNSAFE_queryAllByProps({ stackPresentation: "fullScreenModal" })).not.toEqual([]);
+  },
+);

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { useKeyboardState } from "react-native-keyboard-controller";
@@ -28,8 +28,7 @@ function JoinHuntSheet({ linkedCode }: { linkedCode: string }): ReactElement {
   const enterHunt = useEnterHunt();
   const preview = usePreviewHunt();
   const reentry = useMutation({ mutationFn: enterHunt });
-  // A sheet covers the whole app, so it closes while the team picker is open above this screen.
-  const sheetProps = { isOpen: useIsFocused(), onClose: () => navigation.goBack() };
+  const sheetProps = { isOpen: true, onClose: () => navigation.goBack() };
 
   function lookUpCode(joinCode: string): void {
     preview.mutate(joinCode, {

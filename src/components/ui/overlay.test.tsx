@@ -1,0 +1,48 @@
+import { fireEvent, render, screen, within } from "@testing-library/react-native";
+import type { ReactElement } from "react";
+import { Keyboard, Modal, Platform } from "react-native";
+import { FullWindowOverlay } from "react-native-screens";
+
+import { Button } from "./button";
+import { Overlay } from "./overlay";
+import { ToastProvider, useToast } from "./toast.provider";
+
+function renderOverlay(onRequestClose = jest.fn()): void {
+  render(
+    <Overlay label="Photo" onRequestClose={onRequestClose}>
+      {null}
+    </Overlay>,
+  );
+}
+
+function SaveButton(): ReactElement {
+  const showToast = useToast();
+  return <Button label="Save" onPress={() => showToast({ message: "Saved" })} />;
+}
+
+if (Platform.OS === "android") {
+  it("asks to close on the back button", () => {
+    const onRequestClose = jest.fn();
+    renderOverlay(onRequestClose);
+
+    fireEvent(screen.UNSAFE_getByType(Modal), "requestClose");
+
+    expect(onRequestClose).toHaveBeenCalledTimes(1);
+  });
+} else {
+  it("dismisses the keyboard of the screen that it covers", () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, "dismiss");
+
+    renderOverlay();
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+  });
+
+  it("shows a toast in the window's overlay layer, above modal screens", () => {
+    render(<SaveButton />, { wrapper: ToastProvider });
+
+    fireEvent.press(screen.getByRole("button", { name: "Save" }));
+
+    expect(within(screen.UNSAFE_getByType(FullWindowOverlay)).getByText("Saved")).toBeOnTheScreen();
+  });
+}
