@@ -1,8 +1,9 @@
 import { dehydrate, hydrate, type QueryClient } from "@tanstack/react-query";
 import type { PersistedClient } from "@tanstack/react-query-persist-client";
 
+import { mockAppState } from "../../../test/support/app-state";
 import { createQueryClient } from "./query-client";
-import { createPersistOptions, serializeCache } from "./query-persistence";
+import { createPersistOptions, serializeCache, startPersistence } from "./query-persistence";
 
 function persistAndRestore(queryClient: QueryClient, maxBytes?: number): QueryClient {
   const clientState = dehydrate(queryClient, createPersistOptions("user-1").dehydrateOptions);
@@ -53,5 +54,54 @@ it("keeps only the first page of a paged list", () => {
   expect(persistAndRestore(queryClient).getQueryData(["photos"])).toEqual({
     pages: ["first"],
     pageParams: [null],
+  });
+});
+
+describe("startPersistence", () => {
+  /** Starts with a leaderboard and essential progress already in the cache. */
+  function watchWrites(): { queryClient: QueryClient; persistClient: jest.Mock } {
+    const queryClient = createQueryClient();
+    queryClient.setQueryDefaults(["progress"], { meta: { persistence: "essential" } });
+    queryClient.setQueryData(["progress"], 0);
+    queryClient.setQueryData(["leaderboard"], 0);
+    const persistClient = jest.fn();
+    const persister = { persistClient, restoreClient: jest.fn(), removeClient: jest.fn() };
+    startPersistence(queryClient, { persister });
+    return { queryClient, persistClient };
+  }
+
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it("writes twice in a minute of leaderboard events", () => {
+    const { queryClient, persistClient } = watchWrites();
+
+    for (let second = 1; second <= 60; second += 1) {
+      queryClient.setQueryData(["leaderboard"], second);
+      jest.advanceTimersByTime(1_000);
+    }
+
+    expect(persistClient).toHaveBeenCalledTimes(2);
+  });
+
+  it.each([
+    ["a change of essential data", "progress"],
+    ["the first data of a query", "photos"],
+  ])("writes %s at once", (_description, key) => {
+    const { queryClient, persistClient } = watchWrites();
+
+    queryClient.setQueryData([key], 1);
+
+    expect(persistClient).toHaveBeenCalledTimes(1);
+  });
+
+  it("writes a deferred change when the app leaves the foreground", () => {
+    const setAppState = mockAppState();
+    const { queryClient, persistClient } = watchWrites();
+    queryClient.setQueryData(["leaderboard"], 1);
+
+    setAppState("background");
+
+    expect(persistClient).toHaveBeenCalledTimes(1);
   });
 });

@@ -1,13 +1,23 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { hashKey, type InfiniteData, type QueryClient, type QueryKey } from "@tanstack/react-query";
+import {
+  hashKey,
+  type InfiniteData,
+  type QueryCacheNotifyEvent,
+  type QueryClient,
+  type QueryKey,
+} from "@tanstack/react-query";
 import {
   type PersistedClient,
   type PersistQueryClientProviderProps,
   persistQueryClientSave,
 } from "@tanstack/react-query-persist-client";
+import { AppState } from "react-native";
+
+import { SECOND_MS } from "@/shared/domain/duration";
 
 type PersistedQuery = PersistedClient["clientState"]["queries"][number];
+type PersistOptions = PersistQueryClientProviderProps["persistOptions"];
 
 /** Increment it when a cached response changes shape incompatibly. */
 const CACHE_FORMAT_VERSION = 1;
@@ -17,6 +27,8 @@ export const CACHE_STORAGE_KEY = "queryCache";
 
 /** Android limits AsyncStorage to 2 MB per entry and 6 MB in total. The rest is the outbox's. */
 const MAX_CACHE_BYTES = 1_500_000;
+
+const DEFERRED_WRITE_DELAY_MS = 30 * SECOND_MS;
 
 function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === "object" && data !== null && "pages" in data && "pageParams" in data;
@@ -60,9 +72,7 @@ export function serializeCache(client: PersistedClient, maxBytes = MAX_CACHE_BYT
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
-export function createPersistOptions(
-  userId: string,
-): PersistQueryClientProviderProps["persistOptions"] {
+export function createPersistOptions(userId: string): PersistOptions {
   return {
     persister: createAsyncStoragePersister({
       storage: AsyncStorage,
@@ -76,6 +86,45 @@ export function createPersistOptions(
       shouldDehydrateQuery: (query) =>
         query.state.data !== undefined && query.meta?.persistence !== "none",
     },
+  };
+}
+
+/** A leaderboard or a dashboard changes every second, and each write serializes the whole cache. */
+function getWriteUrgency(event: QueryCacheNotifyEvent): "immediate" | "deferred" | null {
+  const persistence = event.query.meta?.persistence;
+  if (persistence === "none") return null;
+  if (event.type === "removed") return "immediate";
+  if (event.type !== "updated") return null;
+  // A reset removes data that the user may no longer see.
+  if (event.action.type === "setState") return "immediate";
+  if (event.action.type !== "success") return null;
+  const isFirstData = event.query.state.dataUpdateCount === 1;
+  return persistence === "essential" || isFirstData ? "immediate" : "deferred";
+}
+
+/** Writes the cache as it changes, and before the app is suspended. Returns a function that stops. */
+export function startPersistence(queryClient: QueryClient, options: PersistOptions): () => void {
+  let deferredWrite: ReturnType<typeof setTimeout> | undefined;
+
+  function writeCache(): void {
+    clearTimeout(deferredWrite);
+    deferredWrite = undefined;
+    void persistQueryClientSave({ ...options, queryClient });
+  }
+
+  const removeCacheListener = queryClient.getQueryCache().subscribe((event) => {
+    const urgency = getWriteUrgency(event);
+    if (urgency === "immediate") writeCache();
+    if (urgency === "deferred") deferredWrite ??= setTimeout(writeCache, DEFERRED_WRITE_DELAY_MS);
+  });
+  const appStateSubscription = AppState.addEventListener("change", (appState) => {
+    if (appState !== "active" && deferredWrite !== undefined) writeCache();
+  });
+
+  return () => {
+    clearTimeout(deferredWrite);
+    removeCacheListener();
+    appStateSubscription.remove();
   };
 }
 

@@ -1,7 +1,5 @@
-import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 
-import { createPersistOptions } from "@/shared/api/query-persistence";
 import type { Session } from "@/shared/api/types";
 import { startSynchronization } from "@/shared/services/start-synchronization";
 import { createUserServices } from "@/shared/services/user-services";
@@ -9,6 +7,7 @@ import { selectAccountUser } from "@/shared/stores/session.store";
 
 import { useAppServices } from "./app-services.provider";
 import { useDevice } from "./device.provider";
+import { PersistedQueryProvider } from "./persisted-query.provider";
 import { CurrentUserContext, UserServicesContext } from "./user-services.provider";
 
 interface SessionProviderProps {
@@ -21,7 +20,6 @@ export function SessionProvider({ session, children }: SessionProviderProps): Re
   const device = useDevice();
   const appServices = useAppServices();
   const [services] = useState(() => createUserServices(session, appServices, device));
-  const [persistOptions] = useState(() => createPersistOptions(session.user.id));
 
   useEffect(
     () => startSynchronization(services, appServices, device.network),
@@ -41,14 +39,9 @@ export function SessionProvider({ session, children }: SessionProviderProps): Re
   return (
     <UserServicesContext value={services}>
       <CurrentUserContext value={session.user}>
-        <PersistQueryClientProvider
-          client={services.queryClient}
-          persistOptions={persistOptions}
-          // Restored data is shown at once, but it may have missed events, however recent it is.
-          onSuccess={() => services.queryClient.invalidateQueries({ refetchType: "none" })}
-        >
+        <PersistedQueryProvider queryClient={services.queryClient} userId={userId}>
           {children}
-        </PersistQueryClientProvider>
+        </PersistedQueryProvider>
       </CurrentUserContext>
     </UserServicesContext>
   );
