@@ -3,6 +3,7 @@ import {
   formatDateTime,
   formatDuration,
   formatRelativeTime,
+  formatTime,
   formatTimeWindow,
 } from "./format-time";
 
@@ -70,4 +71,14 @@ describe("formatRelativeTime", () => {
   ])("formats %s as %s", (time, expectedText) => {
     expect(formatRelativeTime(time, now, "UTC")).toBe(expectedText);
   });
+});
+
+it("builds no new formatter for a repeated format", () => {
+  formatTime(0);
+  const createFormatter = jest.spyOn(Intl, "DateTimeFormat");
+
+  formatTime(60_000);
+
+  expect(createFormatter).not.toHaveBeenCalled();
+  createFormatter.mockRestore();
 });

@@ -4,12 +4,23 @@ import { formatCount } from "./format-number";
 /** An ISO 8601 string or epoch milliseconds. A `timeZone` parameter defaults to the phone's. */
 type Timestamp = string | number;
 
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+/** Hermes builds each formatter in platform code, which is too slow to repeat for every list row. */
+function getFormatter(locale: string, options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+  // A formatter keeps the zone that the phone had at its creation, so the offset is in the key.
+  const key = JSON.stringify([locale, options, new Date().getTimezoneOffset()]);
+  const formatter = formatters.get(key) ?? new Intl.DateTimeFormat(locale, options);
+  formatters.set(key, formatter);
+  return formatter;
+}
+
 function formatFields(
   time: Timestamp,
   fields: Intl.DateTimeFormatOptions,
   timeZone?: string,
 ): string {
-  return new Intl.DateTimeFormat("en-US", { ...fields, timeZone }).format(new Date(time));
+  return getFormatter("en-US", { ...fields, timeZone }).format(new Date(time));
 }
 
 export function isSameDay(first: Timestamp, second: Timestamp, timeZone?: string): boolean {
@@ -19,7 +30,7 @@ export function isSameDay(first: Timestamp, second: Timestamp, timeZone?: string
 /** `14:05` */
 export function formatTime(time: Timestamp, timeZone?: string): string {
   const options = { hour: "2-digit", minute: "2-digit", timeZone } as const;
-  return new Intl.DateTimeFormat("en-GB", options).format(new Date(time));
+  return getFormatter("en-GB", options).format(new Date(time));
 }
 
 /** `5 Feb` */
