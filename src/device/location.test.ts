@@ -55,6 +55,11 @@ it("watches at high accuracy with no minimum distance", () => {
   expect(watchPositionAsync.mock.lastCall?.[0]).toMatchObject({ accuracy: 4, distanceInterval: 0 });
 });
 
+it("opens no settings dialog when a watch starts", () => {
+  location.watchPosition(jest.fn(), jest.fn());
+  expect(watchPositionAsync.mock.lastCall?.[0].mayShowUserSettingsDialog).toBe(false);
+});
+
 it("removes a watch that is stopped before it has started", async () => {
   const stopWatching = location.watchPosition(jest.fn(), jest.fn());
   stopWatching();

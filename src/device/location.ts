@@ -9,6 +9,8 @@ const WATCH_OPTIONS: ExpoLocation.LocationOptions = {
   // By default, Android reports only after the device has moved 50 m.
   distanceInterval: 0,
   timeInterval: 1000,
+  // Android would ask for network positioning on every restart of a watch. GPS alone is enough.
+  mayShowUserSettingsDialog: false,
 };
 
 function toLocationPermission(

@@ -1,5 +1,6 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useState } from "react";
+import { useCallback, useState, useSyncExternalStore } from "react";
+import { AppState } from "react-native";
 
 import { SECOND_MS } from "@/shared/domain/duration";
 import type { Location, Position } from "@/shared/interfaces/location";
@@ -54,14 +55,24 @@ function trackPosition(location: Location, onState: (state: PositionState) => vo
   };
 }
 
-/** Tracks the user's position while the screen is focused and `hasPermission` is true. */
+function subscribeToAppState(listener: () => void): () => void {
+  const subscription = AppState.addEventListener("change", listener);
+  return () => subscription.remove();
+}
+
+/**
+ * Tracks the user's position while the screen is visible and `hasPermission` is true. A return to
+ * the foreground starts a new search, because the user may have moved or changed the settings.
+ */
 export function usePosition(hasPermission: boolean): PositionState {
   const { location } = useDevice();
   const [state, setState] = useState<PositionState>({ status: "searching" });
+  const appState = useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
+  const isTracking = hasPermission && appState !== "background";
   useFocusEffect(
     useCallback(
-      () => (hasPermission ? trackPosition(location, setState) : undefined),
-      [location, hasPermission],
+      () => (isTracking ? trackPosition(location, setState) : undefined),
+      [location, isTracking],
     ),
   );
   return hasPermission ? state : { status: "searching" };

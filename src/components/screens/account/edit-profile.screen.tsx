@@ -33,12 +33,13 @@ export function EditProfileScreen(): ReactElement {
   const user = useCurrentUser();
   const showToast = useToast();
   const updateProfile = useUpdateProfile();
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(profileSchema),
     defaultValues: { displayName: user.displayName, avatarKey: user.avatarKey },
     mode: "onChange",
   });
-  const avatar = useImageField({ control, name: "avatarKey", label: "photo", format: "logo" });
+  const { control, handleSubmit, formState } = form;
+  const avatar = useImageField({ form, name: "avatarKey", label: "photo", format: "logo" });
   const { leaveScreen } = useDiscardGuard(formState.isDirty);
 
   const saveProfile = handleSubmit((profile) =>

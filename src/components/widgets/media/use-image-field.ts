@@ -1,18 +1,19 @@
 import { useState } from "react";
 import {
-  type Control,
   type FieldPathByValue,
   type FieldValues,
   useController,
+  type UseFormReturn,
 } from "react-hook-form";
 
 import { ApiError, NetworkError } from "@/shared/api/api-error";
 import { getErrorCodeMessage, getErrorMessage } from "@/shared/api/error-messages";
 import { useUploadImage } from "@/shared/api/media.queries";
+import { useGallery } from "@/shared/hooks/use-gallery";
 import { useDevice } from "@/shared/providers/device.provider";
 
 interface ImageFieldOptions<Values extends FieldValues, Output> {
-  control: Control<Values, unknown, Output>;
+  form: UseFormReturn<Values, unknown, Output>;
   name: FieldPathByValue<Values, string | null>;
   /** In lower case, as it appears in "Replace logo". */
   label: string;
@@ -36,23 +37,23 @@ export interface ImageField {
 
 /** A form field that uploads a gallery image at once and holds its media key. */
 export function useImageField<Values extends FieldValues, Output>({
-  control,
+  form,
   name,
   label,
   format,
 }: ImageFieldOptions<Values, Output>): ImageField {
-  const { gallery, imageProcessor } = useDevice();
-  const { field } = useController({ control, name });
+  const { imageProcessor } = useDevice();
+  const { field } = useController({ control: form.control, name });
   const [progress, setProgress] = useState<number | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const uploadImage = useUploadImage(setProgress);
   const prepareImage = format === "logo" ? imageProcessor.prepareLogo : imageProcessor.preparePhoto;
 
-  async function pickImage(): Promise<void> {
+  async function loadImage(getUri: () => Promise<string | null> | string): Promise<void> {
     setErrorMessage(null);
     try {
-      const uri = await gallery.pickImage();
+      const uri = await getUri();
       if (uri === null) return;
       setProgress(0);
       field.onChange(await uploadImage.mutateAsync(await prepareImage(uri)));
@@ -65,6 +66,12 @@ export function useImageField<Values extends FieldValues, Output>({
       setProgress(null);
     }
   }
+
+  const openGallery = useGallery<Values>(name, (recoveredUri, recoveredValues) => {
+    form.reset(recoveredValues, { keepDefaultValues: true, keepDirtyValues: false });
+    void loadImage(() => recoveredUri);
+  });
+  const pickImage = (): Promise<void> => loadImage(() => openGallery(form.getValues()));
 
   function editImage(): void {
     if (progress !== null) return;

@@ -1,11 +1,11 @@
 import { useMutation } from "@tanstack/react-query";
 import CameraIcon from "lucide-react-native/icons/camera";
 import Images from "lucide-react-native/icons/images";
-import { type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, useState } from "react";
 
 import { Button } from "@/components/ui/button";
 import { usePermission } from "@/shared/hooks/use-permission";
-import { takeRecoveredPhoto, usePickTaskPhoto } from "@/shared/hooks/use-task-gallery";
+import { useGallery } from "@/shared/hooks/use-gallery";
 import { useDevice } from "@/shared/providers/device.provider";
 
 import { AttemptNotice } from "./attempt-notice";
@@ -23,7 +23,6 @@ const CAMERA_FAILURE_MESSAGE = "The camera didn’t work. Try again, or choose f
 export function PhotoTask({ hunt, task, state, submission }: TaskInputProps): ReactElement {
   const { camera, imageProcessor } = useDevice();
   const cameraAccess = usePermission(camera);
-  const pickPhoto = usePickTaskPhoto(task);
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const [photoUri, setPhotoUri] = useState<string | null>(null);
   const [caption, setCaption] = useState("");
@@ -40,10 +39,10 @@ export function PhotoTask({ hunt, task, state, submission }: TaskInputProps): Re
     onSettled: () => setIsCameraOpen(false),
   });
 
-  useEffect(() => {
-    const recoveredUri = takeRecoveredPhoto(task.id);
-    if (recoveredUri) loadPhoto(() => recoveredUri);
-  }, [task.id, loadPhoto]);
+  const pickPhoto = useGallery<string>("photo", (recoveredUri, recoveredCaption) => {
+    setCaption(recoveredCaption);
+    loadPhoto(() => recoveredUri);
+  });
 
   async function openCamera(): Promise<void> {
     submission.clearError();
@@ -56,7 +55,7 @@ export function PhotoTask({ hunt, task, state, submission }: TaskInputProps): Re
     submission.showError(CAMERA_FAILURE_MESSAGE);
   }
 
-  const openGallery = (): void => loadPhoto(pickPhoto);
+  const openGallery = (): void => loadPhoto(() => pickPhoto(caption));
 
   if (isCameraOpen) {
     return (

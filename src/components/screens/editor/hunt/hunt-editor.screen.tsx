@@ -50,9 +50,9 @@ function HuntEditor({ hunt, format }: { hunt?: Hunt; format: Hunt["format"] }): 
     format,
   );
   const { control } = form;
-  const logo = useImageField({ control, name: "logoKey", label: "logo", format: "logo" });
+  const logo = useImageField({ form, name: "logoKey", label: "logo", format: "logo" });
   const background = useImageField({
-    control,
+    form,
     name: "backgroundKey",
     label: "background",
     format: "photo",

@@ -56,12 +56,13 @@ function RewardEditor({ hunt, reward }: { hunt: Hunt; reward?: Reward }): ReactE
   const createMutation = useCreateReward(hunt.id);
   const updateMutation = useUpdateReward(hunt.id);
   const deleteMutation = useDeleteReward(hunt.id);
-  const { control, formState, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(rewardFormSchema),
     mode: "onTouched",
     defaultValues: getRewardValues(reward),
   });
-  const image = useImageField({ control, name: "imageKey", label: "image", format: "photo" });
+  const { control, formState, handleSubmit } = form;
+  const image = useImageField({ form, name: "imageKey", label: "image", format: "photo" });
   const isUploading = image.progress !== null;
   const { leaveScreen } = useDiscardGuard(formState.isDirty || isUploading);
 

@@ -52,15 +52,16 @@ function TaskEditor({ hunt, task }: { hunt: Hunt; task?: Task }): ReactElement {
   const backButton = useBackButton();
   const { errorMessage, setErrorMessage, runAction } = useEditorAction();
   const { createTask, updateTask, deleteTask } = useTaskActions(hunt);
-  const { control, formState, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(taskFormSchema),
     mode: "onTouched",
     defaultValues: getTaskValues(task),
   });
+  const { control, formState, handleSubmit } = form;
   const type = useWatch({ control, name: "type" });
   const { label: typeLabel, icon: typeIcon } = taskTypeAppearances[type];
   const { isDirty } = formState;
-  const image = useImageField({ control, name: "imageKey", label: "image", format: "photo" });
+  const image = useImageField({ form, name: "imageKey", label: "image", format: "photo" });
   const isUploading = image.progress !== null;
   const { leaveScreen } = useDiscardGuard(isDirty || isUploading);
 
