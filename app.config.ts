@@ -1,9 +1,17 @@
+import "tsx/cjs";
+
 import type { ExpoConfig } from "expo/config";
+import { AndroidConfig, withAndroidManifest } from "expo/config-plugins";
+
+import { parseApiUrl } from "./src/shared/domain/api-url";
 
 const BACKGROUND_COLOR = "#111111";
 const ACCENT_COLOR = "#975DFF";
 const APPLICATION_ID = "app.waypost";
 const CAMERA_REASON = "Waypost uses the camera to take photos and scan QR codes for your tasks.";
+
+// Without a valid address the app stops at launch, so a store build fails here instead.
+if (process.env.EAS_BUILD) parseApiUrl(process.env.EXPO_PUBLIC_API_URL as string | undefined);
 
 const googleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY as string | undefined;
 
@@ -33,6 +41,8 @@ const config: ExpoConfig = {
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.WRITE_EXTERNAL_STORAGE",
       "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.USE_BIOMETRIC",
+      "android.permission.USE_FINGERPRINT",
     ],
   },
   plugins: [
@@ -69,4 +79,9 @@ const config: ExpoConfig = {
   extra: { hasGoogleMapsKey: Boolean(googleMapsApiKey) },
 };
 
-export default config;
+// On a phone set to Arabic or Hebrew, Android would mirror the English screens and their codes.
+export default withAndroidManifest(config, (manifestConfig) => {
+  const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
+  application.$["android:supportsRtl"] = "false";
+  return manifestConfig;
+});
