@@ -16,3 +16,9 @@ body > div[style*="safe-area-inset-top"] {
 body > div > img[src^="data:image/gif"] {
   display: inline;
 }
+
+/* A field's box shows the focus. */
+input,
+textarea {
+  outline: none;
+}

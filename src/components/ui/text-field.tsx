@@ -79,7 +79,7 @@ export function TextField({
             onBlur?.(event);
           }}
           className={mergeClasses(
-            "min-w-0 flex-1 self-stretch px-4 py-3.5 font-body-strong text-[16px] outline-none",
+            "min-w-0 flex-1 self-stretch px-4 py-3.5 font-body-strong text-[16px]",
             isInverse ? "text-textInverse" : "text-text",
             inputProps.multiline && "max-h-48 min-h-24",
             inputClassName,

@@ -11,13 +11,13 @@ export function SignInArtwork(): ReactElement {
   return (
     <View className="min-h-[130px] w-full max-w-[350px] grow justify-center self-center">
       <View className="max-h-[360px] grow items-center justify-center">
-        <View className="absolute left-[4%] top-[8%] -rotate-12">
+        <View className="absolute left-[4%] top-[8%]" style={{ transform: [{ rotate: "-12deg" }] }}>
           <Illustration name="camera" size={84 * scale} />
         </View>
-        <View className="absolute right-[2%] top-0 rotate-12">
+        <View className="absolute right-[2%] top-0" style={{ transform: [{ rotate: "12deg" }] }}>
           <Illustration name="trophy" size={92 * scale} />
         </View>
-        <View className="mt-10 -rotate-6">
+        <View className="mt-10" style={{ transform: [{ rotate: "-6deg" }] }}>
           <Illustration name="map" size={190 * scale} />
         </View>
         <View className="absolute bottom-0 right-[6%]">
