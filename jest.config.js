@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 const TRANSFORMED_PACKAGE_PREFIXES = [
   "react-native",
   "@react-native",
@@ -41,7 +43,7 @@ function createProject(platform, testMatch) {
 /** @type {import("jest").Config} */
 module.exports = {
   testTimeout: 120_000,
-  maxWorkers: process.env.CI ? 2 : "50%",
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   projects: [
     createProject("ios", ["**/*.test.ts?(x)"]),
     // Pure logic does not depend on the platform, so only components and adapters run twice.

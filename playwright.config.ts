@@ -1,3 +1,5 @@
+import { availableParallelism } from "node:os";
+
 import { defineConfig } from "@playwright/test";
 import which from "which";
 
@@ -20,7 +22,7 @@ loadServerEnvironment();
 export default defineConfig({
   globalSetup: "./test/e2e/support/global-setup.ts",
   fullyParallel: true,
-  workers: process.env.CI ? 2 : "50%",
+  workers: Math.max(2, availableParallelism() - 1),
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 20_000 },

@@ -25,5 +25,5 @@ export function createPlan(seed: number, playerCount: number): PlannedSubmission
     maxLength: 8,
     selector: ({ taskIndex }) => taskIndex,
   });
-  return fc.sample(playerArbitrary, { seed, numRuns: playerCount, unbiased: true });
+  return fc.sample(playerArbitrary, { seed, numRuns: playerCount });
 }

@@ -12,8 +12,7 @@ import { createFakeFiles } from "./files";
 import { fakeImageProcessor } from "./image-processor";
 import { FakeMapView } from "./map-view";
 import { renderScene } from "./scenes";
-
-const SECURE_STORE_PREFIX = "waypost-dev:secure:";
+import { fakeSecureStore } from "./secure-store";
 
 /** A phone's user changes these settings outside the app, which then returns to the foreground. */
 function reportForegroundOnSettingsChange(store: DeviceStore): void {
@@ -46,11 +45,7 @@ export async function createFakeDevice(store: DeviceStore): Promise<DeviceServic
       MapView: FakeMapView,
     },
     random,
-    secureStore: {
-      getItem: async (key) => localStorage.getItem(SECURE_STORE_PREFIX + key),
-      setItem: async (key, value) => localStorage.setItem(SECURE_STORE_PREFIX + key, value),
-      removeItem: async (key) => localStorage.removeItem(SECURE_STORE_PREFIX + key),
-    },
+    secureStore: fakeSecureStore,
     viewCapture: {
       async captureView(viewRef, mimeType) {
         const format = mimeType === "image/png" ? "png" : "jpg";

@@ -112,17 +112,15 @@ export function createRequestArbitrary(
   );
   if (edits.length === 0) return fc.constant(valid);
 
-  const editedRequest = fc
-    .array(fc.oneof(...edits), { maxLength: 2 })
-    .map((chosenEdits) =>
-      chosenEdits.reduce(
-        (request, { part, name, value }) => ({
-          ...request,
-          [part]: { ...(request[part] as object), [name]: value },
-        }),
-        valid,
-      ),
-    );
+  const editedRequest = fc.array(fc.oneof(...edits), { maxLength: 2 }).map((chosenEdits) =>
+    chosenEdits.reduce(
+      (request, { part, name, value }) => ({
+        ...request,
+        [part]: { ...(request[part] as object), [name]: value },
+      }),
+      valid,
+    ),
+  );
   if (!operation.bodySchema) return editedRequest;
   return fc.oneof(
     { arbitrary: editedRequest, weight: 9 },

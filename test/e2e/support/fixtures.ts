@@ -9,6 +9,7 @@ import {
 
 import type {} from "../../../dev/controls";
 import { type ApiUser, createUser } from "../../../dev/api/users";
+import { SECURE_STORE_PREFIX } from "../../../dev/fakes/browser/secure-store";
 
 export { expect };
 
@@ -58,6 +59,18 @@ function recordErrors(context: BrowserContext, apiUrl: string, errors: string[])
   });
 }
 
+/** Returns the storage of a phone on which `user` has signed in, which saves one page load. */
+function createSignedInState({
+  deviceCredential,
+  session,
+}: ApiUser): BrowserContextOptions["storageState"] {
+  const localStorage = [
+    { name: `${SECURE_STORE_PREFIX}deviceCredential`, value: deviceCredential },
+    { name: `${SECURE_STORE_PREFIX}session`, value: JSON.stringify(session) },
+  ];
+  return { cookies: [], origins: [{ origin: readOrigin("PREVIEW_URL"), localStorage }] };
+}
+
 async function loadApp(page: Page, path: string, apiUrl: string): Promise<void> {
   const url = new URL(path, readOrigin("PREVIEW_URL"));
   url.searchParams.set("apiPort", new URL(apiUrl).port);
@@ -76,20 +89,16 @@ export const test = baseTest.extend<Fixtures>({
     const contexts: BrowserContext[] = [];
     const errors: string[] = [];
 
-    await provide(async ({ user, path, ...contextOptions } = {}) => {
-      const context = await browser.newContext(contextOptions);
+    await provide(async ({ user, path = "/", ...contextOptions } = {}) => {
+      const context = await browser.newContext({
+        ...contextOptions,
+        storageState: user && createSignedInState(user),
+      });
       contexts.push(context);
       recordErrors(context, apiUrl, errors);
 
       const page = await context.newPage();
-      await loadApp(page, "/", apiUrl);
-      if (user) {
-        await page.evaluate(
-          (deviceCredential) => window.waypostDev.signIn(deviceCredential),
-          user.deviceCredential,
-        );
-      }
-      if (path) await loadApp(page, path, apiUrl);
+      await loadApp(page, path, apiUrl);
       return page;
     });
 

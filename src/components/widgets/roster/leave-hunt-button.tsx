@@ -7,7 +7,7 @@ import { useConfirm } from "@/components/ui/confirm.provider";
 import { useLeaveHunt } from "@/shared/api/roster.queries";
 import type { Hunt } from "@/shared/api/types";
 import { useHuntPhase } from "@/shared/hooks/use-now";
-import { useToastAction } from "@/shared/hooks/use-toast-action";
+import { useToastAction } from "@/components/widgets/query/use-toast-action";
 
 /** Renders nothing after the end, when the results are settled. */
 export function LeaveHuntButton({ hunt }: { hunt: Hunt }): ReactElement | null {

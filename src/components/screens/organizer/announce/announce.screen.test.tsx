@@ -3,7 +3,11 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createHunt, createPage } from "../../../../../test/fixtures/entities";
 import { createErrorResponse } from "../../../../../test/support/fake-server";
 import { pressButton } from "../../../../../test/support/press-button";
-import { createTestContext, renderApp, type TestContext } from "../../../../../test/support/render-app";
+import {
+  createTestContext,
+  renderApp,
+  type TestContext,
+} from "../../../../../test/support/render-app";
 import { serveHunt } from "../../../../../test/support/serve-hunt";
 
 const SEND_ROUTE = "POST /hunts/hunt-1/announcements";

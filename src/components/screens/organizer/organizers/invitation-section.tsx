@@ -18,7 +18,7 @@ import {
 import type { Hunt } from "@/shared/api/types";
 import { formatDateTime } from "@/shared/domain/format-time";
 import { splitRecoveryCodeLines } from "@/shared/domain/recovery-code";
-import { useToastAction } from "@/shared/hooks/use-toast-action";
+import { useToastAction } from "@/components/widgets/query/use-toast-action";
 
 function formatInvitation(huntTitle: string, code: string): string {
   return [

@@ -10,7 +10,7 @@ import {
   useTransferHunt,
 } from "@/shared/api/organizers.queries";
 import type { Hunt } from "@/shared/api/types";
-import { useToastAction } from "@/shared/hooks/use-toast-action";
+import { useToastAction } from "@/components/widgets/query/use-toast-action";
 
 interface OrganizerActionsProps {
   hunt: Hunt;

@@ -19,7 +19,7 @@ import { rosterKeys } from "@/shared/api/roster.queries";
 import type { Hunt } from "@/shared/api/types";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import { useIsOwner } from "@/shared/hooks/use-is-owner";
-import { useToastAction } from "@/shared/hooks/use-toast-action";
+import { useToastAction } from "@/components/widgets/query/use-toast-action";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
 import { useCurrentUser, useUserServices } from "@/shared/providers/user-services.provider";
 

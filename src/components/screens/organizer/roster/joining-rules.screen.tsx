@@ -18,7 +18,7 @@ import { useReplaceJoinCode, useUpdateJoiningRules } from "@/shared/api/roster.q
 import type { Hunt, Schemas } from "@/shared/api/types";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import { useHuntPhase } from "@/shared/hooks/use-now";
-import { useToastAction } from "@/shared/hooks/use-toast-action";
+import { useToastAction } from "@/components/widgets/query/use-toast-action";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
 
 import { TeamSizeSheet } from "./team-size-sheet";

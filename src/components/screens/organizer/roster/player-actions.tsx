@@ -16,7 +16,7 @@ import {
 } from "@/shared/api/roster.queries";
 import type { Hunt } from "@/shared/api/types";
 import { formatDateTime } from "@/shared/domain/format-time";
-import { useToastAction } from "@/shared/hooks/use-toast-action";
+import { useToastAction } from "@/components/widgets/query/use-toast-action";
 
 import { NameSheet } from "./name-sheet";
 import { REASON_INPUT, useDisqualifyAction } from "./use-disqualify-action";

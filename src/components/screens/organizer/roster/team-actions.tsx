@@ -8,7 +8,7 @@ import { REQUEST_LIMITS } from "@/shared/api/limits.generated";
 import { type RosterTeam, useDeleteTeam, useRenameTeam } from "@/shared/api/roster.queries";
 import type { Hunt } from "@/shared/api/types";
 import { formatTeamSize } from "@/shared/domain/team";
-import { useToastAction } from "@/shared/hooks/use-toast-action";
+import { useToastAction } from "@/components/widgets/query/use-toast-action";
 
 import { NameSheet } from "./name-sheet";
 import { useDisqualifyAction } from "./use-disqualify-action";

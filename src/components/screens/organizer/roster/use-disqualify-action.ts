@@ -5,7 +5,7 @@ import type { SheetAction } from "@/components/ui/action-sheet";
 import { usePrompt } from "@/components/ui/confirm.provider";
 import { REQUEST_LIMITS } from "@/shared/api/limits.generated";
 import { useSetDisqualified } from "@/shared/api/roster.queries";
-import { useToastAction } from "@/shared/hooks/use-toast-action";
+import { useToastAction } from "@/components/widgets/query/use-toast-action";
 
 export const REASON_INPUT = {
   label: "Reason for the audit log (optional)",

@@ -4,7 +4,11 @@ import { createHunt, createPage } from "../../../../../test/fixtures/entities";
 import { createPrize } from "../../../../../test/fixtures/prizes";
 import { createErrorResponse } from "../../../../../test/support/fake-server";
 import { pressButton } from "../../../../../test/support/press-button";
-import { createTestContext, renderApp, type TestContext } from "../../../../../test/support/render-app";
+import {
+  createTestContext,
+  renderApp,
+  type TestContext,
+} from "../../../../../test/support/render-app";
 import { serveHunt } from "../../../../../test/support/serve-hunt";
 
 const PRIZE_PATH = "/hunts/hunt-1/prizes/K7M4QX92AB";
