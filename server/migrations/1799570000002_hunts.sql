@@ -22,13 +22,18 @@ CREATE TABLE hunts (
   winners_status text NOT NULL DEFAULT 'pending'
     CHECK (winners_status IN ('pending', 'provisional', 'outdated', 'final')),
   created_at timestamptz(3) NOT NULL,
+  -- When the players were last sent the start or end reminder. One that is due later is unsent.
+  reminded_at timestamptz(3),
+  is_joining_closed boolean NOT NULL DEFAULT false,
+  max_team_size integer CHECK (max_team_size > 0),
+  requires_prepared_team boolean NOT NULL DEFAULT false,
   CHECK (status = 'draft' OR (ends_at > starts_at AND join_code IS NOT NULL)),
   CHECK (owner_id IS NOT NULL OR status = 'archived')
 );
-CREATE INDEX ON hunts (owner_id);
 CREATE INDEX ON hunts (logo_key) WHERE logo_key IS NOT NULL;
 CREATE INDEX ON hunts (background_key) WHERE background_key IS NOT NULL;
 CREATE INDEX ON hunts (ends_at) WHERE status <> 'draft' AND winners_status <> 'final';
+CREATE INDEX ON hunts (owner_id, created_at, id);
 
 -- Everyone who may edit a hunt, its owner included.
 CREATE TABLE organizers (
@@ -38,6 +43,15 @@ CREATE TABLE organizers (
   PRIMARY KEY (hunt_id, user_id)
 );
 CREATE INDEX ON organizers (user_id, joined_at, hunt_id);
+
+CREATE TABLE organizer_invitations (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  hunt_id uuid NOT NULL REFERENCES hunts ON DELETE CASCADE,
+  code_hash bytea NOT NULL UNIQUE,
+  created_at timestamptz(3) NOT NULL,
+  expires_at timestamptz(3) NOT NULL
+);
+CREATE INDEX ON organizer_invitations (hunt_id);
 
 CREATE TABLE tasks (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -71,64 +85,18 @@ CREATE TABLE tasks (
 CREATE INDEX ON tasks (image_key) WHERE image_key IS NOT NULL;
 CREATE INDEX ON tasks (prerequisite_task_id) WHERE prerequisite_task_id IS NOT NULL;
 
--- One leaderboard row: a team in team mode, otherwise a single participant.
-CREATE TABLE competitors (
-  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+-- The link of a hunt's big screen. The token is not hashed, because organizers read it again.
+CREATE TABLE public_displays (
+  hunt_id uuid PRIMARY KEY REFERENCES hunts ON DELETE CASCADE,
+  token text NOT NULL UNIQUE
+);
+
+-- What each request with a clientId created, so that repeating it creates nothing more.
+CREATE TABLE creations (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  client_id uuid NOT NULL,
   hunt_id uuid NOT NULL REFERENCES hunts ON DELETE CASCADE,
-  team_name text CHECK (char_length(team_name) BETWEEN 1 AND 40),
-  normalized_team_name text COLLATE "C",
-  is_closed boolean NOT NULL DEFAULT false,
-  score integer NOT NULL DEFAULT 0 CHECK (score >= 0),
-  task_count integer NOT NULL DEFAULT 0,
-  -- The tie-break time: the latest scored_at among the completions that carry points.
-  reached_at timestamptz(3),
-  -- Incremented by every change that affects the competitor's progress. A completion is written
-  -- only if the version that it read is still current.
-  version integer NOT NULL DEFAULT 0,
-  joined_at timestamptz(3) NOT NULL,
-  CHECK ((team_name IS NULL) = (normalized_team_name IS NULL))
+  resource_ids uuid[] NOT NULL,
+  PRIMARY KEY (user_id, client_id)
 );
-CREATE UNIQUE INDEX ON competitors (hunt_id, normalized_team_name);
-CREATE INDEX competitors_ranking ON competitors (hunt_id, (-score), reached_at, joined_at, id)
-  WHERE score > 0;
-
-CREATE TABLE participants (
-  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  hunt_id uuid NOT NULL REFERENCES hunts ON DELETE CASCADE,
-  -- NULL after the user deleted their account.
-  user_id uuid REFERENCES users ON DELETE SET NULL,
-  competitor_id uuid NOT NULL REFERENCES competitors ON DELETE CASCADE,
-  status text NOT NULL DEFAULT 'active' CHECK (status IN ('active', 'left', 'removed')),
-  joined_at timestamptz(3) NOT NULL,
-  UNIQUE (hunt_id, user_id)
-);
-CREATE INDEX ON participants (user_id, joined_at, hunt_id);
-CREATE INDEX ON participants (competitor_id, joined_at, id);
-
--- Participants with the name and avatar that other members see.
-CREATE VIEW participant_profiles AS
-SELECT participants.*, coalesce(users.display_name, 'Deleted player') AS display_name, users.avatar_key
-FROM participants LEFT JOIN users ON users.id = participants.user_id;
-
-CREATE TABLE rewards (
-  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  hunt_id uuid NOT NULL REFERENCES hunts ON DELETE CASCADE,
-  name text NOT NULL CHECK (char_length(name) BETWEEN 1 AND 80),
-  description text NOT NULL CHECK (char_length(description) <= 1000),
-  image_key uuid REFERENCES media,
-  threshold_points integer CHECK (threshold_points > 0),
-  top_rank integer CHECK (top_rank > 0),
-  created_at timestamptz(3) NOT NULL,
-  CHECK (num_nonnulls(threshold_points, top_rank) = 1)
-);
-CREATE INDEX ON rewards (hunt_id);
-CREATE INDEX ON rewards (image_key) WHERE image_key IS NOT NULL;
-
-CREATE TABLE reward_grants (
-  reward_id uuid NOT NULL REFERENCES rewards ON DELETE CASCADE,
-  participant_id uuid NOT NULL REFERENCES participants ON DELETE CASCADE,
-  granted_at timestamptz(3) NOT NULL,
-  collected_at timestamptz(3),
-  PRIMARY KEY (reward_id, participant_id)
-);
-CREATE INDEX ON reward_grants (participant_id);
+CREATE INDEX ON creations (hunt_id);

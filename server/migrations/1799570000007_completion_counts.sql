@@ -49,7 +49,3 @@ CREATE TRIGGER count_updated_from AFTER UPDATE ON completions
   REFERENCING OLD TABLE AS changed_rows EXECUTE FUNCTION append_count_changes('-1');
 CREATE TRIGGER count_updated_to AFTER UPDATE ON completions
   REFERENCING NEW TABLE AS changed_rows EXECUTE FUNCTION append_count_changes('1');
-
-INSERT INTO count_changes
-SELECT hunt_id, task_id, date_bin('5 minutes', completed_at, 'epoch'), count(*), count(scored_at)
-FROM completions WHERE status = 'accepted' GROUP BY 1, 2, 3;
