@@ -69,6 +69,8 @@ it("re-renders only the two of 5,000 rows that an event swaps", async () => {
   await openLeaderboard(createLeaderboard(createEntries(5_000)));
   await screen.findByText("Player 10");
   const event = { type: "leaderboard", huntId: "hunt-1", rankedCount: 5_000 } as const;
+  // The list may still be mounting rows below the screen, and a first render is no re-render.
+  const mountedNames = new Set(mockRenderedNames);
   mockRenderedNames = [];
 
   act(() => {
@@ -77,5 +79,6 @@ it("re-renders only the two of 5,000 rows that an event swaps", async () => {
   });
   await screen.findByText("59,955");
 
-  expect(mockRenderedNames.sort()).toEqual(["Player 5", "Player 6"]);
+  const rerenderedNames = mockRenderedNames.filter((name) => mountedNames.has(name));
+  expect(rerenderedNames.sort()).toEqual(["Player 5", "Player 6"]);
 });
