@@ -98,3 +98,11 @@ describe("content", () => {
     expect((await socket.waitForMessage("hunt")).hunt.participantCount).toBe(1);
   });
 });
+
+test("a hunt event holds the same fields as the hunt's response", async () => {
+  const { hunt, organizer } = await createLaunchedHunt(server);
+  const socket = await subscribeToHunt(organizer, hunt);
+  const editedHunt = await organizer.fetchJson("PATCH", `/hunts/${hunt.id}`, { title: "Renamed" });
+  const message = await socket.waitForMessage("hunt", (event) => event.hunt.title === "Renamed");
+  expect(message.hunt).toEqual(editedHunt);
+});

@@ -10,11 +10,8 @@ export function createHuntFeed({ database }: Context, huntId: string): Feed {
     const summary = subscribers.length > 0 && (await findHuntSummary(database, huntId));
     if (!summary) return;
     for (const { connection, membership } of subscribers) {
-      connection.send({
-        type: "hunt",
-        huntId,
-        hunt: toHuntView(summary, getHuntRoles(membership)),
-      });
+      const { plannedEndsAt, ...hunt } = toHuntView(summary, getHuntRoles(membership));
+      connection.send({ type: "hunt", huntId, hunt });
     }
   };
 }

@@ -34,7 +34,7 @@ export async function loadPhotoPresenter(
   database: Queryable,
   subscribers: Subscriber[],
   photos: Photo[],
-): Promise<(viewer: Viewer, watchedPhotos: Photo[]) => PhotoView[]> {
+): Promise<(viewer: Viewer, watchedPhotos: Photo[]) => Omit<PhotoView, "prerequisiteTaskId">[]> {
   if (subscribers.length === 0 || photos.length === 0) return () => [];
   const photoIds = photos.map(({ id }) => id);
   const [isListed, likes, tallies, filterTitle] = await Promise.all([
@@ -53,8 +53,9 @@ export async function loadPhotoPresenter(
   return (viewer, watchedPhotos) =>
     watchedPhotos
       .filter((photo) => isListed(viewer, photo.author.id, photo))
-      .map((photo) => ({
-        ...filterTitle(viewer, photo),
+      .map((photo) => filterTitle(viewer, photo))
+      .map(({ prerequisiteTaskId, ...photo }) => ({
+        ...photo,
         isLiked: likeKeys.has(`${photo.id} ${viewer.userId}`),
         commentCount: (talliesByPhoto.get(photo.id) ?? [])
           .filter((tally) => isListed(viewer, tally.userId, tally))
