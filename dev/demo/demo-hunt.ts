@@ -20,6 +20,13 @@ export const OTHER_PLAYER_NAMES = [
 
 export type PlayerName = TestLoginName | (typeof OTHER_PLAYER_NAMES)[number];
 
+export interface DemoTask extends TaskFields {
+  /** The task gets an image of it. */
+  emoji?: string;
+  /** The earlier task that unlocks this one. */
+  prerequisiteIndex?: number;
+}
+
 export interface DemoPhoto {
   taskIndex: number;
   emoji: string;
@@ -47,8 +54,7 @@ export interface DemoHunt extends Pick<Schemas["CreateHuntRequest"], "format" | 
   durationHours: number;
   teamMode: boolean;
   branding?: { logo: string; background: string; gradient: Gradient };
-  /** A task with an `emoji` gets an image of it. */
-  tasks: (TaskFields & { emoji?: string })[];
+  tasks: DemoTask[];
   rewards: (Schemas["CreateRewardRequest"] & { emoji: string })[];
   players: DemoPlayer[];
 }

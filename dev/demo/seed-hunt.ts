@@ -4,18 +4,17 @@ import { postComment } from "../api/comments";
 import {
   createHunt,
   createReward,
-  createTasks,
+  createTask,
   getTimeInHours,
   type LaunchedHunt,
   launchHunt,
-  type TaskFields,
   updateHunt,
 } from "../api/hunts";
 import { uploadImage } from "../api/media";
 import { completeTask, joinHunt, submitPhoto, submitWrongAnswer } from "../api/play";
 import type { ApiUser } from "../api/users";
 import { drawBackground, drawIcon, drawPhoto } from "./artwork";
-import type { DemoHunt, DemoPhoto, PlayerName } from "./demo-hunt";
+import type { DemoHunt, DemoPhoto, DemoTask, PlayerName } from "./demo-hunt";
 
 export type DemoUsers = ReadonlyMap<PlayerName, ApiUser>;
 
@@ -48,14 +47,24 @@ async function uploadBranding(
   };
 }
 
-function uploadTaskImages(organizer: ApiUser, { tasks }: DemoHunt): Promise<TaskFields[]> {
-  return Promise.all(
-    tasks.map(async ({ emoji, ...fields }) => {
-      if (!emoji) return fields;
-      const image = await drawPhoto(emoji, selectGradient(fields.title ?? emoji));
-      return { ...fields, imageKey: (await uploadImage(organizer, image)).key };
-    }),
-  );
+async function uploadTaskImage(organizer: ApiUser, emoji: string, title = emoji): Promise<string> {
+  const image = await drawPhoto(emoji, selectGradient(title));
+  return (await uploadImage(organizer, image)).key;
+}
+
+async function seedTasks(
+  organizer: ApiUser,
+  hunt: Schemas["Hunt"],
+  demoTasks: DemoTask[],
+): Promise<Task[]> {
+  const tasks: Task[] = [];
+  for (const { emoji, prerequisiteIndex, ...fields } of demoTasks) {
+    const imageKey = emoji && (await uploadTaskImage(organizer, emoji, fields.title));
+    const prerequisiteTaskId =
+      prerequisiteIndex === undefined ? undefined : getTask(tasks, prerequisiteIndex).id;
+    tasks.push(await createTask(organizer, hunt, { ...fields, imageKey, prerequisiteTaskId }));
+  }
+  return tasks;
 }
 
 async function seedPhoto(
@@ -113,7 +122,7 @@ export async function seedHunt(
     endsAt: getTimeInHours(startsInHours + durationHours),
     ...(await uploadBranding(organizer, demoHunt)),
   });
-  const tasks = await createTasks(organizer, draft, await uploadTaskImages(organizer, demoHunt));
+  const tasks = await seedTasks(organizer, draft, demoHunt.tasks);
   for (const { emoji, ...fields } of demoHunt.rewards) {
     const { key } = await uploadImage(organizer, await drawIcon(emoji));
     await createReward(organizer, draft, { ...fields, imageKey: key });

@@ -48,7 +48,9 @@ export const OLD_TOWN_HUNT: DemoHunt = {
       points: 70,
       instructions: "The arches of the Carmo Convent have stood open to the sky for centuries.",
       question: "In which year did the earthquake bring the roof down?",
+      choices: ["1531", "1755", "1812", "1908"],
       answers: ["1755"],
+      revealText: "It struck on All Saints’ Day, while the church was full of lit candles.",
     },
     {
       type: "photo",
@@ -78,12 +80,17 @@ export const OLD_TOWN_HUNT: DemoHunt = {
       instructions: "He has kept the same table outside A Brasileira since 1988.",
       question: "Who is he?",
       answers: ["Fernando Pessoa", "Pessoa"],
+      hint: "His surname is the Portuguese word for “person”.",
+      hintCost: 20,
+      revealText:
+        "He wrote under more than seventy names. Now look up: the last clue is on the hill.",
     },
     {
       type: "qr",
       title: "The castle gate",
       points: 150,
       instructions: "Climb to São Jorge Castle. A marshal in a violet cap holds the last code.",
+      prerequisiteIndex: 8,
     },
   ],
   rewards: [
