@@ -1,9 +1,16 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { dehydrate, hydrate, type QueryClient } from "@tanstack/react-query";
 import type { PersistedClient } from "@tanstack/react-query-persist-client";
 
 import { mockAppState } from "../../../test/support/app-state";
 import { createQueryClient } from "./query-client";
-import { createPersistOptions, serializeCache, startPersistence } from "./query-persistence";
+import {
+  CacheLimitError,
+  createPersistOptions,
+  persistQueries,
+  serializeCache,
+  startPersistence,
+} from "./query-persistence";
 
 function persistAndRestore(queryClient: QueryClient, maxBytes?: number): QueryClient {
   const clientState = dehydrate(queryClient, createPersistOptions("user-1").dehydrateOptions);
@@ -104,4 +111,22 @@ describe("startPersistence", () => {
 
     expect(persistClient).toHaveBeenCalledTimes(1);
   });
+});
+
+it("rejects with CacheLimitError when a required query exceeds the size limit", async () => {
+  const queryClient = createQueryClient();
+  queryClient.setQueryData(["tasks"], "x".repeat(1_500_001));
+
+  await expect(persistQueries(queryClient, "user-1", [["tasks"]])).rejects.toThrow(CacheLimitError);
+});
+
+it("does not blame the size limit when the storage write fails", async () => {
+  await AsyncStorage.clear();
+  jest.spyOn(AsyncStorage, "setItem").mockRejectedValueOnce(new Error("Disk full"));
+  const queryClient = createQueryClient();
+  queryClient.setQueryData(["tasks"], ["task-1"]);
+
+  await expect(persistQueries(queryClient, "user-1", [["tasks"]])).rejects.not.toBeInstanceOf(
+    CacheLimitError,
+  );
 });

@@ -30,6 +30,9 @@ const MAX_CACHE_BYTES = 1_500_000;
 
 const DEFERRED_WRITE_DELAY_MS = 30 * SECOND_MS;
 
+/** The storage works, but the queries that must be stored exceed `MAX_CACHE_BYTES`. */
+export class CacheLimitError extends Error {}
+
 function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === "object" && data !== null && "pages" in data && "pageParams" in data;
 }
@@ -128,6 +131,11 @@ export function startPersistence(queryClient: QueryClient, options: PersistOptio
   };
 }
 
+function listMissingHashes(queryKeys: QueryKey[], client: PersistedClient | undefined): string[] {
+  const storedHashes = new Set(client?.clientState.queries.map(({ queryHash }) => queryHash));
+  return queryKeys.map(hashKey).filter((hash) => !storedHashes.has(hash));
+}
+
 /** Writes the cache now, without the usual delay. Rejects unless each of `queryKeys` is stored. */
 export async function persistQueries(
   queryClient: QueryClient,
@@ -135,10 +143,14 @@ export async function persistQueries(
   queryKeys: QueryKey[],
 ): Promise<void> {
   const options = createPersistOptions(userId);
+  const saveTime = Date.now();
   await persistQueryClientSave({ ...options, queryClient });
   // The persister ignores a failed write, and `serializeCache` leaves out what does not fit.
   const storedClient = await options.persister.restoreClient();
-  const storedHashes = new Set(storedClient?.clientState.queries.map(({ queryHash }) => queryHash));
-  const missingHashes = queryKeys.map(hashKey).filter((hash) => !storedHashes.has(hash));
-  if (missingHashes.length > 0) throw new Error(`Queries not stored: ${missingHashes.join(", ")}`);
+  const missingHashes = listMissingHashes(queryKeys, storedClient);
+  if (missingHashes.length === 0) return;
+
+  const message = `Queries not stored: ${missingHashes.join(", ")}`;
+  const isWritten = storedClient !== undefined && storedClient.timestamp >= saveTime;
+  throw isWritten ? new CacheLimitError(message) : new Error(message);
 }

@@ -10,24 +10,29 @@ import { Notice } from "@/components/ui/notice";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import { NetworkError } from "@/shared/api/api-error";
+import { CacheLimitError } from "@/shared/api/query-persistence";
 import type { Hunt, Task } from "@/shared/api/types";
 import { formatCount } from "@/shared/domain/format-number";
 import { useTourDownload } from "@/shared/offline/use-tour-download";
+
+function getAdvice(error: Error): string {
+  if (error instanceof NetworkError) return "Find a connection and try again before you set off.";
+  if (error instanceof CacheLimitError) {
+    return "It has more text than Waypost can keep offline, so stay connected while you take it.";
+  }
+  return "It couldn’t be saved. Check your phone’s free space and try again.";
+}
 
 /** Downloads a joined tour, and says whether it works without a connection. */
 export function DownloadStatus({ hunt, tasks }: { hunt: Hunt; tasks: Task[] }): ReactElement {
   const download = useTourDownload(hunt, tasks);
   if (download.status === "failed") {
-    const advice =
-      download.error instanceof NetworkError
-        ? "Find a connection and try again before you set off."
-        : "It couldn’t be saved. Check your phone’s free space and try again.";
     return (
       <Notice
         tone="warning"
         icon={CloudDownload}
         title="Tour not fully downloaded"
-        message={advice}
+        message={getAdvice(download.error)}
       >
         <Button label="Retry download" size="small" variant="secondary" onPress={download.retry} />
       </Notice>
