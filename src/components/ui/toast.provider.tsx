@@ -15,9 +15,11 @@ import { GUTTER, TRANSITION_DURATION_MS } from "@/shared/theme/tokens";
 
 import { IconTile } from "./icon";
 import { noticeAppearances, type NoticeContent } from "./notice";
+import { InverseSurface } from "./surface";
 import { Text } from "./text";
 
 const TOAST_DURATION_MS = 4500;
+const TOAST_SHADOW = { boxShadow: "0 8px 28px rgba(0, 0, 0, 0.55)" };
 
 export interface ToastOptions extends NoticeContent {
   /** Runs when the toast is tapped, which also dismisses it. */
@@ -102,23 +104,28 @@ function Toast({
           onDismiss();
           onPress?.();
         }}
-        className="flex-row items-center gap-3 rounded-row border border-white/10 bg-surfaceRaised p-2.5 pr-4 active:opacity-90"
+        className="max-w-full self-center active:opacity-90"
       >
-        <IconTile icon={icon ?? appearance.icon} tone={appearance.tone} size={40} />
-        <View className="flex-1">
-          {title ? (
-            <Text variant="detailStrong" numberOfLines={2}>
-              {title}
+        <InverseSurface
+          className="flex-row items-center gap-3 rounded-row p-2 pr-5"
+          style={TOAST_SHADOW}
+        >
+          <IconTile icon={icon ?? appearance.icon} tone={appearance.tone} size={40} />
+          <View className="shrink">
+            {title ? (
+              <Text variant="detailStrong" numberOfLines={2}>
+                {title}
+              </Text>
+            ) : null}
+            <Text
+              variant={title ? "detail" : "detailStrong"}
+              tone={title ? "secondary" : "primary"}
+              numberOfLines={4}
+            >
+              {message}
             </Text>
-          ) : null}
-          <Text
-            variant={title ? "detail" : "detailStrong"}
-            tone={title ? "secondary" : "primary"}
-            numberOfLines={4}
-          >
-            {message}
-          </Text>
-        </View>
+          </View>
+        </InverseSurface>
       </Pressable>
     </Animated.View>
   );

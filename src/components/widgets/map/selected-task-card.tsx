@@ -43,7 +43,7 @@ export function SelectedTaskCard({
         {hunt.format === "tour" ? (
           <StopNumber number={item.number} size={TILE_SIZE} />
         ) : (
-          <IconTile icon={MapPin} tone="warning" size={TILE_SIZE} />
+          <IconTile icon={MapPin} tone="accent" size={TILE_SIZE} />
         )}
         <View aria-live="polite" className="flex-1 gap-0.5">
           <Text role="heading" variant="subheading" numberOfLines={2}>

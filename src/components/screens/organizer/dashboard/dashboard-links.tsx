@@ -11,12 +11,15 @@ import type { ReactElement } from "react";
 
 import { WinnersRow } from "@/components/screens/organizer/winners/winners-row";
 import { ListGroup, ListRow } from "@/components/ui/list";
+import { SectionHeader } from "@/components/ui/section-header";
 import type { Hunt } from "@/shared/api/types";
+import { capitalize, getVocabulary } from "@/shared/domain/vocabulary";
 import { useHuntPhase } from "@/shared/hooks/use-now";
 import { useOpenHuntTab } from "@/shared/hooks/use-open-hunt-tab";
 
-/** One row for each of the organizer's other screens. */
+/** One row for each of the organizer's other screens, grouped with the most used first. */
 export function DashboardLinks({ hunt }: { hunt: Hunt }): ReactElement {
+  const words = getVocabulary(hunt);
   const navigation = useNavigation();
   const openTab = useOpenHuntTab(hunt.id);
   const phase = useHuntPhase(hunt);
@@ -27,48 +30,58 @@ export function DashboardLinks({ hunt }: { hunt: Hunt }): ReactElement {
     else navigation.navigate("JoinHunt", { code: hunt.joinCode ?? undefined });
   }
 
+  const playersLabel = capitalize(words.players);
+  const playLabel = hunt.format === "tour" ? "Take this tour" : "Play this hunt";
   return (
-    <ListGroup>
-      <ListRow
-        label="Review"
-        icon={BadgeCheck}
-        onPress={() => navigation.navigate("Review", { huntId })}
-      />
-      {hunt.rewardCount > 0 && <WinnersRow huntId={huntId} />}
-      <ListRow
-        label={hunt.teamMode ? "Players and teams" : "Players"}
-        icon={Users}
-        value={hunt.isJoiningClosed ? "Joining closed" : undefined}
-        onPress={() => navigation.navigate("Players", { huntId })}
-      />
-      <ListRow
-        label="Wrong answers"
-        icon={Lightbulb}
-        onPress={() => navigation.navigate("WrongAnswers", { huntId })}
-      />
-      <ListRow
-        label="Organizers"
-        icon={UserCog}
-        onPress={() => navigation.navigate("Organizers", { huntId })}
-      />
-      <ListRow
-        label="Big screen"
-        icon={Monitor}
-        onPress={() => navigation.navigate("BigScreen", { huntId })}
-      />
-      <ListRow
-        label="Export"
-        icon={Download}
-        onPress={() => navigation.navigate("Export", { huntId })}
-      />
-      <ListRow
-        label="Audit log"
-        icon={ScrollText}
-        onPress={() => navigation.navigate("AuditLog", { huntId })}
-      />
-      {(phase === "upcoming" || phase === "live") && (
-        <ListRow label="Play this hunt" icon={Play} onPress={playHunt} />
-      )}
-    </ListGroup>
+    <>
+      <ListGroup>
+        <ListRow
+          label="Review"
+          icon={BadgeCheck}
+          onPress={() => navigation.navigate("Review", { huntId })}
+        />
+        <ListRow
+          label="Wrong answers"
+          icon={Lightbulb}
+          onPress={() => navigation.navigate("WrongAnswers", { huntId })}
+        />
+        <ListRow
+          label={hunt.teamMode ? `${playersLabel} and teams` : playersLabel}
+          icon={Users}
+          value={hunt.isJoiningClosed ? "Joining closed" : undefined}
+          onPress={() => navigation.navigate("Players", { huntId })}
+        />
+        {hunt.rewardCount > 0 && <WinnersRow huntId={huntId} />}
+      </ListGroup>
+      <SectionHeader title="Share" className="pt-3" />
+      <ListGroup>
+        <ListRow
+          label="Big screen"
+          icon={Monitor}
+          onPress={() => navigation.navigate("BigScreen", { huntId })}
+        />
+        <ListRow
+          label="Export"
+          icon={Download}
+          onPress={() => navigation.navigate("Export", { huntId })}
+        />
+      </ListGroup>
+      <SectionHeader title="Behind the scenes" className="pt-3" />
+      <ListGroup>
+        <ListRow
+          label="Organizers"
+          icon={UserCog}
+          onPress={() => navigation.navigate("Organizers", { huntId })}
+        />
+        <ListRow
+          label="Audit log"
+          icon={ScrollText}
+          onPress={() => navigation.navigate("AuditLog", { huntId })}
+        />
+        {(phase === "upcoming" || phase === "live") && (
+          <ListRow label={playLabel} icon={Play} onPress={playHunt} />
+        )}
+      </ListGroup>
+    </>
   );
 }
