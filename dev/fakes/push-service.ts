@@ -15,6 +15,7 @@ function createSampleNotification(hunt: Hunt): Notification {
     kind: "reward_earned",
     huntId: hunt.id,
     huntTitle: hunt.title,
+    huntFormat: hunt.format,
     huntStartsAt: hunt.startsAt,
     huntEndsAt: hunt.endsAt,
     photoId: null,

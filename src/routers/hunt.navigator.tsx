@@ -9,10 +9,12 @@ import { getQueryData, QueryFallback } from "@/components/widgets/query/query-co
 import { isRefusal } from "@/shared/api/api-error";
 import { useHunt } from "@/shared/api/hunts.queries";
 import type { Hunt } from "@/shared/api/types";
+import { getVocabulary } from "@/shared/domain/vocabulary";
 import { useMenuButton } from "@/shared/hooks/use-header-buttons";
 import type { HuntTabParams, MainDrawerParams } from "@/shared/interfaces/routes";
 import { CurrentHuntProvider } from "@/shared/providers/current-hunt.provider";
 import { useDevice } from "@/shared/providers/device.provider";
+import { VocabularyProvider } from "@/shared/providers/vocabulary.provider";
 import { useHuntSubscription } from "@/shared/realtime/use-hunt-subscription";
 
 import { type HuntTab, huntTabs } from "./hunt-tabs.routes";
@@ -27,7 +29,13 @@ export function HuntNavigator({
   const huntQuery = useHunt(huntId);
 
   const hunt = getQueryData(huntQuery);
-  if (hunt) return <HuntTabs hunt={hunt} />;
+  if (hunt) {
+    return (
+      <VocabularyProvider value={getVocabulary(hunt)}>
+        <HuntTabs hunt={hunt} />
+      </VocabularyProvider>
+    );
+  }
   return (
     <Screen left={menuButton}>
       {isRefusal(huntQuery.error) ? <HuntUnavailable /> : <QueryFallback query={huntQuery} />}

@@ -131,7 +131,7 @@ test("a task is credited by hand", async ({ game, openOrganizerScreen, openHuntH
   await expect(playerPhone.getByText("Done · +100")).toBeVisible();
 });
 
-test("a faked location needs attention until it is marked as fine", async ({
+test("a mock location needs attention until it is marked as fine", async ({
   game,
   openOrganizerScreen,
 }) => {

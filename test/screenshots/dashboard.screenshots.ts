@@ -90,7 +90,7 @@ test("a live hunt and its corrections", async ({
   await pressButton(phone, "Back");
 
   await pressButton(phone, "Review");
-  await expect(phone.getByText("Faked location")).toBeVisible();
+  await expect(phone.getByText("Mock location reported")).toBeVisible();
   await captureScreen(phone, "review");
   await getButton(phone, "Adjust points").first().click();
   await captureScreen(phone, "review-adjust");

@@ -1,6 +1,6 @@
 import { ANNOUNCEMENT_KINDS } from "./announcements.js";
 import { addMilliseconds, MINUTE_MS } from "./durations.js";
-import type { Hunt } from "./hunts.js";
+import type { Hunt, HuntFormat } from "./hunts.js";
 import { LIMITS } from "./limits.js";
 
 export const NOTIFICATION_KINDS = [
@@ -21,6 +21,7 @@ export interface Notification {
   kind: NotificationKind;
   huntId: string;
   huntTitle: string;
+  huntFormat: HuntFormat;
   huntStartsAt: Date;
   huntEndsAt: Date;
   photoId: string | null;

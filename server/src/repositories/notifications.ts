@@ -6,7 +6,8 @@ import type { Queryable } from "./database.js";
 
 const NOTIFICATION_COLUMNS = sql`
   notifications.id, notifications.kind, notifications.hunt_id, hunts.title AS hunt_title,
-  hunts.starts_at AS hunt_starts_at, hunts.ends_at AS hunt_ends_at, comments.photo_id,
+  hunts.format AS hunt_format, hunts.starts_at AS hunt_starts_at, hunts.ends_at AS hunt_ends_at,
+  comments.photo_id,
   coalesce(
     (
       SELECT assigned_name FROM participants

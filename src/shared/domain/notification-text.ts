@@ -3,20 +3,22 @@ import type { Notification } from "@/shared/api/types";
 import { describeAnnouncement } from "./announcement-text";
 import { formatCount } from "./format-number";
 import { formatTime } from "./format-time";
+import { getVocabulary } from "./vocabulary";
 
 export interface NotificationText {
   title: string;
   body: string;
 }
 
-type TextValues = Pick<Notification, "kind" | "huntTitle" | "huntEndsAt"> &
+type TextValues = Pick<Notification, "kind" | "huntTitle" | "huntFormat" | "huntEndsAt"> &
   Partial<Pick<Notification, "senderName" | "text" | "announcedTime" | "createdAt">>;
 
 export function describeNotification(values: TextValues): NotificationText {
   const { huntTitle, senderName, text } = values;
+  const words = getVocabulary({ format: values.huntFormat });
   switch (values.kind) {
     case "hunt_started":
-      return { title: "The hunt is on", body: `${huntTitle} has started.` };
+      return { title: `The ${words.hunt} is on`, body: `${huntTitle} has started.` };
     case "hunt_ending":
       return {
         title: "Ending soon",
@@ -29,7 +31,7 @@ export function describeNotification(values: TextValues): NotificationText {
     case "content_reported":
       return { title: "New report", body: `Review a photo or comment in ${huntTitle}.` };
     case "completion_rejected":
-      return { title: "A task wasn’t accepted", body: `${text}` };
+      return { title: `A ${words.task} wasn’t accepted`, body: `${text}` };
     case "announcement":
     case "start_delayed":
     case "hunt_extended":

@@ -10,7 +10,7 @@ const END_LEAD_MS = API_LIMITS.endReminderMinutes * MINUTE_MS;
 
 type ReminderValues = Pick<
   Notification,
-  "kind" | "huntId" | "huntTitle" | "huntStartsAt" | "huntEndsAt"
+  "kind" | "huntId" | "huntTitle" | "huntFormat" | "huntStartsAt" | "huntEndsAt"
 >;
 
 /** The phone's copy of a `hunt_started` or `hunt_ending` notification. */
@@ -22,16 +22,22 @@ export interface Reminder extends ReminderValues {
 
 /** Returns undefined for the kinds that are not reminders. */
 export function toReminder(values: ReminderValues): Reminder | undefined {
-  const { kind, huntId, huntTitle, huntStartsAt, huntEndsAt } = values;
+  const { kind, huntId, huntTitle, huntFormat, huntStartsAt, huntEndsAt } = values;
   if (kind !== "hunt_started" && kind !== "hunt_ending") return undefined;
   const dueAt =
     kind === "hunt_started" ? Date.parse(huntStartsAt) : Date.parse(huntEndsAt) - END_LEAD_MS;
   const id = `${kind}:${huntId}:${dueAt}`;
-  return { id, dueAt, kind, huntId, huntTitle, huntStartsAt, huntEndsAt };
+  return { id, dueAt, kind, huntId, huntTitle, huntFormat, huntStartsAt, huntEndsAt };
 }
 
 function listHuntReminders({ id, title, format, startsAt, endsAt }: Hunt): Reminder[] {
-  const values = { huntId: id, huntTitle: title, huntStartsAt: startsAt, huntEndsAt: endsAt };
+  const values = {
+    huntId: id,
+    huntTitle: title,
+    huntFormat: format,
+    huntStartsAt: startsAt,
+    huntEndsAt: endsAt,
+  };
   const hasEndReminder =
     format === "hunt" && Date.parse(endsAt) - Date.parse(startsAt) > END_LEAD_MS;
   return [

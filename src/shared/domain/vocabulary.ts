@@ -32,6 +32,9 @@ const vocabularies: Record<Hunt["format"], Vocabulary> = {
   },
 };
 
+/** For text that belongs to no hunt, or to one whose format is not known yet. */
+export const DEFAULT_VOCABULARY = vocabularies.hunt;
+
 export function getVocabulary({ format }: Pick<Hunt, "format">): Vocabulary {
   return vocabularies[format];
 }

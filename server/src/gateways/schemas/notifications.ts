@@ -3,6 +3,7 @@ import { Type } from "typebox";
 import { NOTIFICATION_KINDS } from "../../domain/notifications.js";
 import { Id } from "../../domain/value-schemas.js";
 import { createEnum, makeNullable, Time } from "./common.js";
+import { HuntFormat } from "./hunts.js";
 
 export const Notification = Type.Object(
   {
@@ -10,6 +11,7 @@ export const Notification = Type.Object(
     kind: createEnum("NotificationKind", NOTIFICATION_KINDS),
     huntId: Id,
     huntTitle: Type.String(),
+    huntFormat: HuntFormat,
     huntStartsAt: Time,
     huntEndsAt: Time,
     photoId: makeNullable(Id),

@@ -17,20 +17,19 @@ import { getPagingProps } from "@/shared/api/paging";
 import type { Hunt } from "@/shared/api/types";
 import { formatCount } from "@/shared/domain/format-number";
 import type { HuntPhase } from "@/shared/domain/hunt-phase";
-import { getVocabulary } from "@/shared/domain/vocabulary";
+import { getVocabulary, type Vocabulary } from "@/shared/domain/vocabulary";
 import { useMenuButton } from "@/shared/hooks/use-header-buttons";
 import { useIsOffline } from "@/shared/hooks/use-is-offline";
 import { useHuntPhase } from "@/shared/hooks/use-now";
 import { useCurrentHunt } from "@/shared/providers/current-hunt.provider";
 import { useLeaderboardWatch } from "@/shared/realtime/use-leaderboard-watch";
 
-const EMPTY_MESSAGES: Record<HuntPhase, string> = {
-  draft: "Scores appear here once the hunt is launched.",
-  upcoming: "Scores appear here as soon as the hunt starts.",
-  live: "The first completed task takes the lead.",
-  ended: "The hunt ended before anyone scored.",
-  archived: "The hunt ended before anyone scored.",
-};
+function getEmptyMessage(phase: HuntPhase, words: Vocabulary): string {
+  if (phase === "draft") return `Scores appear here once the ${words.hunt} is launched.`;
+  if (phase === "upcoming") return `Scores appear here as soon as the ${words.hunt} starts.`;
+  if (phase === "live") return `The first completed ${words.task} takes the lead.`;
+  return `The ${words.hunt} ended before anyone scored.`;
+}
 
 export function LeaderboardScreen(): ReactElement {
   const navigation = useNavigation();
@@ -68,7 +67,7 @@ export function LeaderboardScreen(): ReactElement {
               <EmptyState
                 illustration="trophy"
                 title="No points yet."
-                message={EMPTY_MESSAGES[phase]}
+                message={getEmptyMessage(phase, getVocabulary(hunt))}
                 className="px-0 pt-[35%]"
               />
             }

@@ -14,7 +14,7 @@ import { useOpenReportCount } from "@/shared/api/moderation.queries";
 import { type PhotoScope, usePhotos } from "@/shared/api/photos.queries";
 import type { Hunt } from "@/shared/api/types";
 import type { HuntPhase } from "@/shared/domain/hunt-phase";
-import { getVocabulary } from "@/shared/domain/vocabulary";
+import { getVocabulary, type Vocabulary } from "@/shared/domain/vocabulary";
 import { useMenuButton } from "@/shared/hooks/use-header-buttons";
 import { useHuntPhase } from "@/shared/hooks/use-now";
 import { useHuntOutboxEntries } from "@/shared/outbox/use-outbox";
@@ -81,16 +81,21 @@ export function PhotoStreamScreen(): ReactElement {
   );
 }
 
-function getEmptyContent(phase: HuntPhase, scope: PhotoScope): { title: string; message: string } {
+function getEmptyContent(
+  phase: HuntPhase,
+  scope: PhotoScope,
+  words: Vocabulary,
+): { title: string; message: string } {
   if (phase === "ended" || phase === "archived") {
     const subject = scope === "own" ? "You have no photos" : "There are no photos";
-    return { title: "No photos", message: `${subject} from this hunt.` };
+    return { title: "No photos", message: `${subject} from this ${words.hunt}.` };
   }
   const liveMessage =
     scope === "own"
-      ? "Complete a photo task and your shot lands here."
-      : "Photos appear here the moment players take them.";
-  const message = phase === "live" ? liveMessage : "Photos appear here once the hunt starts.";
+      ? `Complete a photo ${words.task} and your shot lands here.`
+      : `Photos appear here the moment ${words.players} take them.`;
+  const message =
+    phase === "live" ? liveMessage : `Photos appear here once the ${words.hunt} starts.`;
   return { title: "No photos yet", message };
 }
 
@@ -101,7 +106,11 @@ function NoPhotos({ hunt, scope }: { hunt: Hunt; scope: PhotoScope }): ReactElem
   const openTasks = (): void =>
     navigation.navigate("Main", { screen: "Hunt", params: { huntId: hunt.id, screen: "Tasks" } });
   return (
-    <EmptyState illustration="camera" {...getEmptyContent(phase, scope)} className="pt-[28%]">
+    <EmptyState
+      illustration="camera"
+      {...getEmptyContent(phase, scope, words)}
+      className="pt-[28%]"
+    >
       {hunt.isParticipant && phase === "live" && (
         <Button label={`See ${words.tasks}`} variant="secondary" onPress={openTasks} />
       )}

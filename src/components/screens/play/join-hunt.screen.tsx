@@ -84,6 +84,7 @@ function JoinHuntSheet({ linkedCode }: { linkedCode: string }): ReactElement {
       {/* With the card, the name field would not fit above the keyboard. */}
       {!isKeyboardVisible && <HuntPreviewCard hunt={hunt} joinCode={joinCode} />}
       <JoinDetailsForm
+        words={getVocabulary(hunt)}
         submitLabel={hunt.teamMode ? "Choose a team" : getVocabulary(hunt).joinLabel}
         onSubmit={() =>
           hunt.teamMode ? navigation.navigate("JoinTeam", { joinCode }) : enterHunt({ joinCode })

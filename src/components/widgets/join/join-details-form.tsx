@@ -9,11 +9,13 @@ import { Notice } from "@/components/ui/notice";
 import { FormTextField } from "@/components/widgets/form/form-fields";
 import { displayNameSchema, useUpdateProfile } from "@/shared/api/profile.queries";
 import { getErrorMessage } from "@/shared/api/error-messages";
+import type { Vocabulary } from "@/shared/domain/vocabulary";
 import { useCurrentUser } from "@/shared/providers/user-services.provider";
 
 const schema = z.object({ displayName: displayNameSchema });
 
 interface JoinDetailsFormProps {
+  words: Vocabulary;
   submitLabel: string;
   /** Called once a changed display name is saved. A rejection is shown. */
   onSubmit: () => Promise<void> | void;
@@ -21,6 +23,7 @@ interface JoinDetailsFormProps {
 }
 
 export function JoinDetailsForm({
+  words,
   submitLabel,
   onSubmit,
   onChangeCode,
@@ -37,7 +40,7 @@ export function JoinDetailsForm({
       if (displayName !== user.displayName) await updateProfile.mutateAsync({ displayName });
       await onSubmit();
     } catch (error) {
-      setError("root", { message: getErrorMessage(error) });
+      setError("root", { message: getErrorMessage(error, words) });
     }
   });
 

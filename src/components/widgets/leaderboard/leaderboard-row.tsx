@@ -10,6 +10,7 @@ import {
   formatEntryLabel,
   type RowEntry,
 } from "@/shared/domain/format-standing";
+import { useVocabulary } from "@/shared/providers/vocabulary.provider";
 import { mergeClasses } from "@/shared/theme/merge-classes";
 import { COMPACT_FONT_SCALE_LIMIT, TRANSITION_DURATION_MS } from "@/shared/theme/tokens";
 
@@ -19,11 +20,12 @@ interface LeaderboardRowProps extends RowEntry {
 }
 
 export function LeaderboardRow({ isOwn, ...entry }: LeaderboardRowProps): ReactElement {
+  const words = useVocabulary();
   return (
     <View
       accessible
       role="group"
-      aria-label={formatEntryLabel(entry, isOwn)}
+      aria-label={formatEntryLabel(entry, isOwn, words)}
       className={mergeClasses(
         "min-h-[68px] flex-row items-center gap-3 rounded-row border-2 py-2 pl-2 pr-4",
         isOwn ? "border-accent bg-accent/10" : "border-transparent",
@@ -44,7 +46,7 @@ export function LeaderboardRow({ isOwn, ...entry }: LeaderboardRowProps): ReactE
           {entry.name}
         </Text>
         <Text variant="detail" tone={isOwn ? "accent" : "secondary"} numberOfLines={2}>
-          {formatEntryDetail(entry, isOwn)}
+          {formatEntryDetail(entry, isOwn, words)}
         </Text>
       </View>
       <Text variant="subheading" isTabular maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>

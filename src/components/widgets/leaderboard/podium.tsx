@@ -10,6 +10,7 @@ import { formatNumber, formatOrdinal } from "@/shared/domain/format-number";
 import { formatEntryLabel } from "@/shared/domain/format-standing";
 import type { LeaderboardEntry } from "@/shared/domain/leaderboard";
 import { useMediaSource } from "@/shared/hooks/use-media-source";
+import { useVocabulary } from "@/shared/providers/vocabulary.provider";
 import { mergeClasses } from "@/shared/theme/merge-classes";
 import {
   applyOpacity,
@@ -58,10 +59,16 @@ const OccupiedStep = memo(function OccupiedStep({
   isOwn,
   ...entry
 }: LeaderboardEntry & { step: Step; isOwn: boolean }): ReactElement {
+  const words = useVocabulary();
   const source = useMediaSource(entry.avatarKey, "thumbnail");
   const tags = [isOwn && "You", entry.isOrganizer && "Organizer"].filter(Boolean).join(" · ");
   return (
-    <View accessible role="group" aria-label={formatEntryLabel(entry, isOwn)} className="gap-2">
+    <View
+      accessible
+      role="group"
+      aria-label={formatEntryLabel(entry, isOwn, words)}
+      className="gap-2"
+    >
       <Animated.View key={entry.id} entering={FadeInDown.duration(TRANSITION_DURATION_MS)}>
         <View className="items-center gap-1.5">
           {step.rank === 1 && <Illustration name="trophy" size={38} />}

@@ -19,6 +19,7 @@ import { type Report, useReports } from "@/shared/api/moderation.queries";
 import { getPagingProps } from "@/shared/api/paging";
 import { formatCount } from "@/shared/domain/format-number";
 import { type ContentReference, REPORT_REASON_LABELS } from "@/shared/domain/photos";
+import { useVocabulary } from "@/shared/providers/vocabulary.provider";
 import { useHuntSubscription } from "@/shared/realtime/use-hunt-subscription";
 import { radii } from "@/shared/theme/tokens";
 
@@ -28,6 +29,7 @@ const THUMBNAIL_STYLE = { width: 76, height: 88, borderRadius: radii.tile };
 
 /** A hunt's open reports, live, for an organizer. It fills a `Screen` whose layout is `fill`. */
 export function ReportList({ huntId }: { huntId: string }): ReactElement {
+  const words = useVocabulary();
   useHuntSubscription(huntId);
   const query = useReports(huntId);
   return (
@@ -47,7 +49,7 @@ export function ReportList({ huntId }: { huntId: string }): ReactElement {
               <EmptyState
                 illustration="magnifier"
                 title="All clear"
-                message="Photos and comments that players report will appear here."
+                message={`Photos and comments that ${words.players} report will appear here.`}
                 className="px-0 pt-[35%]"
               />
             }

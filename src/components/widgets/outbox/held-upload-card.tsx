@@ -6,17 +6,19 @@ import { Notice } from "@/components/ui/notice";
 import { getErrorCodeMessage } from "@/shared/api/error-messages";
 import { useProgress } from "@/shared/api/progress.queries";
 import type { OutboxEntry } from "@/shared/outbox/outbox-entry";
+import { useVocabulary } from "@/shared/providers/vocabulary.provider";
 import { useHuntSubscription } from "@/shared/realtime/use-hunt-subscription";
 
 import { UploadSubject } from "./upload-subject";
 
 export function HeldNotice(): ReactElement {
+  const words = useVocabulary();
   return (
     <Notice
       tone="warning"
       icon={Hourglass}
       title="With the organizer"
-      message={getErrorCodeMessage("completion_held")}
+      message={getErrorCodeMessage("completion_held", words)}
     />
   );
 }

@@ -11,6 +11,8 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { useToast } from "@/components/ui/toast.provider";
 import { getErrorMessage } from "@/shared/api/error-messages";
+import { useHunt } from "@/shared/api/hunts.queries";
+import { DEFAULT_VOCABULARY, getVocabulary } from "@/shared/domain/vocabulary";
 import { describeRefusal } from "@/shared/outbox/describe-refusal";
 import type { OutboxEntry } from "@/shared/outbox/outbox-entry";
 import { useUserServices } from "@/shared/providers/user-services.provider";
@@ -22,9 +24,11 @@ export function UploadCard({ entry }: { entry: OutboxEntry }): ReactElement {
   const { outbox } = useUserServices();
   const confirm = useConfirm();
   const showToast = useToast();
+  const hunt = useHunt(entry.huntId).data;
+  const words = hunt ? getVocabulary(hunt) : DEFAULT_VOCABULARY;
   const isRefused = entry.status === "refused";
   const tone = isRefused ? "danger" : "warning";
-  const reason = isRefused ? describeRefusal(entry) : entry.lastError?.message;
+  const reason = isRefused ? describeRefusal(entry, words) : entry.lastError?.message;
 
   function showError(error: unknown): void {
     showToast({ tone: "danger", message: getErrorMessage(error) });

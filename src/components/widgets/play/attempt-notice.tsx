@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { Notice } from "@/components/ui/notice";
 import type { TaskState } from "@/shared/domain/task-state";
 import { describeRefusal } from "@/shared/outbox/describe-refusal";
+import { useVocabulary } from "@/shared/providers/vocabulary.provider";
 
 interface AttemptNoticeProps {
   state: TaskState;
@@ -13,9 +14,10 @@ interface AttemptNoticeProps {
 
 /** Says what became of the player's earlier attempts, if any failed or are waiting. */
 export function AttemptNotice({ state, errorMessage }: AttemptNoticeProps): ReactElement | null {
+  const words = useVocabulary();
   if (errorMessage) return <Notice tone="danger" message={errorMessage} />;
   if (state.status === "refused") {
-    return <Notice tone="danger" title="Try again" message={describeRefusal(state.entry)} />;
+    return <Notice tone="danger" title="Try again" message={describeRefusal(state.entry, words)} />;
   }
   if ((state.status === "open" || state.status === "closed") && state.rejectionReason) {
     const title = state.status === "open" ? "Not accepted. Try again" : "Not accepted";

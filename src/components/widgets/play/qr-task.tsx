@@ -11,9 +11,9 @@ import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { Notice } from "@/components/ui/notice";
 import { FormTextField } from "@/components/widgets/form/form-fields";
-import { ApiError } from "@/shared/api/api-error";
-import { getErrorMessage } from "@/shared/api/error-messages";
+import { getErrorCodeMessage } from "@/shared/api/error-messages";
 import { isPayloadOfTask, QR_SECRET_LENGTH } from "@/shared/domain/qr-payload";
+import { getVocabulary } from "@/shared/domain/vocabulary";
 import { usePermission } from "@/shared/hooks/use-permission";
 import { useDevice } from "@/shared/providers/device.provider";
 
@@ -24,8 +24,6 @@ import { TaskArtwork } from "./task-artwork";
 import type { TaskInputProps } from "./task-input";
 import { TaskInputPanel } from "./task-input-panel";
 import { TaskPanel } from "./task-panel";
-
-const MISMATCH_MESSAGE = getErrorMessage(new ApiError(422, "qr_mismatch"));
 
 const secretSchema = z.object({
   qrSecret: z
@@ -90,7 +88,7 @@ function QrScannerPanel({
 
   function handleScan(qrPayload: string): void {
     if (isPayloadOfTask(qrPayload, task)) void submission.submit({ qrPayload });
-    else submission.showError(MISMATCH_MESSAGE);
+    else submission.showError(getErrorCodeMessage("qr_mismatch", getVocabulary(hunt)));
   }
 
   return (

@@ -10,6 +10,7 @@ import type { TaskType } from "@/shared/api/types";
 import { formatCount } from "@/shared/domain/format-number";
 import type { TaskWithState } from "@/shared/domain/task-state";
 import { describeRefusal } from "@/shared/outbox/describe-refusal";
+import { useVocabulary } from "@/shared/providers/vocabulary.provider";
 
 const headlines: Record<TaskType, string> = {
   question: "Answer saved",
@@ -21,12 +22,13 @@ const headlines: Record<TaskType, string> = {
 
 /** A completion that the server has not accepted: still in the outbox, or refused since. */
 export function QueuedResult({ task, state }: TaskWithState): ReactElement {
+  const words = useVocabulary();
   if (state.status === "held") {
-    const message = getErrorCodeMessage("completion_held");
+    const message = getErrorCodeMessage("completion_held", words);
     return <EmptyState illustration="hourglass" title="With the organizer" message={message} />;
   }
   if (state.status !== "waiting") {
-    const message = state.status === "refused" ? describeRefusal(state.entry) : undefined;
+    const message = state.status === "refused" ? describeRefusal(state.entry, words) : undefined;
     return <EmptyState illustration="thinkingFace" title="That didn’t count" message={message} />;
   }
   const points = formatCount(task.availablePoints, "point");

@@ -5,6 +5,8 @@ import { StatTile, StatTiles } from "@/components/ui/stat-tiles";
 import { useOwnStanding } from "@/shared/api/leaderboard.queries";
 import { formatNumber, formatOrdinal } from "@/shared/domain/format-number";
 import type { ProgressSummary } from "@/shared/domain/task-state";
+import { capitalize } from "@/shared/domain/vocabulary";
+import { useVocabulary } from "@/shared/providers/vocabulary.provider";
 
 interface ScoreTilesProps {
   huntId: string;
@@ -13,6 +15,7 @@ interface ScoreTilesProps {
 }
 
 export function ScoreTiles({ huntId, score, summary }: ScoreTilesProps): ReactElement {
+  const words = useVocabulary();
   const rank = useOwnStanding(huntId)?.rank;
   const unit = score === 1 ? "point" : "points";
   return (
@@ -22,7 +25,10 @@ export function ScoreTiles({ huntId, score, summary }: ScoreTilesProps): ReactEl
         label={rank ? `${unit} · ${formatOrdinal(rank)} place` : unit}
       />
       <StatTile value={summary.doneCount} suffix={`/ ${summary.totalCount} done`}>
-        <ProgressBar label="Tasks done" progress={summary.doneCount / summary.totalCount} />
+        <ProgressBar
+          label={`${capitalize(words.tasks)} done`}
+          progress={summary.doneCount / summary.totalCount}
+        />
       </StatTile>
     </StatTiles>
   );

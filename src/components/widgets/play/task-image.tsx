@@ -7,6 +7,8 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { FullScreenImage } from "@/components/widgets/media/full-screen-image";
 import { MediaImage } from "@/components/widgets/media/media-image";
+import { capitalize } from "@/shared/domain/vocabulary";
+import { useVocabulary } from "@/shared/providers/vocabulary.provider";
 
 const OPEN_LABEL = "View image full screen";
 
@@ -18,9 +20,14 @@ function TaskImageViewer({
   imageKey,
   onClose,
 }: TaskImageProps & { onClose: () => void }): ReactElement {
+  const words = useVocabulary();
   const [aspectRatio, setAspectRatio] = useState(1);
   return (
-    <FullScreenImage label="Task image" aspectRatio={aspectRatio} onClose={onClose}>
+    <FullScreenImage
+      label={`${capitalize(words.task)} image`}
+      aspectRatio={aspectRatio}
+      onClose={onClose}
+    >
       <MediaImage
         mediaKey={imageKey}
         size="full"

@@ -14,6 +14,7 @@ import { getVocabulary } from "@/shared/domain/vocabulary";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import { type HuntPlay, useHuntPlay } from "@/shared/hooks/use-hunt-play";
 import { useOpenHuntTab } from "@/shared/hooks/use-open-hunt-tab";
+import { VocabularyProvider } from "@/shared/providers/vocabulary.provider";
 import { useHuntSubscription } from "@/shared/realtime/use-hunt-subscription";
 
 export interface LoadedTask extends TaskWithState {
@@ -58,7 +59,13 @@ function TasksLoader({
 }: Omit<PlayLoaderProps, "huntId"> & { hunt: Hunt }): ReactElement {
   useHuntSubscription(hunt.id);
   const playQuery = useHuntPlay(hunt);
-  if (playQuery.data) return children(hunt, playQuery.data);
+  if (playQuery.data) {
+    return (
+      <VocabularyProvider value={getVocabulary(hunt)}>
+        {children(hunt, playQuery.data)}
+      </VocabularyProvider>
+    );
+  }
   return (
     <FallbackScreen>
       <QueryFallback query={playQuery} skeleton={skeleton} />

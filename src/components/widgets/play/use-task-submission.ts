@@ -8,6 +8,7 @@ import { type SubmittedTask, usePlayActions } from "@/shared/hooks/use-play-acti
 import type { RootStackParams } from "@/shared/interfaces/routes";
 import type { OutboxPayload } from "@/shared/outbox/outbox-entry";
 import { useDevice } from "@/shared/providers/device.provider";
+import { useVocabulary } from "@/shared/providers/vocabulary.provider";
 
 export interface TaskSubmission {
   /** Stays true after a success, while the result overlay replaces the screen. */
@@ -24,6 +25,7 @@ export interface TaskSubmission {
 
 /** Submits a task, and opens the result overlay unless it is refused. */
 export function useTaskSubmission(task: Task): TaskSubmission {
+  const words = useVocabulary();
   const { id: taskId, huntId } = task;
   const navigation = useNavigation();
   const { haptics } = useDevice();
@@ -58,7 +60,7 @@ export function useTaskSubmission(task: Task): TaskSubmission {
       openResult(await send());
     } catch (error) {
       updateIsSubmitting(false);
-      showError(getErrorMessage(error));
+      showError(getErrorMessage(error, words));
     }
   }
 

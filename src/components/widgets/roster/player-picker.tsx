@@ -12,6 +12,7 @@ import { getPagingProps } from "@/shared/api/paging";
 import { type RosterPlayer, useRosterPlayers } from "@/shared/api/roster.queries";
 import { formatCount } from "@/shared/domain/format-number";
 import { toNameSearch } from "@/shared/domain/search-text";
+import { useVocabulary } from "@/shared/providers/vocabulary.provider";
 
 interface PlayerPickerProps {
   huntId: string;
@@ -25,13 +26,14 @@ export function PlayerPicker({
   selectedPlayerId,
   onSelect,
 }: PlayerPickerProps): ReactElement {
+  const words = useVocabulary();
   const [text, setText] = useState("");
   const search = toNameSearch(text);
   const query = useRosterPlayers(huntId, { search, status: "active" });
   return (
     <>
       <View className="px-gutter pb-2">
-        <SearchField label="Find a player or team" value={text} onChangeText={setText} />
+        <SearchField label={`Find a ${words.player} or team`} value={text} onChangeText={setText} />
       </View>
       <QueryContent
         query={query}
@@ -61,10 +63,11 @@ export function PlayerPicker({
 }
 
 export function NoPlayers({ search }: { search: string }): ReactElement {
+  const words = useVocabulary();
   return search === "" ? (
     <EmptyState
       illustration="people"
-      title="No players yet"
+      title={`No ${words.players} yet`}
       message="Everyone who joins with your code appears here."
     />
   ) : (

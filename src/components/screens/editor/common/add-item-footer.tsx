@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/ui/button";
 import { getErrorCodeMessage } from "@/shared/api/error-messages";
 import type { Hunt } from "@/shared/api/types";
+import { getVocabulary } from "@/shared/domain/vocabulary";
 
 import { EditorNotice } from "./editor-notice";
 
@@ -23,7 +24,9 @@ export function AddItemFooter({
   onPress,
 }: AddItemFooterProps): ReactElement {
   const disabledReason =
-    hunt.status === "archived" ? getErrorCodeMessage("hunt_archived") : limitMessage;
+    hunt.status === "archived"
+      ? getErrorCodeMessage("hunt_archived", getVocabulary(hunt))
+      : limitMessage;
   return (
     <>
       <EditorNotice />

@@ -5,7 +5,9 @@ import { Screen } from "@/components/ui/screen";
 import { getQueryData, QueryFallback } from "@/components/widgets/query/query-content";
 import { useHunt } from "@/shared/api/hunts.queries";
 import type { Hunt } from "@/shared/api/types";
+import { getVocabulary } from "@/shared/domain/vocabulary";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
+import { VocabularyProvider } from "@/shared/providers/vocabulary.provider";
 import { useHuntSubscription } from "@/shared/realtime/use-hunt-subscription";
 
 interface EditorGateProps {
@@ -22,14 +24,16 @@ export function EditorGate({ huntId, title, children }: EditorGateProps): ReactE
   useHuntSubscription(huntId);
 
   const hunt = getQueryData(huntQuery);
-  if (hunt?.isOrganizer) return children(hunt);
+  if (hunt?.isOrganizer) {
+    return <VocabularyProvider value={getVocabulary(hunt)}>{children(hunt)}</VocabularyProvider>;
+  }
   return (
     <Screen title={title} left={backButton}>
       {hunt ? (
         <EmptyState
           illustration="lock"
           title="For organizers only"
-          message="Ask this hunt’s organizer if something needs changing."
+          message={`Ask this ${getVocabulary(hunt).hunt}’s organizer if something needs changing.`}
         />
       ) : (
         <QueryFallback query={huntQuery} />

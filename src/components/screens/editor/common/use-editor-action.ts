@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import { getErrorMessage } from "@/shared/api/error-messages";
+import { useVocabulary } from "@/shared/providers/vocabulary.provider";
 
 export interface EditorAction {
   errorMessage: string | null;
@@ -12,6 +13,7 @@ export interface EditorAction {
 
 /** Tracks the requests that a screen sends, so that it shows one error and blocks a second tap. */
 export function useEditorAction(): EditorAction {
+  const words = useVocabulary();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const [isRunning, setIsRunning] = useState(false);
 
@@ -22,7 +24,7 @@ export function useEditorAction(): EditorAction {
     try {
       await action();
     } catch (error) {
-      setErrorMessage(getErrorMessage(error));
+      setErrorMessage(getErrorMessage(error, words));
     } finally {
       setIsRunning(false);
     }

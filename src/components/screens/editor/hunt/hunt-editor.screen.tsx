@@ -15,6 +15,7 @@ import { formatCount } from "@/shared/domain/format-number";
 import { capitalize, getVocabulary } from "@/shared/domain/vocabulary";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
+import { VocabularyProvider } from "@/shared/providers/vocabulary.provider";
 
 import { EditorGate } from "../common/editor-gate";
 import { BrandingSection } from "./branding-section";
@@ -29,9 +30,16 @@ import { VisibilitySection } from "./visibility-section";
 
 export function HuntEditorScreen({ route }: RootScreenProps<"HuntEditor">): ReactElement {
   const huntId = route.params?.huntId;
-  if (!huntId) return <HuntEditor format={route.params?.format === "tour" ? "tour" : "hunt"} />;
+  if (!huntId) {
+    const format = route.params?.format === "tour" ? "tour" : "hunt";
+    return (
+      <VocabularyProvider value={getVocabulary({ format })}>
+        <HuntEditor format={format} />
+      </VocabularyProvider>
+    );
+  }
   return (
-    <EditorGate key={huntId} huntId={huntId} title="Edit hunt">
+    <EditorGate key={huntId} huntId={huntId} title="Edit">
       {(hunt) => <HuntEditor hunt={hunt} format={hunt.format} />}
     </EditorGate>
   );
@@ -92,7 +100,7 @@ function HuntEditor({ hunt, format }: { hunt?: Hunt; format: Hunt["format"] }): 
         )
       }
     >
-      {isArchived && <Notice message={getErrorCodeMessage("hunt_archived")} />}
+      {isArchived && <Notice message={getErrorCodeMessage("hunt_archived", words)} />}
       <BrandingSection
         huntId={hunt?.id}
         logo={logo}

@@ -12,7 +12,7 @@ import { useToast } from "@/components/ui/toast.provider";
 import { useArchiveHunt, useDeleteHunt, useDuplicateHunt } from "@/shared/api/hunts.queries";
 import type { Hunt } from "@/shared/api/types";
 import { formatCount } from "@/shared/domain/format-number";
-import { capitalize, getVocabulary } from "@/shared/domain/vocabulary";
+import { capitalize, getVocabulary, type Vocabulary } from "@/shared/domain/vocabulary";
 import { useIsOwner } from "@/shared/hooks/use-is-owner";
 import { useHuntPhase } from "@/shared/hooks/use-now";
 
@@ -26,12 +26,12 @@ interface HuntMenuProps {
   leaveScreen: (navigate: () => void) => void;
 }
 
-function getDeletionMessage({ title, participantCount }: Hunt): string {
+function getDeletionMessage({ title, participantCount }: Hunt, words: Vocabulary): string {
   const playerData =
     participantCount > 0
-      ? `, and the scores and photos of ${formatCount(participantCount, "player")}`
+      ? `, and the scores and photos of ${formatCount(participantCount, words.player)}`
       : "";
-  return `“${title}” will be deleted with its tasks and rewards${playerData}. This can’t be undone.`;
+  return `“${title}” will be deleted with its ${words.tasks} and rewards${playerData}. This can’t be undone.`;
 }
 
 export function HuntMenu({ hunt, action, hasChanges, leaveScreen }: HuntMenuProps): ReactElement {
@@ -75,7 +75,7 @@ export function HuntMenu({ hunt, action, hasChanges, leaveScreen }: HuntMenuProp
     const wasLaunched = hunt.joinCode !== null;
     const isConfirmed = await confirm({
       title: `Delete this ${words.hunt}?`,
-      message: getDeletionMessage(hunt),
+      message: getDeletionMessage(hunt, words),
       confirmLabel: "Delete",
       isDestructive: true,
       typedConfirmation: wasLaunched ? "delete" : undefined,

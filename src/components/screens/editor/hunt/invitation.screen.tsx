@@ -35,7 +35,7 @@ function formatTitle(hunt: Hunt): string {
 
 export function InvitationScreen({ route }: RootScreenProps<"Invitation">): ReactElement {
   return (
-    <EditorGate huntId={route.params.huntId} title="Invite players">
+    <EditorGate huntId={route.params.huntId} title="Invite">
       {(hunt) => <InvitationContent hunt={hunt} />}
     </EditorGate>
   );

@@ -7,6 +7,7 @@ import { Button } from "@/components/ui/button";
 import { ChipRow } from "@/components/ui/chip";
 import { Field } from "@/components/ui/field";
 import { FormTextField } from "@/components/widgets/form/form-fields";
+import { useVocabulary } from "@/shared/providers/vocabulary.provider";
 
 import { ChoicesField } from "./choices-field";
 import { RemoveRowButton } from "./remove-row-button";
@@ -20,6 +21,7 @@ const ANSWER_MODES = [
 ] as const;
 
 export function QuestionSection({ control }: { control: TaskFormControl }): ReactElement {
+  const words = useVocabulary();
   const { field } = useController({ control, name: "isMultipleChoice" });
   return (
     <>
@@ -27,7 +29,7 @@ export function QuestionSection({ control }: { control: TaskFormControl }): Reac
         control={control}
         name="question"
         label="Question"
-        placeholder="What do players need to find out?"
+        placeholder={`What do ${words.players} need to find out?`}
         characterLimit={TASK_LIMITS.question.maxLength}
         multiline
         inputClassName="min-h-20"

@@ -1,6 +1,7 @@
 import type { ConfirmOptions } from "@/components/ui/confirm-dialog";
 import type { Task } from "@/shared/api/types";
 import { formatCount, formatNumber } from "@/shared/domain/format-number";
+import type { Vocabulary } from "@/shared/domain/vocabulary";
 
 import type { TaskRequest } from "./task-form.schema";
 
@@ -23,12 +24,13 @@ export function describeScoreEdit(
   task: Task,
   request: Pricing,
   playerCount: number,
+  words: Vocabulary,
 ): ConfirmOptions {
-  const players = formatCount(playerCount, "player");
+  const players = formatCount(playerCount, words.player);
   if (request.points !== task.points) {
     return {
       title: "Change the points?",
-      message: `This task will be worth ${formatNumber(request.points)} instead of ${formatCount(task.points, "point")}. That changes the score of ${players}.`,
+      message: `This ${words.task} will be worth ${formatNumber(request.points)} instead of ${formatCount(task.points, "point")}. That changes the score of ${players}.`,
       confirmLabel: "Change points",
     };
   }

@@ -2,18 +2,20 @@ import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 
 import { FormNumberField, FormTextField } from "@/components/widgets/form/form-fields";
+import { useVocabulary } from "@/shared/providers/vocabulary.provider";
 
 import { TASK_LIMITS, type TaskFormControl } from "./task-form.schema";
 
 const POINTS_STEP = 10;
 
 export function TaskTitleField({ control }: { control: TaskFormControl }): ReactElement {
+  const words = useVocabulary();
   return (
     <FormTextField
       control={control}
       name="title"
       label="Title"
-      placeholder="What players see in the task list"
+      placeholder={`What ${words.players} see in the ${words.task} list`}
       characterLimit={TASK_LIMITS.title.maxLength}
     />
   );

@@ -38,9 +38,9 @@ export function TaskEditorScreen({ route }: RootScreenProps<"TaskEditor">): Reac
   const tasksQuery = useTasks(huntId);
   const task = getQueryData(tasksQuery)?.find(({ id }) => id === taskId);
 
-  if (taskId && !task) return <MissingItemScreen title="Edit task" query={tasksQuery} />;
+  if (taskId && !task) return <MissingItemScreen title="Edit" query={tasksQuery} />;
   return (
-    <EditorGate huntId={huntId} title={task ? "Edit task" : "New task"}>
+    <EditorGate huntId={huntId} title="Edit">
       {(hunt) => <TaskEditor key={taskId} hunt={hunt} task={task} />}
     </EditorGate>
   );
@@ -78,7 +78,7 @@ function TaskEditor({ hunt, task }: { hunt: Hunt; task?: Task }): ReactElement {
 
   async function removeTask(savedTask: Task): Promise<void> {
     if (hunt.status !== "draft" && hunt.taskCount === 1) {
-      return setErrorMessage(getErrorCodeMessage("last_task_required"));
+      return setErrorMessage(getErrorCodeMessage("last_task_required", words));
     }
     if (await deleteTask(savedTask)) leaveScreen();
   }

@@ -23,8 +23,8 @@ import { TASK_LIMITS, type TaskFormControl } from "./task-form.schema";
 const HINT_COST_STEP = 5;
 
 const extraRows = {
-  imageKey: { label: "Add an image", description: "Shown above the task", icon: ImageIcon },
-  hint: { label: "Add a hint", description: "For players who get stuck", icon: Lightbulb },
+  imageKey: { label: "Add an image", description: "Shown above the title", icon: ImageIcon },
+  hint: { label: "Add a hint", description: "For anyone who gets stuck", icon: Lightbulb },
   revealText: {
     label: "Add a reveal",
     description: "A story or fact, once it’s done",

@@ -61,7 +61,7 @@ function TaskList({ hunt }: { hunt: Hunt }): ReactElement {
         <AddItemFooter
           hunt={hunt}
           label={`Add ${words.task}`}
-          limitMessage={isFull ? getErrorCodeMessage("task_limit_reached") : undefined}
+          limitMessage={isFull ? getErrorCodeMessage("task_limit_reached", words) : undefined}
           onPress={() => navigation.navigate("TaskEditor", { huntId })}
         />
       }

@@ -12,6 +12,7 @@ import { listDependants } from "@/shared/domain/clue-chain";
 import { formatCount } from "@/shared/domain/format-number";
 import { createQrSecret } from "@/shared/domain/qr-secret";
 import { useDevice } from "@/shared/providers/device.provider";
+import { useVocabulary } from "@/shared/providers/vocabulary.provider";
 
 import { getChangedFields } from "../common/changed-fields";
 import { describeScoreEdit, isScoreEdit } from "./score-edit";
@@ -27,6 +28,7 @@ interface TaskActions {
 
 /** Task mutations, with the confirmations that name their effect on scores. */
 export function useTaskActions({ id: huntId, status }: Hunt): TaskActions {
+  const words = useVocabulary();
   const { random } = useDevice();
   const confirm = useConfirm();
   const showToast = useToast();
@@ -44,7 +46,7 @@ export function useTaskActions({ id: huntId, status }: Hunt): TaskActions {
   async function confirmScoreEdit(task: Task, request: TaskRequest): Promise<boolean> {
     if (!isScoreEdit(task, request)) return true;
     const { playerCount } = await fetchImpact(task.id);
-    return playerCount === 0 || confirm(describeScoreEdit(task, request, playerCount));
+    return playerCount === 0 || confirm(describeScoreEdit(task, request, playerCount, words));
   }
 
   async function updateTask(task: Task, request: TaskRequest): Promise<boolean> {
@@ -66,7 +68,7 @@ export function useTaskActions({ id: huntId, status }: Hunt): TaskActions {
     const scoreEffect =
       playerCount === 0
         ? "Nobody has completed it, so no scores change."
-        : `${formatCount(playerCount, "player")} will lose this task’s points.`;
+        : `${formatCount(playerCount, words.player)} will lose this ${words.task}’s points.`;
     const keepsPhotos = task.type === "photo" && playerCount > 0;
     const dependantCount = listDependants(tasks, task.id).length;
     const effects = [
@@ -76,7 +78,7 @@ export function useTaskActions({ id: huntId, status }: Hunt): TaskActions {
         `Deleting it unlocks the ${formatCount(dependantCount, "task")} waiting for it.`,
     ];
     const isConfirmed = await confirm({
-      title: "Delete this task?",
+      title: `Delete this ${words.task}?`,
       message: effects.filter(Boolean).join(" "),
       confirmLabel: "Delete",
       isDestructive: true,

@@ -4,7 +4,9 @@ import { useToast } from "@/components/ui/toast.provider";
 import { getErrorMessage } from "@/shared/api/error-messages";
 import { useMoveTask } from "@/shared/api/tasks.queries";
 import type { Task } from "@/shared/api/types";
+import { capitalize } from "@/shared/domain/vocabulary";
 import { useDevice } from "@/shared/providers/device.provider";
+import { useVocabulary } from "@/shared/providers/vocabulary.provider";
 
 interface TaskMove {
   taskId: string;
@@ -25,6 +27,7 @@ function applyMove(tasks: Task[], { taskId, order }: TaskMove): Task[] {
 
 /** Returns `savedTasks` with the pending moves applied. A failed move is thereby undone. */
 export function useTaskOrder(huntId: string, savedTasks: Task[]): TaskOrder {
+  const words = useVocabulary();
   const { haptics } = useDevice();
   const showToast = useToast();
   const moveMutation = useMoveTask(huntId);
@@ -36,7 +39,11 @@ export function useTaskOrder(huntId: string, savedTasks: Task[]): TaskOrder {
     void moveMutation
       .mutateAsync(move)
       .catch((error: unknown) =>
-        showToast({ tone: "danger", title: "Task not moved", message: getErrorMessage(error) }),
+        showToast({
+          tone: "danger",
+          title: `${capitalize(words.task)} not moved`,
+          message: getErrorMessage(error, words),
+        }),
       )
       .finally(() => setPendingMoves((moves) => moves.filter((other) => other !== move)));
   }

@@ -22,6 +22,7 @@ import { createRequiredTextSchema } from "@/shared/api/field-schemas";
 import { REQUEST_LIMITS } from "@/shared/api/limits.generated";
 import type { Hunt } from "@/shared/api/types";
 import type { Team } from "@/shared/domain/team";
+import { capitalize, getVocabulary, type Vocabulary } from "@/shared/domain/vocabulary";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
 import { useDevice } from "@/shared/providers/device.provider";
@@ -34,11 +35,10 @@ const announcementSchema = z.object({
   text: createRequiredTextSchema(TEXT_LIMITS, "Write a message"),
 });
 
-const UNAVAILABLE_REASONS = {
-  draft: "Launch the hunt to send announcements",
-  launched: undefined,
-  archived: getErrorCodeMessage("hunt_archived"),
-};
+function getUnavailableReason({ status }: Hunt, words: Vocabulary): string | undefined {
+  if (status === "draft") return `Launch the ${words.hunt} to send announcements`;
+  return status === "archived" ? getErrorCodeMessage("hunt_archived", words) : undefined;
+}
 
 export function AnnounceScreen({ route }: RootScreenProps<"Announce">): ReactElement {
   return (
@@ -49,6 +49,7 @@ export function AnnounceScreen({ route }: RootScreenProps<"Announce">): ReactEle
 }
 
 function Announce({ hunt }: { hunt: Hunt }): ReactElement {
+  const words = getVocabulary(hunt);
   const { random } = useDevice();
   const showToast = useToast();
   const action = useEditorAction();
@@ -90,7 +91,7 @@ function Announce({ hunt }: { hunt: Hunt }): ReactElement {
             label="Send"
             icon={Send}
             isDisabled={hunt.status !== "launched"}
-            disabledReason={UNAVAILABLE_REASONS[hunt.status]}
+            disabledReason={getUnavailableReason(hunt, words)}
             onPress={submitForm}
           />
         </>
@@ -116,7 +117,7 @@ function Announce({ hunt }: { hunt: Hunt }): ReactElement {
           <EmptyState
             illustration="megaphone"
             title="Nothing sent yet"
-            message="Players see an announcement at once, and it stays in their inbox."
+            message={`${capitalize(words.players)} see an announcement at once, and it stays in their inbox.`}
             className="px-0"
           />
         }

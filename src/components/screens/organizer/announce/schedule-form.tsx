@@ -10,6 +10,7 @@ import { FormTextField } from "@/components/widgets/form/form-fields";
 import { createOptionalTextSchema } from "@/shared/api/field-schemas";
 import { REQUEST_LIMITS } from "@/shared/api/limits.generated";
 import { useDevice } from "@/shared/providers/device.provider";
+import { useVocabulary } from "@/shared/providers/vocabulary.provider";
 
 const noteSchema = z.object({ text: createOptionalTextSchema(REQUEST_LIMITS.endHunt.text) });
 
@@ -30,6 +31,7 @@ export function ScheduleForm({
   onSubmit,
   ...buttonProps
 }: ScheduleFormProps): ReactElement {
+  const words = useVocabulary();
   const { random } = useDevice();
   const [clientId] = useState(() => random.createUuid());
   const action = useEditorAction();
@@ -45,7 +47,7 @@ export function ScheduleForm({
       <FormTextField
         control={control}
         name="text"
-        label="Note to players (optional)"
+        label={`Note to ${words.players} (optional)`}
         placeholder={placeholder}
         returnKeyType="done"
       />

@@ -115,6 +115,7 @@ export function ExtendSheet({
   onClose,
   onEndNow,
 }: ScheduleSheetProps & { onEndNow: () => void }): ReactElement {
+  const words = getVocabulary(hunt);
   const extendMutation = useExtendHunt(hunt.id);
   const finishChange = useFinishChange(onClose);
   const hasEnded = useHuntPhase(hunt) === "ended";
@@ -144,7 +145,7 @@ export function ExtendSheet({
       />
       <ScheduleForm
         label={hasEnded ? `Reopen for ${duration}` : `Extend by ${duration}`}
-        placeholder="Time for one more task"
+        placeholder={`Time for one more ${words.task}`}
         onSubmit={extendHunt}
       />
       {!hasEnded && (

@@ -11,6 +11,7 @@ import { useUpdateTask } from "@/shared/api/tasks.queries";
 import type { Hunt, Task } from "@/shared/api/types";
 import { type WrongAnswer, wrongAnswerKeys } from "@/shared/api/wrong-answers.queries";
 import { formatCompetitorCount } from "@/shared/domain/format-competitors";
+import { getVocabulary } from "@/shared/domain/vocabulary";
 import { useUserServices } from "@/shared/providers/user-services.provider";
 
 const MAX_ANSWER_COUNT = REQUEST_LIMITS.updateTask.answers.maxItems;
@@ -36,6 +37,7 @@ export function AcceptAnswerButton({
   wrongAnswer,
   variant,
 }: AcceptAnswerButtonProps): ReactElement | null {
+  const words = getVocabulary(hunt);
   const navigation = useNavigation();
   const { queryClient } = useUserServices();
   const confirm = useConfirm();
@@ -48,7 +50,7 @@ export function AcceptAnswerButton({
     const isConfirmed = await confirm({
       title: "No room for another answer",
       message: `A question accepts up to ${MAX_ANSWER_COUNT} answers. Replace one of them with “${answer}”, and everyone who gave it is credited.`,
-      confirmLabel: "Edit task",
+      confirmLabel: `Edit ${words.task}`,
     });
     if (isConfirmed) navigation.navigate("TaskEditor", { huntId: hunt.id, taskId: task.id });
   }

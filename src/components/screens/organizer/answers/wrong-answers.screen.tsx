@@ -11,6 +11,7 @@ import { refetchQueries } from "@/shared/api/cache-updates";
 import { useTasks } from "@/shared/api/tasks.queries";
 import type { Hunt } from "@/shared/api/types";
 import { wrongAnswerKeys } from "@/shared/api/wrong-answers.queries";
+import { getVocabulary } from "@/shared/domain/vocabulary";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
 import { useUserServices } from "@/shared/providers/user-services.provider";
@@ -29,12 +30,13 @@ export function WrongAnswersScreen({ route }: RootScreenProps<"WrongAnswers">): 
 }
 
 function WrongAnswers({ hunt, taskId }: { hunt: Hunt; taskId?: string }): ReactElement {
+  const words = getVocabulary(hunt);
   const { queryClient } = useUserServices();
   const query = useTasks(hunt.id);
   return (
     <Screen
       title={TITLE}
-      subtitle="Accept one to credit its players"
+      subtitle={`Accept one to credit its ${words.players}`}
       left={useBackButton()}
       layout="fill"
     >
@@ -54,7 +56,7 @@ function WrongAnswers({ hunt, taskId }: { hunt: Hunt; taskId?: string }): ReactE
               <EmptyState
                 illustration="thinkingFace"
                 title="No questions"
-                message="Add a question task, and its most frequent wrong answers appear here."
+                message={`Add a question ${words.task}, and its most frequent wrong answers appear here.`}
                 className="px-0 pt-[35%]"
               />
             }

@@ -24,6 +24,7 @@ import type { Hunt } from "@/shared/api/types";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
 import { useDevice } from "@/shared/providers/device.provider";
+import { useVocabulary } from "@/shared/providers/vocabulary.provider";
 
 import { DisplayLinkCard } from "./display-link-card";
 import { DisplayPreview } from "./display-preview";
@@ -38,6 +39,7 @@ export function BigScreenScreen({ route }: RootScreenProps<"BigScreen">): ReactE
 }
 
 function DisplaySettings({ hunt }: { hunt: Hunt }): ReactElement {
+  const words = useVocabulary();
   const query = usePublicDisplay(hunt.id);
   const display = getQueryData(query);
   return (
@@ -72,7 +74,7 @@ function DisplaySettings({ hunt }: { hunt: Hunt }): ReactElement {
               <ListRow
                 icon={Link}
                 label="Anyone with the link can watch"
-                description="They can see the join code, names, points and photos, but no tasks."
+                description={`They can see the join code, names, points and photos, but no ${words.tasks}.`}
               />
               <ListRow
                 icon={EyeOff}
@@ -88,6 +90,7 @@ function DisplaySettings({ hunt }: { hunt: Hunt }): ReactElement {
 }
 
 function CreateLinkAction({ hunt }: { hunt: Hunt }): ReactElement {
+  const words = useVocabulary();
   const { mutate: createLink, error, isPending } = useCreatePublicDisplay(hunt.id);
   return (
     <View className="gap-3">
@@ -96,7 +99,7 @@ function CreateLinkAction({ hunt }: { hunt: Hunt }): ReactElement {
         label="Create link"
         isLoading={isPending}
         isDisabled={hunt.status === "draft"}
-        disabledReason="Launch the hunt first."
+        disabledReason={`Launch the ${words.hunt} first.`}
         onPress={() => createLink()}
       />
     </View>

@@ -5,8 +5,10 @@ import { Notice } from "@/components/ui/notice";
 import { useToast } from "@/components/ui/toast.provider";
 import { getErrorMessage } from "@/shared/api/error-messages";
 import { useUpdateWinners } from "@/shared/api/rewards.queries";
+import { useVocabulary } from "@/shared/providers/vocabulary.provider";
 
 export function WinnersNotice({ huntId }: { huntId: string }): ReactElement {
+  const words = useVocabulary();
   const showToast = useToast();
   const updateMutation = useUpdateWinners(huntId);
 
@@ -23,7 +25,7 @@ export function WinnersNotice({ huntId }: { huntId: string }): ReactElement {
     <Notice
       tone="warning"
       title="Results arrived after the end"
-      message="A player who was offline has scored. Update the winners now, or they update by themselves 24 hours after the end."
+      message={`A ${words.player} who was offline has scored. Update the winners now, or they update by themselves 24 hours after the end.`}
     >
       <Button label="Update winners" size="small" onPress={updateWinners} />
     </Notice>

@@ -11,6 +11,7 @@ import {
 } from "@/shared/api/organizers.queries";
 import type { Hunt } from "@/shared/api/types";
 import { useToastAction } from "@/components/widgets/query/use-toast-action";
+import { getVocabulary } from "@/shared/domain/vocabulary";
 
 interface OrganizerActionsProps {
   hunt: Hunt;
@@ -24,6 +25,7 @@ export function OrganizerActions({
   organizer,
   onClose,
 }: OrganizerActionsProps): ReactElement | null {
+  const words = getVocabulary(hunt);
   const confirm = useConfirm();
   const runAction = useToastAction();
   const removeMutation = useRemoveOrganizer(hunt.id);
@@ -32,19 +34,21 @@ export function OrganizerActions({
   async function transferHunt({ userId, displayName }: Organizer): Promise<void> {
     const isConfirmed = await confirm({
       title: `Make ${displayName} the owner?`,
-      message:
-        "You become a co-organizer. Only they can then delete the hunt, choose its organizers or give it back.",
+      message: `You become a co-organizer. Only they can then delete the ${words.hunt}, choose its organizers or give it back.`,
       confirmLabel: "Transfer",
       isDestructive: true,
     });
     if (isConfirmed)
-      await runAction(transferMutation.mutateAsync(userId), `${displayName} now owns this hunt`);
+      await runAction(
+        transferMutation.mutateAsync(userId),
+        `${displayName} now owns this ${words.hunt}`,
+      );
   }
 
   async function removeOrganizer({ userId, displayName }: Organizer): Promise<void> {
     const isConfirmed = await confirm({
       title: `Remove ${displayName}?`,
-      message: "They can no longer edit or run this hunt. If they play in it, they stay a player.",
+      message: `They can no longer edit or run this ${words.hunt}. If they play in it, they stay a ${words.player}.`,
       confirmLabel: "Remove",
       isDestructive: true,
     });

@@ -17,11 +17,13 @@ import { refetchQueries } from "@/shared/api/cache-updates";
 import { type Organizer, useOrganizers, useStopOrganizing } from "@/shared/api/organizers.queries";
 import { rosterKeys } from "@/shared/api/roster.queries";
 import type { Hunt } from "@/shared/api/types";
+import { getVocabulary } from "@/shared/domain/vocabulary";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import { useIsOwner } from "@/shared/hooks/use-is-owner";
 import { useToastAction } from "@/components/widgets/query/use-toast-action";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
 import { useCurrentUser, useUserServices } from "@/shared/providers/user-services.provider";
+import { useVocabulary } from "@/shared/providers/vocabulary.provider";
 
 import { InvitationSection } from "./invitation-section";
 import { OrganizerActions } from "./organizer-actions";
@@ -71,8 +73,8 @@ function Organizers({ hunt }: { hunt: Hunt }): ReactElement {
           <>
             <ListGroup className="py-1">{organizers.map(renderOrganizer)}</ListGroup>
             <Text variant="detail" tone="secondary" className="px-1">
-              Co-organizers edit and run the hunt. Only the owner can delete it, transfer it or
-              choose its organizers.
+              Co-organizers edit and run the {getVocabulary(hunt).hunt}. Only the owner can delete
+              it, transfer it or choose its organizers.
             </Text>
             {isOwner && hunt.status !== "archived" && <InvitationSection hunt={hunt} />}
             {!isOwner && <StopOrganizingRow huntId={hunt.id} />}
@@ -89,6 +91,7 @@ function Organizers({ hunt }: { hunt: Hunt }): ReactElement {
 }
 
 function StopOrganizingRow({ huntId }: { huntId: string }): ReactElement {
+  const words = useVocabulary();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const runAction = useToastAction();
@@ -97,13 +100,13 @@ function StopOrganizingRow({ huntId }: { huntId: string }): ReactElement {
   async function stopOrganizing(): Promise<void> {
     const isConfirmed = await confirm({
       title: "Stop organizing?",
-      message: "You’ll need a new code from the owner to organize this hunt again.",
+      message: `You’ll need a new code from the owner to organize this ${words.hunt} again.`,
       confirmLabel: "Stop",
       isDestructive: true,
     });
     if (
       isConfirmed &&
-      (await runAction(stopMutation.mutateAsync(), "You no longer organize this hunt"))
+      (await runAction(stopMutation.mutateAsync(), `You no longer organize this ${words.hunt}`))
     ) {
       navigation.navigate("Main", { screen: "MyHunts" }, { pop: true });
     }

@@ -8,6 +8,7 @@ import { FormNumberField, FormTextField } from "@/components/widgets/form/form-f
 import { createIntegerSchema, createOptionalTextSchema } from "@/shared/api/field-schemas";
 import { REQUEST_LIMITS } from "@/shared/api/limits.generated";
 import type { Decision } from "@/shared/api/review.queries";
+import { useVocabulary } from "@/shared/providers/vocabulary.provider";
 
 import { type CompletionSheetProps, DecisionSheet } from "./decision-sheet";
 
@@ -32,6 +33,7 @@ const adjustmentSchema = z
   }));
 
 export function AdjustmentSheet(props: CompletionSheetProps): ReactElement {
+  const words = useVocabulary();
   const { displayName, taskTitle, adjustment } = props.completion;
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(adjustmentSchema),
@@ -60,7 +62,7 @@ export function AdjustmentSheet(props: CompletionSheetProps): ReactElement {
         label="Points"
         hint={
           adjustment === 0
-            ? "A penalty never takes a task below 0."
+            ? `A penalty never takes a ${words.task} below 0.`
             : "This replaces the earlier adjustment. Enter 0 to remove it."
         }
         min={0}

@@ -15,6 +15,8 @@ import {
 } from "@/shared/api/review.queries";
 import type { Hunt } from "@/shared/api/types";
 import { formatNumber } from "@/shared/domain/format-number";
+import { capitalize } from "@/shared/domain/vocabulary";
+import { useVocabulary } from "@/shared/providers/vocabulary.provider";
 import { mergeClasses } from "@/shared/theme/merge-classes";
 
 import { CompletionEvidence } from "./completion-evidence";
@@ -71,6 +73,7 @@ function CompletionActions({
   onReject,
   onAdjust,
 }: CompletionCardProps): ReactElement {
+  const words = useVocabulary();
   const showToast = useToast();
   const decideMutation = useDecideCompletion(hunt.id);
   const { id: completionId, status } = completion;
@@ -101,7 +104,7 @@ function CompletionActions({
         <Button
           {...primary}
           label="Credit it"
-          onPress={() => sendDecision({ status: "accepted" }, "Task credited")}
+          onPress={() => sendDecision({ status: "accepted" }, `${capitalize(words.task)} credited`)}
         />
       )}
       {status === "rejected" && (

@@ -20,6 +20,7 @@ import {
   useReviewFeed,
 } from "@/shared/api/review.queries";
 import type { Hunt } from "@/shared/api/types";
+import { useVocabulary } from "@/shared/providers/vocabulary.provider";
 import { useActivityRefetch } from "@/shared/realtime/use-activity-refetch";
 
 import { AdjustmentSheet } from "./adjustment-sheet";
@@ -124,10 +125,11 @@ export function CompletionFeed({ hunt, criteria }: CompletionFeedProps): ReactEl
 }
 
 function NoCompletions({ criteria }: { criteria: ReviewCriteria }): ReactElement {
+  const words = useVocabulary();
   const { filter, taskId, competitorId } = criteria;
   const className = "px-0 pt-[20%]";
   if (filter === "pending") {
-    const message = "Completions with a faked location or a doubtful time appear here.";
+    const message = "Completions with a mock location or a doubtful time appear here.";
     return (
       <EmptyState
         illustration="medal"
@@ -148,7 +150,7 @@ function NoCompletions({ criteria }: { criteria: ReviewCriteria }): ReactElement
       />
     );
   }
-  const message = "They appear here as players finish tasks.";
+  const message = `They appear here as ${words.players} finish ${words.tasks}.`;
   return (
     <EmptyState
       illustration="hourglass"

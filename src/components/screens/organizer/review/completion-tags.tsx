@@ -19,7 +19,7 @@ type Tag = ComponentProps<typeof StatusPill>;
 
 function listFlagTags({ flags, completedAt, receivedAt, reviewedAt }: ReviewedCompletion): Tag[] {
   const labels = {
-    mocked_location: "Faked location",
+    mocked_location: "Mock location reported",
     delayed: `Sent ${formatDuration(Date.parse(receivedAt) - Date.parse(completedAt))} later`,
     after_end: "Arrived after the end",
   };

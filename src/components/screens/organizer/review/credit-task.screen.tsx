@@ -19,12 +19,13 @@ import { PlayerPicker } from "@/components/widgets/roster/player-picker";
 import { createOptionalTextSchema } from "@/shared/api/field-schemas";
 import { REQUEST_LIMITS } from "@/shared/api/limits.generated";
 import { useCreditTask } from "@/shared/api/review.queries";
+import { capitalize } from "@/shared/domain/vocabulary";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
+import { useVocabulary } from "@/shared/providers/vocabulary.provider";
 
 import { PickerOverlay, TaskPicker } from "./pickers";
 
-const TITLE = "Credit a task";
 const REASON_LIMITS = REQUEST_LIMITS.creditTask.reason;
 const NO_CHOICE = { id: "", name: "" };
 
@@ -43,13 +44,14 @@ type ChoiceName = "task" | "player";
 
 export function CreditTaskScreen({ route }: RootScreenProps<"CreditTask">): ReactElement {
   return (
-    <EditorGate huntId={route.params.huntId} title={TITLE}>
+    <EditorGate huntId={route.params.huntId} title="Credit">
       {(hunt) => <CreditForm huntId={hunt.id} />}
     </EditorGate>
   );
 }
 
 function CreditForm({ huntId }: { huntId: string }): ReactElement {
+  const words = useVocabulary();
   const showToast = useToast();
   const { errorMessage, runAction } = useEditorAction();
   const creditMutation = useCreditTask(huntId);
@@ -79,12 +81,15 @@ function CreditForm({ huntId }: { huntId: string }): ReactElement {
 
   return (
     <Screen
-      title={TITLE}
+      title={`Credit a ${words.task}`}
       left={useBackButton("close")}
       footer={
         <>
           <EditorNotice errorMessage={errorMessage} />
-          <Button label="Credit task" onPress={() => runAction(handleSubmit(creditTask))} />
+          <Button
+            label={`Credit ${words.task}`}
+            onPress={() => runAction(handleSubmit(creditTask))}
+          />
         </>
       }
     >
@@ -95,7 +100,7 @@ function CreditForm({ huntId }: { huntId: string }): ReactElement {
         className="grow-0 gap-3 py-2"
       />
       <PressableField
-        label="Task"
+        label={capitalize(words.task)}
         placeholder="Choose"
         icon={ChevronDown}
         value={task.name || undefined}
@@ -103,7 +108,7 @@ function CreditForm({ huntId }: { huntId: string }): ReactElement {
         onPress={() => openPicker("task")}
       />
       <PressableField
-        label="Player"
+        label={capitalize(words.player)}
         placeholder="Choose"
         icon={ChevronDown}
         value={player.name || undefined}

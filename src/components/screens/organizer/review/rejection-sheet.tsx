@@ -10,6 +10,7 @@ import { createRequiredTextSchema } from "@/shared/api/field-schemas";
 import { REQUEST_LIMITS } from "@/shared/api/limits.generated";
 import type { Decision } from "@/shared/api/review.queries";
 import type { TaskType } from "@/shared/api/types";
+import { useVocabulary } from "@/shared/providers/vocabulary.provider";
 
 import { type CompletionSheetProps, DecisionSheet } from "./decision-sheet";
 
@@ -29,6 +30,7 @@ const rejectionSchema = z
   .transform(({ reason }): Decision => ({ status: "rejected", reason }));
 
 export function RejectionSheet(props: CompletionSheetProps): ReactElement {
+  const words = useVocabulary();
   const { displayName, taskType } = props.completion;
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(rejectionSchema),
@@ -41,7 +43,7 @@ export function RejectionSheet(props: CompletionSheetProps): ReactElement {
     <DecisionSheet
       {...props}
       title="Reject this?"
-      message={`The points go. ${displayName} sees your reason and can try again while the hunt runs.`}
+      message={`The points go. ${displayName} sees your reason and can try again while the ${words.hunt} runs.`}
       submitLabel="Reject completion"
       isDestructive
       hasTypedText={reason !== "" && !quickReasons.includes(reason)}

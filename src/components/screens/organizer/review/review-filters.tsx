@@ -12,6 +12,7 @@ import { PlayerPicker } from "@/components/widgets/roster/player-picker";
 import type { ReviewCriteria } from "@/shared/api/review.queries";
 import { useTasks } from "@/shared/api/tasks.queries";
 import type { Hunt } from "@/shared/api/types";
+import { getVocabulary } from "@/shared/domain/vocabulary";
 import { mergeClasses } from "@/shared/theme/merge-classes";
 
 import { PickerOverlay, TaskPicker } from "./pickers";
@@ -34,10 +35,11 @@ interface ReviewFiltersProps {
 }
 
 export function ReviewFilters({ hunt, selection, onChange }: ReviewFiltersProps): ReactElement {
+  const words = getVocabulary(hunt);
   const [openPicker, setOpenPicker] = useState<"task" | "competitor" | null>(null);
   const { filter, taskId, competitor } = selection;
   const task = useTasks(hunt.id).data?.find(({ id }) => id === taskId);
-  const competitorNoun = hunt.teamMode ? "team" : "player";
+  const competitorNoun = hunt.teamMode ? "team" : words.player;
 
   function updateSelection(changes: ReviewSelection): void {
     setOpenPicker(null);
@@ -48,7 +50,7 @@ export function ReviewFilters({ hunt, selection, onChange }: ReviewFiltersProps)
     <View className="gap-1 px-gutter pb-2">
       <View className="flex-row gap-2">
         <FilterButton
-          name="task"
+          name={words.task}
           icon={ListChecks}
           value={task?.title}
           onPress={() => setOpenPicker("task")}
@@ -67,7 +69,7 @@ export function ReviewFilters({ hunt, selection, onChange }: ReviewFiltersProps)
       />
       {openPicker === "task" && (
         <PickerOverlay
-          title="Filter by task"
+          title={`Filter by ${words.task}`}
           onClose={() => setOpenPicker(null)}
           onClear={taskId ? () => updateSelection({ taskId: undefined }) : undefined}
         >
@@ -80,7 +82,7 @@ export function ReviewFilters({ hunt, selection, onChange }: ReviewFiltersProps)
       )}
       {openPicker === "competitor" && (
         <PickerOverlay
-          title={hunt.teamMode ? "Pick any member of the team" : "Filter by player"}
+          title={hunt.teamMode ? "Pick any member of the team" : `Filter by ${words.player}`}
           onClose={() => setOpenPicker(null)}
           onClear={competitor && (() => updateSelection({ competitor: undefined }))}
         >

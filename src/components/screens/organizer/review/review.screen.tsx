@@ -11,6 +11,7 @@ import { ReportList } from "@/components/widgets/moderation/report-list";
 import { useOpenReportCount } from "@/shared/api/moderation.queries";
 import type { Hunt } from "@/shared/api/types";
 import { formatNumber } from "@/shared/domain/format-number";
+import { getVocabulary } from "@/shared/domain/vocabulary";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
 
@@ -37,6 +38,7 @@ function Review({
   hunt: Hunt;
   params: ReviewProps["route"]["params"];
 }): ReactElement {
+  const words = getVocabulary(hunt);
   const navigation = useNavigation<ReviewProps["navigation"]>();
   const reportCount = useOpenReportCount(hunt);
   const { tab = "completions", filter, taskId } = params;
@@ -56,7 +58,7 @@ function Review({
         hunt.status === "launched" && (
           <IconButton
             icon={Plus}
-            label="Credit a task"
+            label={`Credit a ${words.task}`}
             onPress={() => navigation.navigate("CreditTask", { huntId: hunt.id })}
           />
         )

@@ -16,6 +16,7 @@ import { InverseSurface } from "@/components/ui/surface";
 import { Text } from "@/components/ui/text";
 import { useReplaceJoinCode, useUpdateJoiningRules } from "@/shared/api/roster.queries";
 import type { Hunt, Schemas } from "@/shared/api/types";
+import { capitalize, getVocabulary } from "@/shared/domain/vocabulary";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import { useHuntPhase } from "@/shared/hooks/use-now";
 import { useToastAction } from "@/components/widgets/query/use-toast-action";
@@ -34,6 +35,7 @@ export function JoiningRulesScreen({ route }: RootScreenProps<"JoiningRules">): 
 }
 
 function JoiningRules({ hunt }: { hunt: Hunt }): ReactElement {
+  const words = getVocabulary(hunt);
   const runAction = useToastAction();
   const phase = useHuntPhase(hunt);
   const rulesMutation = useUpdateJoiningRules(hunt.id);
@@ -49,12 +51,12 @@ function JoiningRules({ hunt }: { hunt: Hunt }): ReactElement {
   return (
     <Screen title={TITLE} left={useBackButton()} contentClassName="gap-3">
       <EditorNotice />
-      {hasEnded && <Notice message="This hunt has ended, so nobody can join it." />}
+      {hasEnded && <Notice message={`This ${words.hunt} has ended, so nobody can join it.`} />}
       {(phase === "upcoming" || phase === "live") && <JoinCodeCard hunt={hunt} />}
       <ListGroup>
         <SwitchRow
           icon={DoorOpen}
-          label="Open to new players"
+          label={`Open to new ${words.players}`}
           description={
             rules.isJoiningClosed
               ? "Only those who joined before can get in."
@@ -79,7 +81,7 @@ function JoiningRules({ hunt }: { hunt: Hunt }): ReactElement {
             <SwitchRow
               icon={ListChecks}
               label="Prepared teams only"
-              description="Players can’t create their own."
+              description={`${capitalize(words.players)} can’t create their own.`}
               isOn={rules.requiresPreparedTeam}
               isDisabled={isDisabled}
               onChange={(requiresPreparedTeam) => changeRules({ requiresPreparedTeam })}

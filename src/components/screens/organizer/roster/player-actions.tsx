@@ -17,6 +17,7 @@ import {
 import type { Hunt } from "@/shared/api/types";
 import { formatDateTime } from "@/shared/domain/format-time";
 import { useToastAction } from "@/components/widgets/query/use-toast-action";
+import { capitalize, getVocabulary } from "@/shared/domain/vocabulary";
 
 import { NameSheet } from "./name-sheet";
 import { REASON_INPUT, useDisqualifyAction } from "./use-disqualify-action";
@@ -29,6 +30,7 @@ interface PlayerActionsProps {
 }
 
 export function PlayerActions({ hunt, player, onClose }: PlayerActionsProps): ReactElement {
+  const words = getVocabulary(hunt);
   const huntId = hunt.id;
   const navigation = useNavigation();
   const prompt = usePrompt();
@@ -89,7 +91,7 @@ export function PlayerActions({ hunt, player, onClose }: PlayerActionsProps): Re
       });
     } else {
       actions.push({
-        label: "Remove from hunt",
+        label: `Remove from ${words.hunt}`,
         icon: UserMinus,
         isDestructive: true,
         onPress: () => removePlayer(target),
@@ -111,9 +113,9 @@ export function PlayerActions({ hunt, player, onClose }: PlayerActionsProps): Re
       )}
       {renamedPlayer && (
         <NameSheet
-          title="Rename player"
-          message="Only in this hunt. Their account keeps its name."
-          label="Player name"
+          title={`Rename ${words.player}`}
+          message={`Only in this ${words.hunt}. Their account keeps its name.`}
+          label={`${capitalize(words.player)} name`}
           limits={REQUEST_LIMITS.renamePlayer.displayName}
           initialName={renamedPlayer.displayName}
           submitLabel="Save"

@@ -10,6 +10,7 @@ import { getPagingProps } from "@/shared/api/paging";
 import { type RosterPlayer, useRosterPlayers } from "@/shared/api/roster.queries";
 import type { Hunt } from "@/shared/api/types";
 import { formatCount } from "@/shared/domain/format-number";
+import { getVocabulary, type Vocabulary } from "@/shared/domain/vocabulary";
 
 import { PlayerActions } from "./player-actions";
 import { RosterRow, type RosterStatus } from "./roster-row";
@@ -20,8 +21,11 @@ function getStatus({ status, isDisqualified }: RosterPlayer): RosterStatus | und
   return isDisqualified ? { label: "Disqualified", tone: "warning" } : undefined;
 }
 
-function formatDetail({ isOrganizer, teamName, completionCount }: RosterPlayer): string {
-  return [isOrganizer && "Organizer", teamName, formatCount(completionCount, "task")]
+function formatDetail(
+  { isOrganizer, teamName, completionCount }: RosterPlayer,
+  words: Vocabulary,
+): string {
+  return [isOrganizer && "Organizer", teamName, formatCount(completionCount, words.task)]
     .filter(Boolean)
     .join(" · ");
 }
@@ -33,6 +37,7 @@ interface PlayerListProps {
 }
 
 export function PlayerList({ hunt, search, teamId }: PlayerListProps): ReactElement {
+  const words = getVocabulary(hunt);
   const query = useRosterPlayers(hunt.id, { search, teamId });
   const [openPlayer, setOpenPlayer] = useState<RosterPlayer | null>(null);
   return (
@@ -50,7 +55,7 @@ export function PlayerList({ hunt, search, teamId }: PlayerListProps): ReactElem
             renderItem={({ item: player }) => (
               <RosterRow
                 name={player.displayName}
-                detail={formatDetail(player)}
+                detail={formatDetail(player, words)}
                 points={player.points}
                 avatar={<UserAvatar user={player} />}
                 status={getStatus(player)}

@@ -17,6 +17,7 @@ import type { RosterTeam } from "@/shared/api/roster.queries";
 import type { Hunt } from "@/shared/api/types";
 import { formatCount } from "@/shared/domain/format-number";
 import { toNameSearch } from "@/shared/domain/search-text";
+import { capitalize, getVocabulary } from "@/shared/domain/vocabulary";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import { useHuntPhase } from "@/shared/hooks/use-now";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
@@ -24,8 +25,6 @@ import type { RootScreenProps } from "@/shared/interfaces/routes";
 import { AddTeamButton } from "./add-team-button";
 import { PlayerList } from "./player-list";
 import { TeamList } from "./team-list";
-
-const TITLE = "Players";
 
 const TABS = [
   { value: "players", label: "Players" },
@@ -36,7 +35,7 @@ type Tab = (typeof TABS)[number]["value"];
 export function PlayersScreen({ route }: RootScreenProps<"Players">): ReactElement {
   const { huntId, tab = "players" } = route.params;
   return (
-    <EditorGate huntId={huntId} title={TITLE}>
+    <EditorGate huntId={huntId} title="People">
       {(hunt) => <Roster hunt={hunt} initialTab={tab} />}
     </EditorGate>
   );
@@ -44,7 +43,7 @@ export function PlayersScreen({ route }: RootScreenProps<"Players">): ReactEleme
 
 function JoiningStatus({ hunt }: { hunt: Hunt }): ReactElement {
   const phase = useHuntPhase(hunt);
-  const players = formatCount(hunt.participantCount, "player");
+  const players = formatCount(hunt.participantCount, getVocabulary(hunt).player);
   if (phase !== "upcoming" && phase !== "live") {
     return (
       <StatusPill
@@ -62,6 +61,7 @@ function JoiningStatus({ hunt }: { hunt: Hunt }): ReactElement {
 }
 
 function Roster({ hunt, initialTab }: { hunt: Hunt; initialTab: Tab }): ReactElement {
+  const words = getVocabulary(hunt);
   const navigation = useNavigation();
   const [tab, setTab] = useState(initialTab);
   const [text, setText] = useState("");
@@ -78,7 +78,7 @@ function Roster({ hunt, initialTab }: { hunt: Hunt; initialTab: Tab }): ReactEle
 
   return (
     <Screen
-      title={TITLE}
+      title={capitalize(words.players)}
       subtitle={<JoiningStatus hunt={hunt} />}
       left={useBackButton()}
       right={
@@ -95,9 +95,9 @@ function Roster({ hunt, initialTab }: { hunt: Hunt; initialTab: Tab }): ReactEle
     >
       <View className="gap-3 px-gutter pb-3">
         {hunt.teamMode && <SegmentedTabs options={TABS} value={tab} onChange={openTab} />}
-        {isArchived && <Notice message={getErrorCodeMessage("hunt_archived")} />}
+        {isArchived && <Notice message={getErrorCodeMessage("hunt_archived", words)} />}
         <SearchField
-          label={isTeamsTab ? "Find a team" : "Find a player"}
+          label={isTeamsTab ? "Find a team" : `Find a ${words.player}`}
           value={text}
           onChangeText={setText}
         />

@@ -21,6 +21,7 @@ import { useRewards } from "@/shared/api/rewards.queries";
 import type { Hunt } from "@/shared/api/types";
 import { formatNumber } from "@/shared/domain/format-number";
 import { toNameSearch } from "@/shared/domain/search-text";
+import { getVocabulary } from "@/shared/domain/vocabulary";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
 import { useActivityRefetch } from "@/shared/realtime/use-activity-refetch";
@@ -77,6 +78,7 @@ export function WinnersScreen({ route }: RootScreenProps<"Winners">): ReactEleme
 }
 
 function Winners({ hunt }: { hunt: Hunt }): ReactElement {
+  const words = getVocabulary(hunt);
   const navigation = useNavigation();
   const [text, setText] = useState("");
   const search = toNameSearch(text);
@@ -105,7 +107,7 @@ function Winners({ hunt }: { hunt: Hunt }): ReactElement {
       <QueryOfflineBanner query={query} />
       {hunt.winnersStatus === "outdated" && <WinnersNotice huntId={hunt.id} />}
       <SearchField
-        label={hunt.teamMode ? "Find a player or team" : "Find a player"}
+        label={hunt.teamMode ? `Find a ${words.player} or team` : `Find a ${words.player}`}
         value={text}
         onChangeText={setText}
         className="mt-1"
