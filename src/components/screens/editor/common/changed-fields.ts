@@ -5,7 +5,9 @@ export function getChangedFields<Values extends object>(
 ): Partial<Values> {
   const changes: Partial<Values> = {};
   for (const name in values) {
-    if (values[name] !== savedValues[name]) changes[name] = values[name];
+    // A list is a new array each time, so values are compared as JSON.
+    const isChanged = JSON.stringify(values[name]) !== JSON.stringify(savedValues[name]);
+    if (isChanged) changes[name] = values[name];
   }
   return changes;
 }

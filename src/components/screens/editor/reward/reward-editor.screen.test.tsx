@@ -46,6 +46,19 @@ it("clears the threshold of a reward that changes to a rank", async () => {
   ]);
 });
 
+it("sends only the fields that were edited", async () => {
+  await openRewardList(1);
+
+  fireEvent.press(await screen.findByRole("button", { name: "Free coffee" }));
+  fireEvent.changeText(await screen.findByLabelText("Name"), "Free tea");
+  fireEvent.press(screen.getByRole("button", { name: "Save reward" }));
+
+  await screen.findByRole("button", { name: "Add reward" });
+  expect(context.server.getRequests("PATCH /rewards/reward-1").map(({ body }) => body)).toEqual([
+    { name: "Free tea" },
+  ]);
+});
+
 it("deletes a reward after a confirmation", async () => {
   await openRewardList(1);
 

@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import Trash from "lucide-react-native/icons/trash";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useForm } from "react-hook-form";
 
 import { Button } from "@/components/ui/button";
@@ -23,6 +23,7 @@ import { capitalize, getVocabulary } from "@/shared/domain/vocabulary";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
 
+import { getChangedFields } from "../common/changed-fields";
 import { EditorGate, MissingItemScreen } from "../common/editor-gate";
 import { EditorNotice } from "../common/editor-notice";
 import { useEditorAction } from "../common/use-editor-action";
@@ -56,10 +57,12 @@ function RewardEditor({ hunt, reward }: { hunt: Hunt; reward?: Reward }): ReactE
   const createMutation = useCreateReward(hunt.id);
   const updateMutation = useUpdateReward(hunt.id);
   const deleteMutation = useDeleteReward(hunt.id);
+  // Edits are measured against the opened copy, so that saving keeps a co-organizer's changes.
+  const [initialReward] = useState(reward);
   const form = useForm({
     resolver: zodResolver(rewardFormSchema),
     mode: "onTouched",
-    defaultValues: getRewardValues(reward),
+    defaultValues: getRewardValues(initialReward),
   });
   const { control, formState, handleSubmit } = form;
   const image = useImageField({ form, name: "imageKey", label: "image", format: "photo" });
@@ -67,8 +70,12 @@ function RewardEditor({ hunt, reward }: { hunt: Hunt; reward?: Reward }): ReactE
   const { leaveScreen } = useDiscardGuard(formState.isDirty || isUploading);
 
   async function saveReward(request: RewardRequest): Promise<void> {
-    if (reward) await updateMutation.mutateAsync({ rewardId: reward.id, ...request });
-    else await createMutation.mutateAsync(request);
+    if (initialReward) {
+      const changes = getChangedFields(request, initialReward);
+      await updateMutation.mutateAsync({ rewardId: initialReward.id, ...changes });
+    } else {
+      await createMutation.mutateAsync(request);
+    }
     leaveScreen();
   }
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import type { Task } from "@/shared/api/types";
 
@@ -75,6 +75,25 @@ it("offers no eleventh answer", async () => {
   await openScreen("task/task-1", [createTask({ answers: [..."ABCDEFGHIJ"] })]);
 
   expect(await screen.findByRole("button", { name: "Add an answer" })).toBeDisabled();
+});
+
+it("keeps what a co-organizer changes while the editor is open", async () => {
+  const task = createTask({ answers: ["Eiffel Tower"], points: 50 });
+  const editedTask = { ...task, answers: ["Eiffel Tower", "Tour Eiffel"], points: 80 };
+  context.server.on("PATCH /tasks/task-1", () => editedTask);
+  await openScreen("task/task-1", [task]);
+  const titleField = await screen.findByLabelText("Title");
+  act(() =>
+    context.server.emit({ type: "tasks", huntId: "hunt-1", items: [editedTask], removedIds: [] }),
+  );
+
+  fireEvent.changeText(titleField, "Name the tower");
+  fireEvent.press(await screen.findByRole("button", { name: "Save changes" }));
+
+  await screen.findByText("No hunts yet");
+  expect(context.server.getRequests("PATCH /tasks/task-1").map(({ body }) => body)).toEqual([
+    { title: "Name the tower" },
+  ]);
 });
 
 describe("the task list", () => {

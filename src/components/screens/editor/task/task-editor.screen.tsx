@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
 import Trash from "lucide-react-native/icons/trash";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
 import { Button } from "@/components/ui/button";
@@ -19,6 +19,7 @@ import { getVocabulary } from "@/shared/domain/vocabulary";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
 
+import { getChangedFields } from "../common/changed-fields";
 import { EditorGate, MissingItemScreen } from "../common/editor-gate";
 import { EditorNotice } from "../common/editor-notice";
 import { useEditorAction } from "../common/use-editor-action";
@@ -52,10 +53,12 @@ function TaskEditor({ hunt, task }: { hunt: Hunt; task?: Task }): ReactElement {
   const backButton = useBackButton();
   const { errorMessage, setErrorMessage, runAction } = useEditorAction();
   const { createTask, updateTask, deleteTask } = useTaskActions(hunt);
+  // Edits are measured against the opened copy, so that saving keeps a co-organizer's changes.
+  const [initialTask] = useState(task);
   const form = useForm({
     resolver: zodResolver(taskFormSchema),
     mode: "onTouched",
-    defaultValues: getTaskValues(task),
+    defaultValues: getTaskValues(initialTask),
   });
   const { control, formState, handleSubmit } = form;
   const type = useWatch({ control, name: "type" });
@@ -67,7 +70,8 @@ function TaskEditor({ hunt, task }: { hunt: Hunt; task?: Task }): ReactElement {
 
   async function saveTask(request: TaskRequest): Promise<void> {
     if (task) {
-      if (!isDirty || (await updateTask(task, request))) leaveScreen();
+      const changes = getChangedFields(request, initialTask ?? task);
+      if (!isDirty || (await updateTask(task, changes))) leaveScreen();
       return;
     }
     const createdTask = await createTask(request);

@@ -14,14 +14,13 @@ import { createQrSecret } from "@/shared/domain/qr-secret";
 import { useDevice } from "@/shared/providers/device.provider";
 import { useVocabulary } from "@/shared/providers/vocabulary.provider";
 
-import { getChangedFields } from "../common/changed-fields";
 import { describeScoreEdit, isScoreEdit } from "./score-edit";
 import type { TaskRequest } from "./task-form.schema";
 
 interface TaskActions {
   createTask: (request: TaskRequest) => Promise<Task>;
   /** Resolves with false if the organizer declines the effect on scores. */
-  updateTask: (task: Task, request: TaskRequest) => Promise<boolean>;
+  updateTask: (task: Task, changes: Partial<TaskRequest>) => Promise<boolean>;
   /** Resolves with false if the organizer cancels. */
   deleteTask: (task: Task) => Promise<boolean>;
 }
@@ -43,15 +42,15 @@ export function useTaskActions({ id: huntId, status }: Hunt): TaskActions {
     return createMutation.mutateAsync({ ...request, qrSecret });
   }
 
-  async function confirmScoreEdit(task: Task, request: TaskRequest): Promise<boolean> {
-    if (!isScoreEdit(task, request)) return true;
+  async function confirmScoreEdit(task: Task, changes: Partial<TaskRequest>): Promise<boolean> {
+    const editedTask = { ...task, ...changes };
+    if (!isScoreEdit(task, editedTask)) return true;
     const { playerCount } = await fetchImpact(task.id);
-    return playerCount === 0 || confirm(describeScoreEdit(task, request, playerCount, words));
+    return playerCount === 0 || confirm(describeScoreEdit(task, editedTask, playerCount, words));
   }
 
-  async function updateTask(task: Task, request: TaskRequest): Promise<boolean> {
-    const { type: _type, ...changes } = getChangedFields(request, task);
-    if (!(await confirmScoreEdit(task, request))) return false;
+  async function updateTask(task: Task, changes: Partial<TaskRequest>): Promise<boolean> {
+    if (!(await confirmScoreEdit(task, changes))) return false;
     await updateMutation.mutateAsync({ taskId: task.id, ...changes });
     const hasNewAnswer = changes.answers?.some((answer) => !task.answers?.includes(answer));
     if (hasNewAnswer && status !== "draft") {
