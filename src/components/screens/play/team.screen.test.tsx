@@ -54,6 +54,19 @@ it("explains why switching is over after the player's own completion", async () 
   expect(screen.queryByRole("button", { name: "Switch team" })).not.toBeOnTheScreen();
 });
 
+it("does not count a rejected completion as a done task", async () => {
+  await openTeam([createCompletion({ status: "rejected", isScoring: false, pointsAwarded: 0 })]);
+
+  // The score and the count of done tasks.
+  expect(screen.getAllByText("0")).toHaveLength(2);
+});
+
+it("counts a bonus on a completion that a teammate made first", async () => {
+  await openTeam([createCompletion({ isScoring: false, pointsAwarded: 15 })]);
+
+  expect(screen.getByText("15 points")).toBeOnTheScreen();
+});
+
 it("closes the team to newcomers", async () => {
   context.server.on("PATCH /hunts/hunt-1/team", () => ({ ...TEAM, isClosed: true }));
   await openTeam();

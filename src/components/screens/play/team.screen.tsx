@@ -79,12 +79,13 @@ function TeamContent({ huntId }: { huntId: string }): ReactElement {
 }
 
 function MemberRow({ member, progress }: { member: TeamMember; progress: Progress }): ReactElement {
-  const scoringCompletions = progress.completions.filter(
-    ({ participantId, isScoring }) => isScoring && participantId === member.participantId,
+  const completions = progress.completions.filter(
+    ({ participantId }) => participantId === member.participantId,
   );
-  const points = scoringCompletions.reduce((sum, { pointsAwarded }) => sum + pointsAwarded, 0);
+  // A completion that does not score can still carry a bonus.
+  const points = completions.reduce((sum, { pointsAwarded }) => sum + pointsAwarded, 0);
   const isOwn = member.participantId === progress.participantId;
-  const taskCount = formatCount(scoringCompletions.length, "task");
+  const taskCount = formatCount(completions.filter(({ isScoring }) => isScoring).length, "task");
   return (
     <ListGroup>
       <ListRow

@@ -29,7 +29,7 @@ interface TeamSummaryProps {
 export function TeamSummary({ hunt, team, progress }: TeamSummaryProps): ReactElement {
   const rank = useOwnStanding(hunt.id)?.rank;
   const phase = useHuntPhase(hunt);
-  const doneCount = new Set(progress.completions.map(({ taskId }) => taskId)).size;
+  const doneCount = progress.completions.filter(({ isScoring }) => isScoring).length;
   return (
     <View className="gap-4">
       <View className="items-center gap-3">
