@@ -63,9 +63,10 @@ export function storeOwnCompletion(
   updateCachedData<Progress>(queryClient, progressKeys.detail(huntId), (progress) => {
     // If the event came first, its score may already be newer than the response's.
     if (progress.completions.some(({ id }) => id === completion.id)) return progress;
-    const isScoring = !progress.completions.some(
-      (other) => other.taskId === completion.taskId && other.isScoring,
-    );
+    // A replayed request returns the completion as it is now, which may be rejected.
+    const isScoring =
+      completion.status === "accepted" &&
+      !progress.completions.some((other) => other.taskId === completion.taskId && other.isScoring);
     const completions = [...progress.completions, { ...completion, displayName, isScoring }];
     return { ...progress, score, completions };
   });

@@ -43,6 +43,8 @@ export function useRosterPlayers(huntId: string, filter: PlayerFilter): PagedQue
       ),
     ),
     placeholderData: keepPreviousData,
+    // No event reports a change of points to this list.
+    staleTime: 0,
     meta: { persistence: "none" },
   });
 }
@@ -58,6 +60,8 @@ export function useRosterTeams(huntId: string, search: string): PagedQuery<Roste
       ),
     ),
     placeholderData: keepPreviousData,
+    // No event reports a change of points to this list.
+    staleTime: 0,
     meta: { persistence: "none" },
   });
 }

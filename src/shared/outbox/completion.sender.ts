@@ -2,6 +2,7 @@ import { isRefusal } from "@/shared/api/api-error";
 import { getData } from "@/shared/api/client";
 import { photoKeys } from "@/shared/api/photo-cache";
 import { storeOwnCompletion } from "@/shared/api/progress.queries";
+import { rewardKeys } from "@/shared/api/rewards.queries";
 import { refetchAttemptedTasks, storeRevealText } from "@/shared/api/tasks.queries";
 import type { CompletionResult, Schemas } from "@/shared/api/types";
 
@@ -37,6 +38,9 @@ export function createCompletionSender({
       storeRevealText(queryClient, huntId, result);
       await refetchAttemptedTasks(queryClient, huntId, taskId);
       if (photo) void queryClient.invalidateQueries({ queryKey: photoKeys.lists(huntId) });
+      if (result.earnedRewardIds.length > 0) {
+        void queryClient.invalidateQueries({ queryKey: rewardKeys.list(huntId) });
+      }
       return result;
     },
   };

@@ -28,7 +28,9 @@ export function QueuedResult({ task, state }: TaskWithState): ReactElement {
     return <EmptyState illustration="hourglass" title="With the organizer" message={message} />;
   }
   if (state.status !== "waiting") {
-    const message = state.status === "refused" ? describeRefusal(state.entry, words) : undefined;
+    const rejectionReason = "rejectionReason" in state ? state.rejectionReason : undefined;
+    const message =
+      state.status === "refused" ? describeRefusal(state.entry, words) : rejectionReason;
     return <EmptyState illustration="thinkingFace" title="That didn’t count" message={message} />;
   }
   const points = formatCount(task.availablePoints, "point");
