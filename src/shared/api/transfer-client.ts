@@ -3,9 +3,13 @@ import type { Files } from "@/shared/interfaces/files";
 import { NetworkError, parseApiError } from "./api-error";
 import { API_BASE_PATH, type ApiClientOptions } from "./client";
 
-/** An upload has no total time limit. It fails when it makes no progress for this long. */
 const UPLOAD_IDLE_TIMEOUT_MS = 30_000;
-const DOWNLOAD_TIMEOUT_MS = 60_000;
+const DOWNLOAD_IDLE_TIMEOUT_MS = 60_000;
+
+export interface DownloadControls {
+  signal?: AbortSignal;
+  onBytesReceived?: (byteCount: number) => void;
+}
 
 /** Moves files between the phone and the API. Each `path` is relative to the API's base path. */
 export interface TransferClient {
@@ -16,7 +20,36 @@ export interface TransferClient {
     onProgress?: (fraction: number) => void,
   ) => Promise<Body>;
   /** Resolves with the URI of the file in the cache directory. Rejects with a `NetworkError`. */
-  downloadFile: (path: string, fileName: string) => Promise<string>;
+  downloadFile: (path: string, fileName: string, controls?: DownloadControls) => Promise<string>;
+}
+
+/**
+ * A transfer has no total time limit. It is aborted when `callerSignal` is, or when
+ * `idleTimeoutMs` pass without a call of `resetTimeout`. Any failure becomes a `NetworkError`.
+ */
+async function runTransfer<Result>(
+  idleTimeoutMs: number,
+  startTransfer: (signal: AbortSignal, resetTimeout: () => void) => Promise<Result>,
+  callerSignal?: AbortSignal,
+): Promise<Result> {
+  const controller = new AbortController();
+  const abortTransfer = (): void => controller.abort();
+  let idleTimeout = setTimeout(abortTransfer, idleTimeoutMs);
+
+  function resetTimeout(): void {
+    clearTimeout(idleTimeout);
+    idleTimeout = setTimeout(abortTransfer, idleTimeoutMs);
+  }
+
+  callerSignal?.addEventListener("abort", abortTransfer);
+  try {
+    return await startTransfer(controller.signal, resetTimeout);
+  } catch (cause) {
+    throw new NetworkError(controller.signal.aborted ? "timeout" : "unreachable", cause);
+  } finally {
+    clearTimeout(idleTimeout);
+    callerSignal?.removeEventListener("abort", abortTransfer);
+  }
 }
 
 export function createTransferClient(
@@ -32,40 +65,44 @@ export function createTransferClient(
       { uri, mimeType }: { uri: string; mimeType: string },
       onProgress?: (fraction: number) => void,
     ) {
-      const controller = new AbortController();
-      const { signal } = controller;
-      let idleTimeout: ReturnType<typeof setTimeout> | undefined;
-      const handleProgress = (fraction: number): void => {
-        clearTimeout(idleTimeout);
-        idleTimeout = setTimeout(() => controller.abort(), UPLOAD_IDLE_TIMEOUT_MS);
-        onProgress?.(fraction);
-      };
-
-      handleProgress(0);
-      const url = baseUrl + path;
-      const { status, body } = await files
-        .uploadFile({ url, token, uri, mimeType, signal, onProgress: handleProgress })
-        .catch((cause: unknown) => {
-          options.onNetworkError();
-          throw new NetworkError(signal.aborted ? "timeout" : "unreachable", cause);
-        })
-        .finally(() => clearTimeout(idleTimeout));
+      onProgress?.(0);
+      const { status, body } = await runTransfer(UPLOAD_IDLE_TIMEOUT_MS, (signal, resetTimeout) =>
+        files.uploadFile({
+          url: baseUrl + path,
+          token,
+          uri,
+          mimeType,
+          signal,
+          onProgress(fraction) {
+            resetTimeout();
+            onProgress?.(fraction);
+          },
+        }),
+      ).catch((error: unknown) => {
+        options.onNetworkError();
+        throw error;
+      });
 
       options.onResponse(status, null);
       if (status >= 300) throw parseApiError(status, body);
       return JSON.parse(body) as Body;
     },
 
-    async downloadFile(path, fileName) {
-      const controller = new AbortController();
-      const timeout = setTimeout(() => controller.abort(), DOWNLOAD_TIMEOUT_MS);
-      const { signal } = controller;
-      return files
-        .downloadFile({ url: baseUrl + path, token, fileName, signal })
-        .catch((cause: unknown) => {
-          throw new NetworkError(signal.aborted ? "timeout" : "unreachable", cause);
-        })
-        .finally(() => clearTimeout(timeout));
-    },
+    downloadFile: (path, fileName, controls) =>
+      runTransfer(
+        DOWNLOAD_IDLE_TIMEOUT_MS,
+        (signal, resetTimeout) =>
+          files.downloadFile({
+            url: baseUrl + path,
+            token,
+            fileName,
+            signal,
+            onBytesReceived(byteCount) {
+              resetTimeout();
+              controls?.onBytesReceived?.(byteCount);
+            },
+          }),
+        controls?.signal,
+      ),
   };
 }

@@ -8,7 +8,6 @@ import {
   createApiClient,
 } from "@/shared/api/client";
 import { createTransferClient, type TransferClient } from "@/shared/api/transfer-client";
-import { createExportClient, type ExportClient } from "@/shared/api/export-client";
 import { createMediaClient, type MediaClient } from "@/shared/api/media-client";
 import { createQueryClient } from "@/shared/api/query-client";
 import type { Session } from "@/shared/api/types";
@@ -31,7 +30,6 @@ export interface UserServices {
   api: ApiClient;
   media: MediaClient;
   transfers: TransferClient;
-  exportClient: ExportClient;
   queryClient: QueryClient;
   realtime: RealtimeClient;
   outbox: Outbox;
@@ -84,7 +82,6 @@ export function createUserServices(
     api,
     media,
     transfers,
-    exportClient: createExportClient(clientOptions, files),
     queryClient,
     realtime,
     outbox,

@@ -1,5 +1,5 @@
 import type { IllustrationName } from "@/components/ui/illustrations";
-import type { ExportKind } from "@/shared/api/export-client";
+import type { ExportKind } from "@/shared/api/exports.queries";
 
 interface ExportFormat {
   title: string;

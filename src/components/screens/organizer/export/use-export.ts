@@ -2,12 +2,10 @@ import { useEffect, useRef, useState } from "react";
 
 import { useToast } from "@/components/ui/toast.provider";
 import { getErrorMessage } from "@/shared/api/error-messages";
-import type { ExportKind } from "@/shared/api/export-client";
-import { useExportSizes } from "@/shared/api/exports.queries";
+import { type ExportKind, useDownloadExport, useExportSizes } from "@/shared/api/exports.queries";
 import type { Hunt } from "@/shared/api/types";
 import { buildFileName } from "@/shared/domain/file-name";
 import { useDevice } from "@/shared/providers/device.provider";
-import { useUserServices } from "@/shared/providers/user-services.provider";
 
 import { exportFormats } from "./export-formats";
 
@@ -31,7 +29,7 @@ interface ExportControls {
 
 /** Downloads one export and opens the share sheet. Unmounting cancels the download. */
 export function useExport(hunt: Hunt, kind: ExportKind): ExportControls {
-  const { exportClient } = useUserServices();
+  const downloadExport = useDownloadExport(hunt.id, kind);
   const { sharing } = useDevice();
   const showToast = useToast();
   const { refetch: refetchSizes } = useExportSizes(hunt.id);
@@ -58,10 +56,7 @@ export function useExport(hunt: Hunt, kind: ExportKind): ExportControls {
     if (signal.aborted) return;
 
     try {
-      const uri = await exportClient.downloadExport({
-        huntId: hunt.id,
-        kind,
-        fileName: buildFileName(hunt.title, `${kind}.${extension}`),
+      const uri = await downloadExport(buildFileName(hunt.title, `${kind}.${extension}`), {
         signal,
         onBytesReceived: (byteCount) => updateState({ status: "downloading", byteCount }),
       });
