@@ -2,7 +2,10 @@ import type { ReactElement } from "react";
 import { create } from "zustand";
 
 import { App, type AppProps } from "@/app";
+import { DEVICE_CREDENTIAL_KEY } from "@/shared/services/device-identity";
+import { SESSION_KEY } from "@/shared/stores/session.store";
 
+import { createApiClient, readData } from "./api/client";
 import { createFakePushService } from "./fakes/push-service";
 
 const useLaunchCount = create(() => 0);
@@ -16,38 +19,19 @@ export function DevApp(props: AppProps): ReactElement {
   return <App key={useLaunchCount()} {...props} createPushService={createFakePushService} />;
 }
 
-async function sendJson(
-  url: string,
-  method: string,
-  body: object,
-  token?: string,
-): Promise<object> {
-  const response = await fetch(url, {
-    method,
-    headers: {
-      "Content-Type": "application/json",
-      ...(token && { Authorization: `Bearer ${token}` }),
-    },
-    body: JSON.stringify(body),
-  });
-  if (!response.ok) throw new Error(`${method} ${url} returned status ${response.status}`);
-  return (await response.json()) as object;
-}
-
 /** Stores a session from the public API, as the app's Sign-in screen does, and restarts the app. */
 export async function signIn(
   { apiUrl, device }: AppProps,
   deviceCredential: string,
   displayName?: string,
 ): Promise<void> {
-  const session = (await sendJson(`${apiUrl}/api/v1/sessions`, "POST", { deviceCredential })) as {
-    token: string;
-    user: object;
-  };
+  const session = await readData(
+    createApiClient(apiUrl).POST("/sessions", { body: { deviceCredential } }),
+  );
   const user = displayName
-    ? await sendJson(`${apiUrl}/api/v1/me`, "PATCH", { displayName }, session.token)
+    ? await readData(createApiClient(apiUrl, session.token).PATCH("/me", { body: { displayName } }))
     : session.user;
-  await device.secureStore.setItem("deviceCredential", deviceCredential);
-  await device.secureStore.setItem("session", JSON.stringify({ ...session, user }));
+  await device.secureStore.setItem(DEVICE_CREDENTIAL_KEY, deviceCredential);
+  await device.secureStore.setItem(SESSION_KEY, JSON.stringify({ ...session, user }));
   restartApp();
 }

@@ -27,7 +27,7 @@ export async function disqualifyCompetitor(
   });
 }
 
-export async function createOrganizerCode(owner: ApiUser, hunt: Hunt): Promise<string> {
+async function createOrganizerCode(owner: ApiUser, hunt: Hunt): Promise<string> {
   const params = { path: { huntId: hunt.id } };
   const { code } = await readData(
     owner.client.POST("/hunts/{huntId}/organizer-invitations", { params }),

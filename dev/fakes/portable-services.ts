@@ -1,5 +1,4 @@
 import type { DeviceServices } from "@/shared/interfaces/device-services";
-import type { Files } from "@/shared/interfaces/files";
 
 import {
   subscribeToKey,
@@ -25,8 +24,11 @@ type PortableServices = Pick<
   | "systemSettings"
 >;
 
-/** The fakes that need no browser, and that Jest therefore uses too. */
-export function createPortableServices(store: DeviceStore, files: Files): PortableServices {
+/** The fakes that need no browser, and that Jest therefore uses too. `createTextFile` returns a URI. */
+export function createPortableServices(
+  store: DeviceStore,
+  createTextFile: (fileName: string, text: string) => string,
+): PortableServices {
   const { getState, setState } = store;
 
   function recordHaptic(haptic: DeviceState["playedHaptics"][number]): void {
@@ -51,7 +53,7 @@ export function createPortableServices(store: DeviceStore, files: Files): Portab
       async pickDocument() {
         const document = takeResult(store, "nextDocument");
         if (!document) return null;
-        const uri = await files.writeCacheFile(document.name, document.text);
+        const uri = createTextFile(document.name, document.text);
         return {
           uri,
           name: document.name,
@@ -75,9 +77,9 @@ export function createPortableServices(store: DeviceStore, files: Files): Portab
     },
     notifications: createFakeNotifications(store),
     printing: {
-      createPdf(html, fileName) {
+      async createPdf(html, fileName) {
         setState({ printedDocuments: [...getState().printedDocuments, { fileName, html }] });
-        return files.writeCacheFile(`${fileName}.html`, html);
+        return createTextFile(`${fileName}.html`, html);
       },
     },
     sharing: {

@@ -1,22 +1,29 @@
-import { File, type UploadOptions } from "expo-file-system";
+import { File, Paths, type UploadOptions } from "expo-file-system";
 
 import { files } from "./files";
 
 const transfer = { url: "https://waypost.example/api/v1/media", token: "secret" };
 const upload = { ...transfer, uri: "file:///cache/photo.jpg", mimeType: "image/jpeg" };
 
+function createCacheFile(text: string): string {
+  const file = new File(Paths.cache, "source.txt");
+  file.create({ overwrite: true });
+  file.write(text);
+  return file.uri;
+}
+
 afterEach(() => jest.restoreAllMocks());
 
 describe("persisted files", () => {
   it("keeps a file after its source is evicted", async () => {
-    const sourceUri = await files.writeCacheFile("source.txt", "content");
+    const sourceUri = createCacheFile("content");
     await files.persistFile(sourceUri, "kept.txt");
     new File(sourceUri).delete();
-    expect(await files.readText(files.getPersistedFileUri("kept.txt"))).toBe("content");
+    expect(await new File(files.getPersistedFileUri("kept.txt")).text()).toBe("content");
   });
 
   it("lists a file until it is deleted", async () => {
-    await files.persistFile(await files.writeCacheFile("source.txt", "content"), "listed.txt");
+    await files.persistFile(createCacheFile("content"), "listed.txt");
     expect(await files.listPersistedFileNames()).toContain("listed.txt");
     await files.deletePersistedFile("listed.txt");
     expect(await files.listPersistedFileNames()).not.toContain("listed.txt");

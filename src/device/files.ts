@@ -20,16 +20,7 @@ export const files: Files = {
   listPersistedFileNames: async () =>
     persistedDirectory.exists ? persistedDirectory.list().map(({ name }) => name) : [],
 
-  readText: async (uri) => new File(uri).text(),
-
   readBase64: async (uri) => new File(uri).base64(),
-
-  async writeCacheFile(fileName, text) {
-    const file = new File(Paths.cache, fileName);
-    file.create({ overwrite: true });
-    file.write(text);
-    return file.uri;
-  },
 
   async uploadFile({ url, token, uri, mimeType, signal, onProgress }) {
     const { status, body } = await new File(uri).upload(url, {
@@ -47,15 +38,12 @@ export const files: Files = {
     return { status, body };
   },
 
-  async downloadFile({ url, token, fileName, signal, onProgress, onBytesReceived }) {
+  async downloadFile({ url, token, fileName, signal, onBytesReceived }) {
     const file = await File.downloadFileAsync(url, new File(Paths.cache, fileName), {
       headers: { Authorization: `Bearer ${token}` },
       idempotent: true,
       signal,
-      onProgress({ bytesWritten, totalBytes }) {
-        onBytesReceived?.(bytesWritten);
-        if (totalBytes > 0) onProgress?.(bytesWritten / totalBytes);
-      },
+      onProgress: ({ bytesWritten }) => onBytesReceived?.(bytesWritten),
     });
     return file.uri;
   },

@@ -39,7 +39,7 @@ export function createTestDevice(): TestDevice {
   const files = createTestFiles(store);
 
   return {
-    ...createPortableServices(store, files),
+    ...createPortableServices(store, files.createTextFile),
     controls: createDeviceControls(store),
     camera: createTestCamera(store),
     DateTimePicker: TestDateTimePicker,

@@ -11,8 +11,13 @@ const SAMPLE_IMAGE = Buffer.from(
   "base64",
 );
 
+export interface TestFiles extends Files {
+  /** Returns the URI of a new file in the cache directory. */
+  createTextFile: (fileName: string, text: string) => string;
+}
+
 /** In-memory files. Transfers use the global `fetch`, and fail while the device is offline. */
-export function createTestFiles(store: DeviceStore): Files {
+export function createTestFiles(store: DeviceStore): TestFiles {
   const contents = new Map<string, Buffer>();
 
   function readFile(uri: string): Buffer {
@@ -43,9 +48,8 @@ export function createTestFiles(store: DeviceStore): Files {
       [...contents.keys()]
         .filter((uri) => uri.startsWith(DOCUMENT_URI))
         .map((uri) => uri.slice(DOCUMENT_URI.length)),
-    readText: async (uri) => readFile(uri).toString(),
     readBase64: async (uri) => readFile(uri).toString("base64"),
-    writeCacheFile: async (fileName, text) => writeCacheFile(fileName, Buffer.from(text)),
+    createTextFile: (fileName, text) => writeCacheFile(fileName, Buffer.from(text)),
 
     async uploadFile({ url, token, uri, mimeType, signal, onProgress }) {
       // The body is encoded here because React Native's FormData replaces Node's in Jest.
@@ -65,12 +69,11 @@ export function createTestFiles(store: DeviceStore): Files {
       return { status: response.status, body: await response.text() };
     },
 
-    async downloadFile({ url, token, fileName, signal, onProgress, onBytesReceived }) {
+    async downloadFile({ url, token, fileName, signal, onBytesReceived }) {
       const response = await sendRequest(url, token, { signal });
       if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}`);
       const uri = writeCacheFile(fileName, Buffer.from(await response.arrayBuffer()));
       onBytesReceived?.(readFile(uri).length);
-      onProgress?.(1);
       return uri;
     },
   };

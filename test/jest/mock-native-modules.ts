@@ -10,7 +10,6 @@ jest.mock("react-native-reanimated", () => ({
 jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,
   ...jest.requireActual<object>("@gorhom/bottom-sheet/mock"),
-  ...jest.requireActual<object>("./bottom-sheet-modal.mock"),
 }));
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual<object>("@react-native-async-storage/async-storage/jest/async-storage-mock"),

@@ -35,3 +35,7 @@ export function encodeCanvas(
     );
   });
 }
+
+export function createTextFile(fileName: string, text: string): string {
+  return URL.createObjectURL(new File([text], fileName));
+}

@@ -5,7 +5,7 @@ import type { DeviceServices } from "@/shared/interfaces/device-services";
 
 import { subscribeToKey, takeResult, type DeviceStore } from "../device-store";
 import { createPortableServices } from "../portable-services";
-import { readBlob } from "./blobs";
+import { createTextFile, readBlob } from "./blobs";
 import { createFakeCamera } from "./camera";
 import { FakeDateTimePicker } from "./date-time-picker";
 import { createFakeFiles } from "./files";
@@ -26,7 +26,7 @@ export async function createFakeDevice(store: DeviceStore): Promise<DeviceServic
   reportForegroundOnSettingsChange(store);
 
   return {
-    ...createPortableServices(store, files),
+    ...createPortableServices(store, createTextFile),
     camera: createFakeCamera(store),
     DateTimePicker: FakeDateTimePicker,
     files,

@@ -24,9 +24,7 @@ export async function createFakeFiles(): Promise<Files> {
       persistedUris.delete(fileName);
     },
     listPersistedFileNames: async () => [...persistedUris.keys()],
-    readText: async (uri) => (await readBlob(uri)).text(),
     readBase64,
-    writeCacheFile: async (fileName, text) => URL.createObjectURL(new File([text], fileName)),
 
     async uploadFile({ url, token, uri, mimeType, signal, onProgress }) {
       const body = new FormData();
@@ -37,12 +35,11 @@ export async function createFakeFiles(): Promise<Files> {
       return { status: response.status, body: await response.text() };
     },
 
-    async downloadFile({ url, token, signal, onProgress, onBytesReceived }) {
+    async downloadFile({ url, token, signal, onBytesReceived }) {
       const response = await fetch(url, { headers: { Authorization: `Bearer ${token}` }, signal });
       if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}`);
       const blob = await response.blob();
       onBytesReceived?.(blob.size);
-      onProgress?.(1);
       return URL.createObjectURL(blob);
     },
   };

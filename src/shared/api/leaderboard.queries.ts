@@ -49,7 +49,7 @@ export function applyLeaderboardEvent(
   );
 }
 
-export function getLeaderboardQueryOptions(
+function getLeaderboardQueryOptions(
   api: ApiClient,
   huntId: string,
 ): Omit<

@@ -13,7 +13,7 @@ import type { Schemas } from "./types";
 
 export type PhotoScope = Schemas["PhotoScope"];
 
-export const COMMENT_LIMITS = REQUEST_LIMITS.createComment.body;
+const COMMENT_LIMITS = REQUEST_LIMITS.createComment.body;
 
 export const commentSchema = createRequiredTextSchema(COMMENT_LIMITS, "Write a comment");
 

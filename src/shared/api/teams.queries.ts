@@ -21,7 +21,7 @@ export type TeamMember = Schemas["TeamMember"];
 /** A member lists teams by the hunt's id, and someone who has not joined by its code. */
 export type TeamSource = { huntId: string } | { joinCode: string };
 
-export const teamKeys = {
+const teamKeys = {
   search: (source: TeamSource, search: string) => ["teamSearch", source, search] as const,
   members: (huntId: string) => [...huntKeys.scope(huntId), "teamMembers"] as const,
 };

@@ -3,13 +3,13 @@ interface TransferOptions {
   /** Sent as a bearer token. */
   token: string;
   signal?: AbortSignal;
-  /** Receives a fraction from 0 to 1. Not called while the total size is unknown. */
-  onProgress?: (fraction: number) => void;
 }
 
 export interface UploadOptions extends TransferOptions {
   uri: string;
   mimeType: string;
+  /** Receives a fraction from 0 to 1. Not called while the total size is unknown. */
+  onProgress?: (fraction: number) => void;
 }
 
 export interface UploadResponse {
@@ -31,10 +31,7 @@ export interface Files {
   /** Does nothing if the file is missing. */
   deletePersistedFile: (fileName: string) => Promise<void>;
   listPersistedFileNames: () => Promise<string[]>;
-  readText: (uri: string) => Promise<string>;
   readBase64: (uri: string) => Promise<string>;
-  /** Writes `text` to the cache directory and resolves with the file's URI. */
-  writeCacheFile: (fileName: string, text: string) => Promise<string>;
   /**
    * POSTs the file as the multipart part `file`. Resolves for every HTTP status, and rejects on a
    * network failure or an abort.

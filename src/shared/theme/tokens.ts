@@ -32,8 +32,6 @@ export const colors = {
   bronze: "#E0925A",
 } as const;
 
-export type ColorName = keyof typeof colors;
-
 export type Gradient = readonly [start: string, end: string];
 
 export const gradients = {
