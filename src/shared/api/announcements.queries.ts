@@ -18,6 +18,7 @@ import {
   updatePagedItems,
 } from "./paging";
 import type { Hunt, Schemas } from "./types";
+import { useRepeatableRequest } from "./use-repeatable-request";
 
 export type Announcement = Schemas["Announcement"];
 
@@ -53,11 +54,15 @@ export function storeAnnouncement(queryClient: QueryClient, announcement: Announ
 
 export function useCreateAnnouncement(
   huntId: string,
-): UseMutationResult<Announcement, Error, Schemas["CreateAnnouncementRequest"]> {
+): UseMutationResult<Announcement, Error, Omit<Schemas["CreateAnnouncementRequest"], "clientId">> {
   const { api, queryClient } = useUserServices();
+  const sendRepeatably = useRepeatableRequest();
+  const params = { path: { huntId } };
   return useMutation({
     mutationFn: (body) =>
-      getData(api.POST("/hunts/{huntId}/announcements", { params: { path: { huntId } }, body })),
+      sendRepeatably(body, (clientId) =>
+        getData(api.POST("/hunts/{huntId}/announcements", { params, body: { ...body, clientId } })),
+      ),
     onSuccess: (announcement) => storeAnnouncement(queryClient, announcement),
   });
 }

@@ -118,7 +118,7 @@ export function applyCommentChanges(
   queryClient: QueryClient,
   { huntId, items, removedIds }: HuntChanges<Comment>,
 ): void {
-  for (const queryKey of listQueryKeys(queryClient, [...huntKeys.scope(huntId), "photo"])) {
+  for (const queryKey of listQueryKeys(queryClient, photoKeys.details(huntId))) {
     const [photoId, resource] = queryKey.slice(-2);
     if (resource !== "comments") continue;
     const listedItems = items.filter((comment) => comment.photoId === photoId);

@@ -21,16 +21,17 @@ const MAX_TIMER_DELAY_MS = MINUTE_MS;
 function watchClock(clock: Clock, onTick: (now: number) => number | null): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function tick(): void {
+  function runTick(): void {
     clearTimeout(timer);
     const now = clock.getNow();
     const nextTime = onTick(now);
-    if (nextTime !== null) timer = setTimeout(tick, Math.min(nextTime - now, MAX_TIMER_DELAY_MS));
+    if (nextTime !== null)
+      timer = setTimeout(runTick, Math.min(nextTime - now, MAX_TIMER_DELAY_MS));
   }
 
-  tick();
-  const removeCorrectionListener = clock.onCorrection(tick);
-  const appStateSubscription = AppState.addEventListener("change", tick);
+  runTick();
+  const removeCorrectionListener = clock.onCorrection(runTick);
+  const appStateSubscription = AppState.addEventListener("change", runTick);
   return () => {
     clearTimeout(timer);
     removeCorrectionListener();

@@ -38,7 +38,7 @@ export class Notifier {
 
   /** Displays those of `notifications` that are new: one by itself, several as a summary. */
   displayNotifications(notifications: Notification[]): Promise<void> {
-    return this.enqueue(async () => {
+    return this.runInSeries(async () => {
       const { isEnabled, handledIds } = this.options.store.getState();
       const unhandled = notifications.filter(({ id }) => !handledIds.includes(id));
       if (unhandled.length === 0) return;
@@ -49,19 +49,21 @@ export class Notifier {
       for (const notification of unhandled) {
         if (await this.claimDisplay(notification)) displayable.push(notification);
       }
-      await this.display(displayable);
+      await this.presentNotifications(displayable);
     });
   }
 
   /** Schedules the future ones of `reminders`, and cancels every other scheduled notification. */
   scheduleReminders(reminders: Reminder[]): Promise<void> {
-    return this.enqueue(async () => {
+    return this.runInSeries(async () => {
       const { userId, store, system, getNow } = this.options;
       const isAllowed =
         store.getState().isEnabled && (await system.getPermission()).status === "granted";
       const keptReminders = isAllowed ? reminders : [];
       const keptIds = new Set(keptReminders.map(({ id }) => id));
-      await this.cancel((await system.listScheduledIds()).filter((id) => !keptIds.has(id)));
+      await this.cancelReminders(
+        (await system.listScheduledIds()).filter((id) => !keptIds.has(id)),
+      );
 
       for (const reminder of keptReminders.filter(({ dueAt }) => dueAt > getNow())) {
         const { id, kind, huntId, dueAt } = reminder;
@@ -83,11 +85,12 @@ export class Notifier {
     const reminder = toReminder(notification);
     if (!reminder) return true;
     if (Date.parse(reminder.huntEndsAt) <= getNow()) return false;
-    if ((await system.listScheduledIds()).includes(reminder.id)) await this.cancel([reminder.id]);
+    if ((await system.listScheduledIds()).includes(reminder.id))
+      await this.cancelReminders([reminder.id]);
     return !store.getState().handledIds.includes(reminder.id);
   }
 
-  private async display(notifications: Notification[]): Promise<void> {
+  private async presentNotifications(notifications: Notification[]): Promise<void> {
     const { userId, system, isInForeground, showBanner } = this.options;
     const [newest] = notifications;
     if (!newest) return;
@@ -102,7 +105,7 @@ export class Notifier {
     else await system.display({ id: newest.id, ...text, data: { ...target, userId } });
   }
 
-  private async cancel(reminderIds: string[]): Promise<void> {
+  private async cancelReminders(reminderIds: string[]): Promise<void> {
     if (reminderIds.length === 0) return;
     const { store, system } = this.options;
     for (const id of reminderIds) await system.cancel(id);
@@ -119,7 +122,7 @@ export class Notifier {
     }));
   }
 
-  private enqueue(operation: () => Promise<void>): Promise<void> {
+  private runInSeries(operation: () => Promise<void>): Promise<void> {
     this.queue = this.queue
       .then(operation)
       .catch((error: unknown) => console.error("A notification operation failed", error));

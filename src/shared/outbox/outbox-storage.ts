@@ -55,7 +55,7 @@ export class OutboxStorage {
   }
 
   restore(): Promise<void> {
-    return runExclusively(async () => this.store.setState({ entries: await this.read() }));
+    return runExclusively(async () => this.store.setState({ entries: await this.readEntries() }));
   }
 
   /** Persists the photo at `photoUri`, then `entry`, in place of the entries that `isReplaced`. */
@@ -66,7 +66,10 @@ export class OutboxStorage {
   ): Promise<void> {
     return runExclusively(async () => {
       if (entry.photo && photoUri) await this.files.persistFile(photoUri, entry.photo.fileName);
-      await this.write((entries) => [...entries.filter((other) => !isReplaced(other)), entry]);
+      await this.writeEntries((entries) => [
+        ...entries.filter((other) => !isReplaced(other)),
+        entry,
+      ]);
     });
   }
 
@@ -75,7 +78,7 @@ export class OutboxStorage {
     changes: Partial<Pick<OutboxEntry, "photo" | "status" | "attempts" | "lastError">>,
   ): Promise<void> {
     return runExclusively(() =>
-      this.write((entries) =>
+      this.writeEntries((entries) =>
         entries.map((entry) => (entry.clientId === clientId ? { ...entry, ...changes } : entry)),
       ),
     );
@@ -83,12 +86,12 @@ export class OutboxStorage {
 
   remove(isRemoved: (entry: OutboxEntry) => boolean): Promise<void> {
     return runExclusively(async () => {
-      await this.write((entries) => entries.filter((entry) => !isRemoved(entry)));
+      await this.writeEntries((entries) => entries.filter((entry) => !isRemoved(entry)));
       await this.deleteUnusedPhotos();
     });
   }
 
-  private async read(): Promise<OutboxEntry[]> {
+  private async readEntries(): Promise<OutboxEntry[]> {
     const json = await AsyncStorage.getItem(this.key);
     if (!json) return [];
     const { version, entries } = JSON.parse(json) as StoredOutbox;
@@ -97,8 +100,8 @@ export class OutboxStorage {
   }
 
   /** Reads before it writes, so that entries that could not be restored are never overwritten. */
-  private async write(updateEntries: EntriesUpdate): Promise<void> {
-    const entries = updateEntries(await this.read());
+  private async writeEntries(updateEntries: EntriesUpdate): Promise<void> {
+    const entries = updateEntries(await this.readEntries());
     const storedOutbox: StoredOutbox = { version: FORMAT_VERSION, entries };
     // An empty outbox has no key, so a request that settles after its account left leaves nothing.
     if (entries.length === 0) await AsyncStorage.removeItem(this.key);

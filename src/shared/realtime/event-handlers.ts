@@ -22,7 +22,7 @@ function refetchHunt(queryClient: QueryClient, { huntId }: { huntId: string }): 
 
 /** Keeps the query cache current. Each handler lives in its resource's queries module. */
 export function registerEventHandlers(realtime: RealtimeClient, queryClient: QueryClient): void {
-  function register<Type extends MessageType>(
+  function registerHandler<Type extends MessageType>(
     type: Type,
     applyMessage: (queryClient: QueryClient, message: MessageOf<Type>) => void,
   ): void {
@@ -30,23 +30,25 @@ export function registerEventHandlers(realtime: RealtimeClient, queryClient: Que
   }
 
   // Events may have been missed before the subscription began.
-  register("subscribed", refetchHunt);
+  registerHandler("subscribed", refetchHunt);
   // If the user's access has ended, the refetch is refused and the open screens say so.
-  register("unsubscribed", refetchHunt);
-  register("unsubscribed", invalidateHuntLists);
+  registerHandler("unsubscribed", refetchHunt);
+  registerHandler("unsubscribed", invalidateHuntLists);
 
-  register("hunt", (_, { hunt }) => removeWithheldData(queryClient, hunt));
-  register("hunt", (_, { hunt }) => storeHunt(queryClient, hunt));
-  register("hunt", invalidateRoster);
-  register("tasks", applyTaskChanges);
-  register("tasks", removeDeletedCompletions);
-  register("progress", refetchChangedTeamMembers);
-  register("progress", applyProgressEvent);
-  register("progress", applyGrants);
-  register("announcement", (_, { announcement }) => storeAnnouncement(queryClient, announcement));
-  register("rewards", applyRewardsEvent);
-  register("leaderboard", applyLeaderboardEvent);
-  register("photo", applyPhotoChanges);
-  register("comment", applyCommentChanges);
-  register("reports", applyReportsEvent);
+  registerHandler("hunt", (_, { hunt }) => removeWithheldData(queryClient, hunt));
+  registerHandler("hunt", (_, { hunt }) => storeHunt(queryClient, hunt));
+  registerHandler("hunt", invalidateRoster);
+  registerHandler("tasks", applyTaskChanges);
+  registerHandler("tasks", removeDeletedCompletions);
+  registerHandler("progress", refetchChangedTeamMembers);
+  registerHandler("progress", applyProgressEvent);
+  registerHandler("progress", applyGrants);
+  registerHandler("announcement", (_, { announcement }) =>
+    storeAnnouncement(queryClient, announcement),
+  );
+  registerHandler("rewards", applyRewardsEvent);
+  registerHandler("leaderboard", applyLeaderboardEvent);
+  registerHandler("photo", applyPhotoChanges);
+  registerHandler("comment", applyCommentChanges);
+  registerHandler("reports", applyReportsEvent);
 }

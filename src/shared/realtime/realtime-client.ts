@@ -114,7 +114,7 @@ export class RealtimeClient {
     socket.onmessage = ({ data }) => this.handleMessage(JSON.parse(data) as ServerMessage);
     socket.onclose = ({ code }) => this.handleClose(code);
     this.socket = socket;
-    this.schedule(() => this.handleClose(), RESPONSE_TIMEOUT_MS);
+    this.scheduleStep(() => this.handleClose(), RESPONSE_TIMEOUT_MS);
   }
 
   private disconnect(): void {
@@ -136,7 +136,7 @@ export class RealtimeClient {
       for (const huntId of this.subscriberCounts.keys()) this.send({ type: "subscribe", huntId });
     }
     if (message.type === "authenticated" || message.type === "pong") {
-      this.schedule(() => this.sendPing(), PING_INTERVAL_MS);
+      this.scheduleStep(() => this.sendPing(), PING_INTERVAL_MS);
     }
     this.listeners.forEach((listener) => listener(message));
   }
@@ -150,19 +150,19 @@ export class RealtimeClient {
     if (!this.isAuthenticated) this.options.onConnectFailure();
     this.disconnect();
     this.failureCount += 1;
-    this.schedule(() => this.connect(), getBackoffDelay(this.failureCount, RECONNECT_POLICY));
+    this.scheduleStep(() => this.connect(), getBackoffDelay(this.failureCount, RECONNECT_POLICY));
   }
 
   private sendPing(): void {
     this.send({ type: "ping" });
-    this.schedule(() => this.handleClose(), RESPONSE_TIMEOUT_MS);
+    this.scheduleStep(() => this.handleClose(), RESPONSE_TIMEOUT_MS);
   }
 
   private send(message: ClientMessage): void {
     if (this.isAuthenticated) this.socket?.send(JSON.stringify(message));
   }
 
-  private schedule(step: () => void, delayMs: number): void {
+  private scheduleStep(step: () => void, delayMs: number): void {
     clearTimeout(this.timer);
     this.timer = setTimeout(step, delayMs);
   }

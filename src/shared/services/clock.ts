@@ -30,7 +30,7 @@ export class Clock {
   /** Returns the corrected time in epoch milliseconds. */
   getNow(): number {
     this.state = advanceClock(this.state, Date.now());
-    if (this.state.latestTime - this.savedState.latestTime >= MINUTE_MS) this.save();
+    if (this.state.latestTime - this.savedState.latestTime >= MINUTE_MS) this.saveState();
     return this.state.latestTime;
   }
 
@@ -38,7 +38,7 @@ export class Clock {
     const correctionMs = Math.abs(serverTime - this.getNow());
     this.state = synchronizeClock(serverTime, Date.now());
     if (correctionMs < SECOND_MS) return;
-    this.save();
+    this.saveState();
     this.listeners.forEach((listener) => listener());
   }
 
@@ -48,7 +48,7 @@ export class Clock {
     return () => this.listeners.delete(listener);
   }
 
-  private save(): void {
+  private saveState(): void {
     this.savedState = this.state;
     // A failed write only costs accuracy after a restart without a connection.
     AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(this.state)).catch(() => undefined);

@@ -19,7 +19,7 @@ export function startSynchronization(
 ): () => void {
   const { realtime, outbox, queryClient, tourImages } = services;
 
-  function resume(): void {
+  function resumeSynchronization(): void {
     realtime.checkConnection();
     outbox.flush();
   }
@@ -30,15 +30,17 @@ export function startSynchronization(
 
   const appStateSubscription = AppState.addEventListener("change", (appState) => {
     focusManager.setFocused(appState === "active");
-    if (appState === "active") resume();
+    if (appState === "active") resumeSynchronization();
   });
 
   const removeListeners = [
     () => appStateSubscription.remove(),
-    network.onConnectivityChange((isConnected) => (isConnected ? resume() : setOffline(true))),
+    network.onConnectivityChange((isConnected) =>
+      isConnected ? resumeSynchronization() : setOffline(true),
+    ),
     connectionStore.subscribe(({ isOffline }, previous) => {
       onlineManager.setOnline(!isOffline);
-      if (previous.isOffline && !isOffline) resume();
+      if (previous.isOffline && !isOffline) resumeSynchronization();
     }),
     startTourCleanup(services),
     watchHeldCompletions(outbox, queryClient),

@@ -9,15 +9,14 @@ import { PagedList } from "@/components/ui/paged-list";
 import { Screen } from "@/components/ui/screen";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
-import { useToast } from "@/components/ui/toast.provider";
 import { QueryContent } from "@/components/widgets/query/query-content";
 import { QueryOfflineBanner } from "@/components/widgets/query/query-offline-banner";
+import { useToastAction } from "@/components/widgets/query/use-toast-action";
 import {
   type SignedInDevice,
   useRevokeDevice,
   useSignedInDevices,
 } from "@/shared/api/account.queries";
-import { getErrorMessage } from "@/shared/api/error-messages";
 import { getPagingProps } from "@/shared/api/paging";
 import { MINUTE_MS } from "@/shared/domain/duration";
 import { formatDate, formatRelativeTime } from "@/shared/domain/format-time";
@@ -58,7 +57,7 @@ export function SignedInPhonesScreen(): ReactElement {
 function PhoneRow({ device }: { device: SignedInDevice }): ReactElement {
   const now = useNow(MINUTE_MS);
   const confirm = useConfirm();
-  const showToast = useToast();
+  const runAction = useToastAction();
   const revokeDevice = useRevokeDevice();
   const name = device.name ?? "Phone";
   const lastUse = device.isCurrent
@@ -74,12 +73,7 @@ function PhoneRow({ device }: { device: SignedInDevice }): ReactElement {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    try {
-      await revokeDevice.mutateAsync(device.id);
-      showToast({ tone: "success", message: `${name} was removed` });
-    } catch (error) {
-      showToast({ tone: "danger", message: getErrorMessage(error) });
-    }
+    await runAction(revokeDevice.mutateAsync(device.id), `${name} was removed`);
   }
 
   return (

@@ -15,7 +15,7 @@ import { QueryOfflineBanner } from "@/components/widgets/query/query-offline-ban
 import { useLeaderboard, useLiveLeaderboardUpdatedAt } from "@/shared/api/leaderboard.queries";
 import { getPagingProps } from "@/shared/api/paging";
 import type { Hunt } from "@/shared/api/types";
-import { formatCount } from "@/shared/domain/format-number";
+import { formatCompetitorCount } from "@/shared/domain/format-competitors";
 import type { HuntPhase } from "@/shared/domain/hunt-phase";
 import { getVocabulary, type Vocabulary } from "@/shared/domain/vocabulary";
 import { useMenuButton } from "@/shared/hooks/use-header-buttons";
@@ -85,9 +85,8 @@ interface StatePillProps {
 }
 
 function StatePill({ hunt, phase, rankedCount }: StatePillProps): ReactElement {
-  const words = getVocabulary(hunt);
   const isOffline = useIsOffline();
-  const count = formatCount(rankedCount, hunt.teamMode ? "team" : words.player);
+  const count = formatCompetitorCount(rankedCount, hunt);
   const formatLabel = (state: string): string => (rankedCount > 0 ? `${state} · ${count}` : state);
 
   if (phase === "ended" || phase === "archived") {

@@ -7,12 +7,11 @@ import { PagedList } from "@/components/ui/paged-list";
 import { Screen } from "@/components/ui/screen";
 import { SectionHeader } from "@/components/ui/section-header";
 import { SkeletonList } from "@/components/ui/skeleton";
-import { useToast } from "@/components/ui/toast.provider";
 import { NotificationPermissionCard } from "@/components/widgets/notification/notification-permission-card";
 import { NotificationRow } from "@/components/widgets/notification/notification-row";
 import { QueryContent } from "@/components/widgets/query/query-content";
 import { QueryOfflineBanner } from "@/components/widgets/query/query-offline-banner";
-import { getErrorMessage } from "@/shared/api/error-messages";
+import { useToastAction } from "@/components/widgets/query/use-toast-action";
 import { useInbox, useMarkRead, useUnreadCount } from "@/shared/api/notifications.queries";
 import { getPagingProps } from "@/shared/api/paging";
 import type { Notification } from "@/shared/api/types";
@@ -94,18 +93,14 @@ export function InboxScreen(): ReactElement {
 function MarkAllReadButton(): ReactElement | null {
   const unreadCount = useUnreadCount();
   const markRead = useMarkRead();
-  const showToast = useToast();
+  const runAction = useToastAction();
   if (unreadCount === 0) return null;
   return (
     <IconButton
       icon={CheckCheck}
       label="Mark all as read"
       isDisabled={markRead.isPending}
-      onPress={() =>
-        markRead.mutate(undefined, {
-          onError: (error) => showToast({ tone: "danger", message: getErrorMessage(error) }),
-        })
-      }
+      onPress={() => void runAction(markRead.mutateAsync(undefined))}
     />
   );
 }

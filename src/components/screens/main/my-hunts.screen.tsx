@@ -92,7 +92,7 @@ export function MyHuntsScreen(): ReactElement {
 function HuntSections(): ReactElement {
   const playingQuery = useMyHunts("playing");
   const organizingQuery = useMyHunts("organizing");
-  const refetch = (): Promise<unknown> =>
+  const refetchLists = (): Promise<unknown> =>
     Promise.all([playingQuery.refetch(), organizingQuery.refetch()]);
 
   const isLoading = playingQuery.isPending || organizingQuery.isPending;
@@ -100,7 +100,7 @@ function HuntSections(): ReactElement {
     const error = isLoading ? null : playingQuery.error;
     return (
       <QueryFallback
-        query={{ data: undefined, error, refetch }}
+        query={{ data: undefined, error, refetch: refetchLists }}
         skeleton={
           <SkeletonList
             rowCount={3}
@@ -124,7 +124,7 @@ function HuntSections(): ReactElement {
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
         gap={12}
-        onRefresh={refetch}
+        onRefresh={refetchLists}
         ListEmptyComponent={
           <EmptyState
             illustration="compass"

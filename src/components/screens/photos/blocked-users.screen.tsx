@@ -7,12 +7,11 @@ import { PagedList } from "@/components/ui/paged-list";
 import { Screen } from "@/components/ui/screen";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
-import { useToast } from "@/components/ui/toast.provider";
 import { QueryContent } from "@/components/widgets/query/query-content";
 import { QueryOfflineBanner } from "@/components/widgets/query/query-offline-banner";
+import { useToastAction } from "@/components/widgets/query/use-toast-action";
 import { UserAvatar } from "@/components/widgets/user/user-avatar";
 import { type BlockedUser, useBlockedUsers, useSetUserBlocked } from "@/shared/api/blocks.queries";
-import { getErrorMessage } from "@/shared/api/error-messages";
 import { getPagingProps } from "@/shared/api/paging";
 import { formatDate } from "@/shared/domain/format-time";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
@@ -52,16 +51,14 @@ export function BlockedUsersScreen(): ReactElement {
 }
 
 function BlockedUserRow({ user }: { user: BlockedUser }): ReactElement {
-  const showToast = useToast();
+  const runAction = useToastAction();
   const { mutateAsync: setUserBlocked } = useSetUserBlocked();
 
   async function unblockUser(): Promise<void> {
-    try {
-      await setUserBlocked({ userId: user.id, isBlocked: false });
-      showToast({ tone: "success", message: `${user.displayName} is unblocked` });
-    } catch (error) {
-      showToast({ tone: "danger", message: getErrorMessage(error) });
-    }
+    await runAction(
+      setUserBlocked({ userId: user.id, isBlocked: false }),
+      `${user.displayName} is unblocked`,
+    );
   }
 
   return (

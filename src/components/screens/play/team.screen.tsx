@@ -37,13 +37,17 @@ function TeamContent({ huntId }: { huntId: string }): ReactElement {
   const membersQuery = useTeamMembers(huntId);
   const hunt = getQueryData(huntQuery);
   const progress = getQueryData(progressQuery);
-  const refetch = (): Promise<unknown> =>
+  const refetchTeam = (): Promise<unknown> =>
     Promise.all([huntQuery.refetch(), progressQuery.refetch(), membersQuery.refetch()]);
 
   if (!hunt || !progress) {
     return (
       <QueryFallback
-        query={{ data: undefined, error: huntQuery.error ?? progressQuery.error, refetch }}
+        query={{
+          data: undefined,
+          error: huntQuery.error ?? progressQuery.error,
+          refetch: refetchTeam,
+        }}
         skeleton={<SkeletonList className="shrink overflow-hidden px-gutter" />}
       />
     );
@@ -60,7 +64,7 @@ function TeamContent({ huntId }: { huntId: string }): ReactElement {
       <QueryOfflineBanner query={progressQuery} className="mx-gutter mb-3" />
       <PagedList
         {...getPagingProps(membersQuery)}
-        onRefresh={refetch}
+        onRefresh={refetchTeam}
         data={membersQuery.data}
         keyExtractor={({ participantId }) => participantId}
         renderItem={({ item }) => <MemberRow member={item} progress={progress} />}

@@ -9,10 +9,9 @@ import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { StatusPill } from "@/components/ui/status-pill";
 import { Text } from "@/components/ui/text";
-import { useToast } from "@/components/ui/toast.provider";
 import { AuthorAvatar } from "@/components/widgets/photo/author-avatar";
 import { RelativeTime } from "@/components/widgets/photo/relative-time";
-import { getErrorMessage } from "@/shared/api/error-messages";
+import { useToastAction } from "@/components/widgets/query/use-toast-action";
 import type { Author, Comment } from "@/shared/domain/photos";
 import { useIsOffline } from "@/shared/hooks/use-is-offline";
 import type { OutboxEntry } from "@/shared/outbox/outbox-entry";
@@ -115,9 +114,7 @@ export function QueuedCommentRow({ entry }: { entry: OutboxEntry<"comment"> }): 
 
 function CommentRefusal({ entry }: { entry: OutboxEntry<"comment"> }): ReactElement {
   const { outbox } = useUserServices();
-  const showToast = useToast();
-  const showError = (error: unknown): void =>
-    showToast({ tone: "danger", message: getErrorMessage(error) });
+  const runAction = useToastAction();
   return (
     <>
       <StatusPill
@@ -131,13 +128,13 @@ function CommentRefusal({ entry }: { entry: OutboxEntry<"comment"> }): ReactElem
           label="Retry"
           variant="secondary"
           size="small"
-          onPress={() => outbox.retry(entry.clientId).catch(showError)}
+          onPress={() => runAction(outbox.retry(entry.clientId))}
         />
         <Button
           label="Discard"
           variant="plain"
           size="small"
-          onPress={() => outbox.discard(entry.clientId).catch(showError)}
+          onPress={() => runAction(outbox.discard(entry.clientId))}
         />
       </View>
     </>

@@ -1,7 +1,6 @@
 import { useConfirm } from "@/components/ui/confirm.provider";
-import { useToast } from "@/components/ui/toast.provider";
+import { useToastAction } from "@/components/widgets/query/use-toast-action";
 import { useSetUserBlocked } from "@/shared/api/blocks.queries";
-import { getErrorMessage } from "@/shared/api/error-messages";
 import {
   useDeleteContent,
   useDismissReport,
@@ -29,27 +28,16 @@ interface ContentActions {
 /** The moderation of a hunt's photos and comments, with confirmations and result toasts. */
 export function useContentActions(huntId: string): ContentActions {
   const confirm = useConfirm();
-  const showToast = useToast();
+  const runAction = useToastAction();
   const hiding = useSetContentHidden(huntId);
   const deletion = useDeleteContent(huntId);
   const reporting = useReportContent();
   const dismissal = useDismissReport(huntId);
   const blocking = useSetUserBlocked();
 
-  async function showOutcome(request: Promise<unknown>, successMessage: string): Promise<boolean> {
-    try {
-      await request;
-      showToast({ tone: "success", message: successMessage });
-      return true;
-    } catch (error) {
-      showToast({ tone: "danger", message: getErrorMessage(error) });
-      return false;
-    }
-  }
-
   return {
     setHidden: ({ type, id }, hidden) =>
-      showOutcome(
+      runAction(
         hiding.mutateAsync({ type, id, hidden }),
         `${CONTENT_NAMES[type]} ${hidden ? "hidden from players" : "visible again"}`,
       ),
@@ -62,16 +50,16 @@ export function useContentActions(huntId: string): ContentActions {
         isDestructive: true,
       });
       if (!isConfirmed) return false;
-      return showOutcome(deletion.mutateAsync({ type, id }), `${CONTENT_NAMES[type]} deleted`);
+      return runAction(deletion.mutateAsync({ type, id }), `${CONTENT_NAMES[type]} deleted`);
     },
 
     reportContent: ({ type, id }, reason) =>
-      showOutcome(
+      runAction(
         reporting.mutateAsync({ type, id, reason }),
         "Thanks. The organizer will take a look.",
       ),
 
-    dismissReport: (reportId) => showOutcome(dismissal.mutateAsync(reportId), "Report dismissed"),
+    dismissReport: (reportId) => runAction(dismissal.mutateAsync(reportId), "Report dismissed"),
 
     async blockUser(userId, displayName) {
       const isConfirmed = await confirm({
@@ -83,7 +71,7 @@ export function useContentActions(huntId: string): ContentActions {
       });
       if (!isConfirmed) return false;
       const request = blocking.mutateAsync({ userId, isBlocked: true });
-      return showOutcome(request, `${displayName} is blocked`);
+      return runAction(request, `${displayName} is blocked`);
     },
   };
 }

@@ -22,7 +22,8 @@ export function NotificationPermissionCard({
   const canAsk = permission?.status !== "granted" && permission?.canAskAgain;
   if (!isEnabled || isDismissed || !canAsk) return null;
 
-  const dismiss = (): void => void notificationStore.setState({ isPermissionCardDismissed: true });
+  const dismissCard = (): void =>
+    void notificationStore.setState({ isPermissionCardDismissed: true });
 
   return (
     <Card className={mergeClasses("gap-3", className)}>
@@ -40,14 +41,14 @@ export function NotificationPermissionCard({
           label="Notify me"
           size="small"
           className="grow"
-          onPress={() => requestPermission().then(dismiss)}
+          onPress={() => requestPermission().then(dismissCard)}
         />
         <Button
           label="Not now"
           variant="secondary"
           size="small"
           className="grow"
-          onPress={dismiss}
+          onPress={dismissCard}
         />
       </View>
     </Card>

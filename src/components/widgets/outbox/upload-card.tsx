@@ -9,8 +9,7 @@ import { Card } from "@/components/ui/card";
 import { useConfirm } from "@/components/ui/confirm.provider";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { useToast } from "@/components/ui/toast.provider";
-import { getErrorMessage } from "@/shared/api/error-messages";
+import { useToastAction } from "@/components/widgets/query/use-toast-action";
 import { useHunt } from "@/shared/api/hunts.queries";
 import { DEFAULT_VOCABULARY, getVocabulary } from "@/shared/domain/vocabulary";
 import { describeRefusal } from "@/shared/outbox/describe-refusal";
@@ -23,16 +22,12 @@ import { UploadSubject } from "./upload-subject";
 export function UploadCard({ entry }: { entry: OutboxEntry }): ReactElement {
   const { outbox } = useUserServices();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const runAction = useToastAction();
   const hunt = useHunt(entry.huntId).data;
   const words = hunt ? getVocabulary(hunt) : DEFAULT_VOCABULARY;
   const isRefused = entry.status === "refused";
   const tone = isRefused ? "danger" : "warning";
   const reason = isRefused ? describeRefusal(entry, words) : entry.lastError?.message;
-
-  function showError(error: unknown): void {
-    showToast({ tone: "danger", message: getErrorMessage(error) });
-  }
 
   async function discardEntry(): Promise<void> {
     const isConfirmed = await confirm({
@@ -42,7 +37,7 @@ export function UploadCard({ entry }: { entry: OutboxEntry }): ReactElement {
       cancelLabel: "Keep it",
       isDestructive: true,
     });
-    if (isConfirmed) await outbox.discard(entry.clientId).catch(showError);
+    if (isConfirmed) await runAction(outbox.discard(entry.clientId));
   }
 
   return (
@@ -69,7 +64,7 @@ export function UploadCard({ entry }: { entry: OutboxEntry }): ReactElement {
           icon={RotateCw}
           variant="secondary"
           size="small"
-          onPress={() => outbox.retry(entry.clientId).catch(showError)}
+          onPress={() => runAction(outbox.retry(entry.clientId))}
         />
       </View>
     </Card>

@@ -10,8 +10,7 @@ import Animated, {
 
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { useToast } from "@/components/ui/toast.provider";
-import { getErrorMessage } from "@/shared/api/error-messages";
+import { useToastAction } from "@/components/widgets/query/use-toast-action";
 import { formatCount, formatNumber } from "@/shared/domain/format-number";
 import type { Photo } from "@/shared/domain/photos";
 import { usePhotoLike } from "@/shared/hooks/use-photo-like";
@@ -29,7 +28,7 @@ interface LikeButtonProps {
 
 export function LikeButton({ photo, isDisabled }: LikeButtonProps): ReactElement {
   const { haptics } = useDevice();
-  const showToast = useToast();
+  const runAction = useToastAction();
   const { isLiked, likeCount, toggleLike } = usePhotoLike(photo);
   const scale = useSharedValue(1);
   const heartStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
@@ -39,9 +38,7 @@ export function LikeButton({ photo, isDisabled }: LikeButtonProps): ReactElement
     if (!isLiked) {
       scale.set(withSequence(withTiming(PULSE_SCALE, PULSE_TIMING), withTiming(1, PULSE_TIMING)));
     }
-    toggleLike().catch((error: unknown) =>
-      showToast({ tone: "danger", message: getErrorMessage(error) }),
-    );
+    void runAction(toggleLike());
   }
 
   return (

@@ -8,8 +8,7 @@ import { Avatar } from "@/components/ui/avatar";
 import { ListGroup, ListRow, SwitchRow } from "@/components/ui/list";
 import { StatTile, StatTiles } from "@/components/ui/stat-tiles";
 import { TitleBlock } from "@/components/ui/title-block";
-import { useToast } from "@/components/ui/toast.provider";
-import { getErrorMessage } from "@/shared/api/error-messages";
+import { useToastAction } from "@/components/widgets/query/use-toast-action";
 import { useOwnStanding } from "@/shared/api/leaderboard.queries";
 import { useSetTeamClosed } from "@/shared/api/teams.queries";
 import type { Hunt, Progress } from "@/shared/api/types";
@@ -65,14 +64,8 @@ function TeamSettings({
 }: TeamSummaryProps & { hasEnded: boolean }): ReactElement {
   const words = getVocabulary(hunt);
   const navigation = useNavigation();
-  const showToast = useToast();
+  const runAction = useToastAction();
   const setTeamClosed = useSetTeamClosed(hunt.id);
-
-  function changeClosed(isClosed: boolean): void {
-    setTeamClosed.mutate(isClosed, {
-      onError: (error) => showToast({ tone: "danger", message: getErrorMessage(error) }),
-    });
-  }
 
   if (hasEnded) {
     return (
@@ -95,7 +88,7 @@ function TeamSettings({
         description="Stops anyone else from joining."
         isOn={setTeamClosed.isPending ? setTeamClosed.variables : team.isClosed}
         isDisabled={setTeamClosed.isPending}
-        onChange={changeClosed}
+        onChange={(isClosed) => void runAction(setTeamClosed.mutateAsync(isClosed))}
       />
       <ListRow
         icon={ArrowLeftRight}

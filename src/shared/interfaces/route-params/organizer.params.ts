@@ -5,10 +5,10 @@ export type OrganizerParams = {
   /** `filter` and `taskId` are the initial filters of the completions. */
   Review: { huntId: string; tab?: "completions" | "reports"; filter?: "pending"; taskId?: string };
   CreditTask: { huntId: string };
-  /** Without `taskId`, it lists every question. */
   Announce: { huntId: string };
   Winners: { huntId: string };
   PrizeScanner: { huntId: string };
+  /** Without `taskId`, it lists every question. */
   WrongAnswers: { huntId: string; taskId?: string };
   Export: { huntId: string };
   BigScreen: { huntId: string };

@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import Send from "lucide-react-native/icons/send";
-import { type ReactElement, useRef, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useForm } from "react-hook-form";
 import { Keyboard, View } from "react-native";
 import { z } from "zod";
@@ -25,7 +25,6 @@ import type { Team } from "@/shared/domain/team";
 import { capitalize, getVocabulary, type Vocabulary } from "@/shared/domain/vocabulary";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
-import { useDevice } from "@/shared/providers/device.provider";
 
 import { AudienceField } from "./audience-field";
 
@@ -50,7 +49,6 @@ export function AnnounceScreen({ route }: RootScreenProps<"Announce">): ReactEle
 
 function Announce({ hunt }: { hunt: Hunt }): ReactElement {
   const words = getVocabulary(hunt);
-  const { random } = useDevice();
   const showToast = useToast();
   const action = useEditorAction();
   const createMutation = useCreateAnnouncement(hunt.id);
@@ -61,15 +59,8 @@ function Announce({ hunt }: { hunt: Hunt }): ReactElement {
   });
   useDiscardGuard(formState.isDirty);
 
-  // A request that failed may still have arrived, so the same message keeps its clientId.
-  const unconfirmedRef = useRef<{ clientId: string; text: string; teamId?: string }>(null);
-
   async function sendAnnouncement(text: string): Promise<void> {
-    if (unconfirmedRef.current?.text !== text || unconfirmedRef.current.teamId !== team?.id) {
-      unconfirmedRef.current = { clientId: random.createUuid(), text, teamId: team?.id };
-    }
-    await createMutation.mutateAsync(unconfirmedRef.current);
-    unconfirmedRef.current = null;
+    await createMutation.mutateAsync({ text, teamId: team?.id });
     reset();
     Keyboard.dismiss();
     showToast({ tone: "success", message: `Sent to ${team?.name ?? "everyone"}` });

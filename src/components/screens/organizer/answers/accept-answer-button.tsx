@@ -3,9 +3,8 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/ui/button";
 import { useConfirm } from "@/components/ui/confirm.provider";
-import { useToast } from "@/components/ui/toast.provider";
+import { useToastAction } from "@/components/widgets/query/use-toast-action";
 import { refetchQueries } from "@/shared/api/cache-updates";
-import { getErrorMessage } from "@/shared/api/error-messages";
 import { REQUEST_LIMITS } from "@/shared/api/limits.generated";
 import { useUpdateTask } from "@/shared/api/tasks.queries";
 import type { Hunt, Task } from "@/shared/api/types";
@@ -41,7 +40,7 @@ export function AcceptAnswerButton({
   const navigation = useNavigation();
   const { queryClient } = useUserServices();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const runAction = useToastAction();
   const updateMutation = useUpdateTask(hunt.id);
   const answers = task.answers ?? [];
   const { answer } = wrongAnswer;
@@ -63,12 +62,9 @@ export function AcceptAnswerButton({
       confirmLabel: "Accept",
     });
     if (!isConfirmed) return;
-    try {
-      await updateMutation.mutateAsync({ taskId: task.id, answers: [...answers, answer] });
-      showToast({ tone: "success", message: "Answer accepted" });
+    const request = updateMutation.mutateAsync({ taskId: task.id, answers: [...answers, answer] });
+    if (await runAction(request, "Answer accepted")) {
       await refetchQueries(queryClient, wrongAnswerKeys.scope(hunt.id));
-    } catch (error) {
-      showToast({ tone: "danger", message: getErrorMessage(error) });
     }
   }
 

@@ -4,10 +4,9 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
-import { useToast } from "@/components/ui/toast.provider";
 import { RelativeTime } from "@/components/widgets/photo/relative-time";
+import { useToastAction } from "@/components/widgets/query/use-toast-action";
 import { UserAvatar } from "@/components/widgets/user/user-avatar";
-import { getErrorMessage } from "@/shared/api/error-messages";
 import {
   type Decision,
   type ReviewedCompletion,
@@ -74,17 +73,12 @@ function CompletionActions({
   onAdjust,
 }: CompletionCardProps): ReactElement {
   const words = useVocabulary();
-  const showToast = useToast();
+  const runAction = useToastAction();
   const decideMutation = useDecideCompletion(hunt.id);
   const { id: completionId, status } = completion;
 
   async function sendDecision(decision: Decision, message: string): Promise<void> {
-    try {
-      await decideMutation.mutateAsync({ completionId, ...decision });
-      showToast({ tone: "success", message });
-    } catch (error) {
-      showToast({ tone: "danger", message: getErrorMessage(error) });
-    }
+    await runAction(decideMutation.mutateAsync({ completionId, ...decision }), message);
   }
 
   const primary = { size: "small", className: "grow" } as const;
