@@ -19,6 +19,7 @@ import type { Progress } from "@/shared/api/types";
 import { formatCount } from "@/shared/domain/format-number";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
+import { useVocabulary } from "@/shared/providers/vocabulary.provider";
 import { useHuntSubscription } from "@/shared/realtime/use-hunt-subscription";
 
 export function TeamScreen({ route }: RootScreenProps<"Team">): ReactElement {
@@ -83,13 +84,17 @@ function TeamContent({ huntId }: { huntId: string }): ReactElement {
 }
 
 function MemberRow({ member, progress }: { member: TeamMember; progress: Progress }): ReactElement {
+  const words = useVocabulary();
   const completions = progress.completions.filter(
     ({ participantId }) => participantId === member.participantId,
   );
   // A completion that does not score can still carry a bonus.
   const points = completions.reduce((sum, { pointsAwarded }) => sum + pointsAwarded, 0);
   const isOwn = member.participantId === progress.participantId;
-  const taskCount = formatCount(completions.filter(({ isScoring }) => isScoring).length, "task");
+  const taskCount = formatCount(
+    completions.filter(({ isScoring }) => isScoring).length,
+    words.task,
+  );
   return (
     <ListGroup>
       <ListRow
