@@ -3,6 +3,7 @@ import { dehydrate, hydrate, type QueryClient } from "@tanstack/react-query";
 import type { PersistedClient } from "@tanstack/react-query-persist-client";
 
 import { mockAppState } from "../../../test/support/app-state";
+import { ApiError } from "./api-error";
 import { createQueryClient } from "./query-client";
 import {
   CacheLimitError,
@@ -129,4 +130,18 @@ it("does not blame the size limit when the storage write fails", async () => {
   await expect(persistQueries(queryClient, "user-1", [["tasks"]])).rejects.not.toBeInstanceOf(
     CacheLimitError,
   );
+});
+
+it("does not store a query whose refetch the server refused", async () => {
+  const queryClient = createQueryClient();
+  queryClient.setQueryData(["hunt"], "cached");
+  await queryClient.prefetchQuery({
+    queryKey: ["hunt"],
+    queryFn: () => Promise.reject(new ApiError(404, "not_found")),
+    staleTime: 0,
+  });
+
+  const { queries } = dehydrate(queryClient, createPersistOptions("user-1").dehydrateOptions);
+
+  expect(queries).toEqual([]);
 });

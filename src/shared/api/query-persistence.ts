@@ -16,6 +16,8 @@ import { AppState } from "react-native";
 
 import { SECOND_MS } from "@/shared/domain/duration";
 
+import { isRefusal } from "./api-error";
+
 type PersistedQuery = PersistedClient["clientState"]["queries"][number];
 type PersistOptions = PersistQueryClientProviderProps["persistOptions"];
 
@@ -86,8 +88,9 @@ export function createPersistOptions(userId: string): PersistOptions {
     buster: `${CACHE_FORMAT_VERSION}:${userId}`,
     maxAge: Infinity,
     dehydrateOptions: {
-      shouldDehydrateQuery: (query) =>
-        query.state.data !== undefined && query.meta?.persistence !== "none",
+      // Data that the server now refuses, as after a removal from a hunt, must not return on restart.
+      shouldDehydrateQuery: ({ state, meta }) =>
+        state.data !== undefined && meta?.persistence !== "none" && !isRefusal(state.error),
     },
   };
 }
