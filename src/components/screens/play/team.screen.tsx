@@ -17,9 +17,9 @@ import { useProgress } from "@/shared/api/progress.queries";
 import { type TeamMember, useTeamMembers } from "@/shared/api/teams.queries";
 import type { Progress } from "@/shared/api/types";
 import { formatCount } from "@/shared/domain/format-number";
+import { getVocabulary, type Vocabulary } from "@/shared/domain/vocabulary";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
-import { useVocabulary } from "@/shared/providers/vocabulary.provider";
 import { useHuntSubscription } from "@/shared/realtime/use-hunt-subscription";
 
 export function TeamScreen({ route }: RootScreenProps<"Team">): ReactElement {
@@ -68,7 +68,9 @@ function TeamContent({ huntId }: { huntId: string }): ReactElement {
         onRefresh={refetchTeam}
         data={membersQuery.data}
         keyExtractor={({ participantId }) => participantId}
-        renderItem={({ item }) => <MemberRow member={item} progress={progress} />}
+        renderItem={({ item }) => (
+          <MemberRow words={getVocabulary(hunt)} member={item} progress={progress} />
+        )}
         ListHeaderComponent={
           <View className="gap-6 pb-3">
             <TeamSummary hunt={hunt} team={team} progress={progress} />
@@ -83,8 +85,13 @@ function TeamContent({ huntId }: { huntId: string }): ReactElement {
   );
 }
 
-function MemberRow({ member, progress }: { member: TeamMember; progress: Progress }): ReactElement {
-  const words = useVocabulary();
+interface MemberRowProps {
+  words: Vocabulary;
+  member: TeamMember;
+  progress: Progress;
+}
+
+function MemberRow({ words, member, progress }: MemberRowProps): ReactElement {
   const completions = progress.completions.filter(
     ({ participantId }) => participantId === member.participantId,
   );
