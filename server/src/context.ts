@@ -4,6 +4,7 @@ import type { Config } from "./config.js";
 import { createCompletionBatches } from "./repositories/completion-batches.js";
 import { createDatabase } from "./repositories/database.js";
 import { JobQueue } from "./repositories/job-queue.js";
+import { SharedReads } from "./repositories/shared-reads.js";
 import { SignalBus } from "./repositories/signal-bus.js";
 import { createDiskStorage } from "./storage/disk-storage.js";
 import { createS3Storage } from "./storage/s3-storage.js";
@@ -36,6 +37,7 @@ export function createContext(
     operatorLinks: config.operatorLinks,
     storeLinks: config.storeLinks,
     publicOrigin: config.publicOrigin,
+    notificationBatches: new SharedReads(),
     rateLimiters: createRateLimiters(database),
     sessionCache: new SessionCache(database, signals),
     signals,

@@ -1,6 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { configure } from "@testing-library/react-native";
 
+import { DEVICE_CREDENTIAL_KEY } from "@/shared/services/device-identity";
+
 import { type ApiUser, createUser } from "../../dev/api/users";
 import { createTestDevice, type TestDevice } from "../doubles/test-device";
 import { renderApp } from "../support/render-app";
@@ -42,6 +44,7 @@ export function setUpFlows(): Flows {
   return {
     createUser: (displayName) => createUser(getApiUrl(), { displayName }),
     async renderApp({ user, path, device = createTestDevice() } = {}) {
+      if (user) await device.secureStore.setItem(DEVICE_CREDENTIAL_KEY, user.deviceCredential);
       await renderApp({ device }, { apiUrl: getApiUrl(), session: user?.session ?? null, path });
       return device;
     },

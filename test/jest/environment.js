@@ -1,6 +1,14 @@
 const ReactNativeEnvironment = require("@react-native/jest-preset/jest/react-native-env");
 const { WebSocket } = require("ws");
 
+/** Like a phone's WebSocket, and unlike that of `ws`, it does not throw an unhandled error event. */
+class PhoneWebSocket extends WebSocket {
+  constructor(url) {
+    super(url);
+    this.on("error", () => undefined);
+  }
+}
+
 /** Saves Node's network classes before jest-expo replaces them with stubs. */
 module.exports = class NetworkEnvironment extends ReactNativeEnvironment {
   constructor(config, context) {
@@ -13,7 +21,7 @@ module.exports = class NetworkEnvironment extends ReactNativeEnvironment {
       FormData,
       Blob,
       File,
-      WebSocket,
+      WebSocket: PhoneWebSocket,
     };
   }
 };

@@ -1,5 +1,6 @@
-import DataLoader from "dataloader";
+import type DataLoader from "dataloader";
 
+import { createBatchLoader } from "./batch-loader.js";
 import {
   type CompletionState,
   findCompletionStates,
@@ -12,26 +13,6 @@ import type { Queryable } from "./database.js";
 export interface CompletionBatches {
   states: DataLoader<SubmissionKey, CompletionState | undefined>;
   writes: DataLoader<CompletionWrite, boolean>;
-}
-
-/** A batch collects keys while the previous one runs, so batches grow with the load. */
-function createBatchLoader<Key, Value>(
-  loadBatch: (keys: readonly Key[]) => Promise<Value[]>,
-): DataLoader<Key, Value> {
-  let previousBatch: Promise<unknown> = Promise.resolve();
-  return new DataLoader(
-    (keys) => {
-      const batch = loadBatch(keys);
-      previousBatch = batch.catch(() => undefined);
-      return batch;
-    },
-    {
-      cache: false,
-      maxBatchSize: 100,
-      batchScheduleFn: (dispatchBatch) =>
-        void previousBatch.then(() => setImmediate(dispatchBatch)),
-    },
-  );
 }
 
 export function createCompletionBatches(database: Queryable): CompletionBatches {

@@ -82,22 +82,27 @@ export async function countRankedEntries(database: Queryable, huntId: string): P
   return rankedCount;
 }
 
-export interface CompetitorState {
-  id: string;
-  score: number;
-  version: number;
-  isTeam: boolean;
-  isRanked: boolean;
+/** Every competitor of a hunt, as parallel arrays: the ranked ones in rank order, then the others. */
+export interface CompetitorStates {
+  ids: string[];
+  scores: number[];
+  versions: number[];
+  rankedCount: number;
+  hasTeams: boolean;
 }
 
-/** Lists every competitor of a hunt: the ranked ones in rank order, then the others. */
-export function listCompetitorStates(
+/** Arrays in one row cost a fraction of the time and memory of a row per competitor. */
+export function readCompetitorStates(
   database: Queryable,
   huntId: string,
-): Promise<CompetitorState[]> {
-  return database.queryRows(sql`
-    SELECT id, score, version, team_name IS NOT NULL AS is_team, ${IS_RANKED} AS is_ranked
-    FROM competitors
-    WHERE hunt_id = ${huntId}
-    ORDER BY is_ranked DESC, ${RANK_KEY}`);
+): Promise<CompetitorStates> {
+  return database.queryOne(sql`
+    SELECT coalesce(json_agg(id), '[]') AS ids, coalesce(json_agg(score), '[]') AS scores,
+      coalesce(json_agg(version), '[]') AS versions,
+      (count(*) FILTER (WHERE is_ranked))::int AS ranked_count, count(team_name) > 0 AS has_teams
+    FROM (
+      SELECT id, score, version, team_name, ${IS_RANKED} AS is_ranked FROM competitors
+      WHERE hunt_id = ${huntId}
+      ORDER BY is_ranked DESC, ${RANK_KEY}
+    ) AS ordered`);
 }

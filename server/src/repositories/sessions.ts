@@ -18,11 +18,19 @@ export async function insertSession(
     VALUES (${session.deviceId}, ${session.tokenHash}, ${session.expiresAt})`);
 }
 
-export function findSession(database: Queryable, tokenHash: Buffer): Promise<Session | undefined> {
-  return database.queryOptional(sql`
-    SELECT sessions.id, device_id, user_id, expires_at
-    FROM sessions JOIN devices ON devices.id = device_id
-    WHERE token_hash = ${tokenHash}`);
+/** Returns the session of each hash, or undefined where there is none. */
+export async function findSessions(
+  database: Queryable,
+  tokenHashes: readonly Buffer[],
+): Promise<(Session | undefined)[]> {
+  const rows = await database.queryRows<Session & { keyIndex: number }>(sql`
+    SELECT key.ordinal::int - 1 AS key_index, sessions.id, device_id, user_id, expires_at
+    FROM unnest(${tokenHashes.map((hash) => hash.toString("hex"))}::text[])
+      WITH ORDINALITY AS key (hash, ordinal)
+    JOIN sessions ON token_hash = decode(key.hash, 'hex')
+    JOIN devices ON devices.id = device_id`);
+  const sessions = new Map(rows.map((row) => [row.keyIndex, row]));
+  return tokenHashes.map((_hash, index) => sessions.get(index));
 }
 
 export async function updateSessionExpiry(

@@ -4,6 +4,7 @@ import type { OperatorLinks, StoreLinks } from "../domain/operator-links.js";
 import type { CompletionBatches } from "../repositories/completion-batches.js";
 import type { Database } from "../repositories/database.js";
 import type { JobQueue } from "../repositories/job-queue.js";
+import type { SharedReads } from "../repositories/shared-reads.js";
 import type { SignalBus } from "../repositories/signal-bus.js";
 import type { MediaStorage } from "../storage/media-storage.js";
 import type { RateLimiters } from "./rate-limits.js";
@@ -24,6 +25,7 @@ export interface Context {
   operatorLinks: OperatorLinks;
   /** The origin of links to this server, if the operator has set it. */
   publicOrigin: string | undefined;
+  notificationBatches: SharedReads<void>;
   rateLimiters: RateLimiters;
   sessionCache: SessionCache;
   signals: SignalBus;

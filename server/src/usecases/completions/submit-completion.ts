@@ -2,6 +2,7 @@ import { DomainError, requireFound } from "../../domain/errors.js";
 import { checkEvidence, type Evidence } from "../../domain/evidence.js";
 import { resolveCompletedAt } from "../../domain/hunts.js";
 import type { CompletionState } from "../../repositories/completion-state.js";
+import type { CompletionWrite } from "../../repositories/completion-writes.js";
 import type { Actor, Context } from "../context.js";
 import { publishNotifications } from "../notifications/publish-notifications.js";
 import { consumeAttempt } from "../rate-limits.js";
@@ -13,6 +14,8 @@ import {
 import { assertUnlocked } from "./completion-state.js";
 import { isLate, movesTieBreak, planCompletion, type Submission } from "./plan-completion.js";
 import { submitUnderLock } from "./submit-under-lock.js";
+
+const OPTIMISTIC_ATTEMPT_COUNT = 3;
 
 export interface CompletionRequest extends Evidence {
   clientId: string;
@@ -38,24 +41,37 @@ async function admitRequest(
   return { clientId: request.clientId, completedAt, receivedAt, evidence: request };
 }
 
-/**
- * The usual case: valid evidence, and a write that depends on nothing but `state`. Returns
- * undefined in any other case, and if the state has changed since it was read.
- */
-async function submitOptimistically(
-  { completionBatches }: Context,
+/** Plans the usual case: valid evidence, and a write that depends on nothing but `state`. */
+function planLockFreeWrite(
   state: CompletionState,
   submission: Submission,
-): Promise<CompletionResult | undefined> {
-  if (state.type === "photo" || isLate(state, submission) || movesTieBreak(state, submission)) {
-    return undefined;
-  }
+): CompletionWrite | undefined {
+  const isUsualCase =
+    state.status === "launched" &&
+    state.existingCompletionId === null &&
+    state.type !== "photo" &&
+    !isLate(state, submission) &&
+    !movesTieBreak(state, submission);
+  if (!isUsualCase) return undefined;
   const verdict = checkEvidence(state, submission.evidence);
-  if (!verdict.isValid) return undefined;
-  const write = planCompletion(state, submission, verdict.evidence);
-  return (await completionBatches.writes.load(write))
-    ? toCompletionResult(state, write)
-    : undefined;
+  return verdict.isValid ? planCompletion(state, submission, verdict.evidence) : undefined;
+}
+
+/** Returns undefined outside the usual case, and if teammates keep changing the state first. */
+async function submitOptimistically(
+  { completionBatches: { states, writes } }: Context,
+  { userId }: Actor,
+  firstState: CompletionState,
+  submission: Submission,
+): Promise<CompletionResult | undefined> {
+  const key = { taskId: firstState.id, userId, clientId: submission.clientId };
+  for (let attempt = 0; attempt < OPTIMISTIC_ATTEMPT_COUNT; attempt++) {
+    const state = attempt === 0 ? firstState : await states.load(key);
+    const write = state && planLockFreeWrite(state, submission);
+    if (!state || !write) return undefined;
+    if (await writes.load(write)) return toCompletionResult(state, write);
+  }
+  return undefined;
 }
 
 async function submitNewCompletion(
@@ -68,7 +84,7 @@ async function submitNewCompletion(
   const { huntId } = state;
   const submission = await admitRequest(context, state, request);
   const outcome =
-    (await submitOptimistically(context, state, submission)) ??
+    (await submitOptimistically(context, actor, state, submission)) ??
     (await database.runTransaction((transaction) =>
       submitUnderLock(transaction, actor, state, submission),
     ));

@@ -1,7 +1,8 @@
 import { LRUCache } from "lru-cache";
 
+import { createBatchLoader } from "../../repositories/batch-loader.js";
 import type { Queryable } from "../../repositories/database.js";
-import { findSession, type Session } from "../../repositories/sessions.js";
+import { findSessions, type Session } from "../../repositories/sessions.js";
 import type { SignalBus } from "../../repositories/signal-bus.js";
 
 const MAX_SESSION_COUNT = 20_000;
@@ -14,6 +15,9 @@ export class SessionCache {
     max: MAX_SESSION_COUNT,
     ttl: TIME_TO_LIVE_MS,
   });
+  private readonly loader = createBatchLoader((tokenHashes: readonly Buffer[]) =>
+    findSessions(this.database, tokenHashes),
+  );
   private generation = 0;
   /** False without the LISTEN connection, when a revocation elsewhere would go unnoticed. */
   private isEnabled = true;
@@ -38,7 +42,7 @@ export class SessionCache {
     if (cachedSession) return cachedSession;
 
     const { generation } = this;
-    const session = await findSession(this.database, tokenHash);
+    const session = await this.loader.load(tokenHash);
     // A row that was read before a revocation must not be stored after it.
     if (session && generation === this.generation) this.sessions.set(key, session);
     return session;

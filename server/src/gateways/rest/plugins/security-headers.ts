@@ -15,6 +15,12 @@ export function setSecurityHeaders(
       useDefaults: false,
       directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
     },
+    // These concern only obsolete browsers and plug-ins, and each header costs time on every request.
+    xDnsPrefetchControl: false,
+    xDownloadOptions: false,
+    xFrameOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
     crossOriginResourcePolicy: { policy: allowsBrowsers ? "cross-origin" : "same-origin" },
   });
   api.addHook("onRequest", (request, reply, done) => {

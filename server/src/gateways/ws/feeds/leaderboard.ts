@@ -1,7 +1,7 @@
 import { diffLeaderboard, type Standing, toLeaderboardEntry } from "../../../domain/leaderboard.js";
 import type { ServerMessage } from "../../schemas/events.js";
 import type { Subscriber } from "../subscribers.js";
-import type { Ranking } from "./ranking.js";
+import { getStanding, type Ranking } from "./ranking.js";
 
 /** With more subscribers, the top rows reach only the clients that have the leaderboard open. */
 const MAX_SUBSCRIBERS_FOR_UNWATCHED_ROWS = 200;
@@ -22,17 +22,13 @@ function createMessageBuilder(huntId: string, fields: SharedFields): MessageBuil
   return (own) => (own ? `${unclosedJson},"own":${JSON.stringify(own)}}` : sharedMessage);
 }
 
-function getStanding({ competitors }: Ranking, { membership }: Subscriber): Standing | undefined {
-  return competitors.get(membership.competitorId ?? "")?.standing;
-}
-
 function getChangedStanding(
   previous: Ranking,
   current: Ranking,
-  subscriber: Subscriber,
+  competitorId: string | null,
 ): Standing | undefined {
-  const before = getStanding(previous, subscriber);
-  const after = getStanding(current, subscriber);
+  const before = getStanding(previous, competitorId);
+  const after = getStanding(current, competitorId);
   const isSame =
     before?.rank === after?.rank &&
     before?.score === after?.score &&
@@ -74,8 +70,8 @@ export function pushLeaderboard(
       leaderboardState === "none" || (receivesRows && leaderboardState === "standing");
     const buildChange = receivesRows ? buildRowChange : buildStandingChange;
     const json = needsSnapshot
-      ? buildSnapshot(getStanding(current, subscriber))
-      : buildChange(getChangedStanding(previous, current, subscriber));
+      ? buildSnapshot(getStanding(current, membership.competitorId))
+      : buildChange(getChangedStanding(previous, current, membership.competitorId));
     if (json) connection.sendSerialized(json);
     subscriber.leaderboardState = receivesRows ? "rows" : "standing";
   }

@@ -1,27 +1,52 @@
 import type { RankedEntry, Standing } from "../../../domain/leaderboard.js";
 import { LIMITS } from "../../../domain/limits.js";
 import type { Queryable } from "../../../repositories/database.js";
-import { listCompetitorStates, listRankedEntries } from "../../../repositories/leaderboard.js";
+import {
+  type CompetitorStates,
+  listRankedEntries,
+  readCompetitorStates,
+} from "../../../repositories/leaderboard.js";
 
-export interface Ranking {
+export interface Ranking extends CompetitorStates {
   topEntries: RankedEntry[];
-  rankedCount: number;
-  competitors: Map<string, { version: number; isTeam: boolean; standing: Standing }>;
+  indexesById: Map<string, number>;
 }
 
-export const EMPTY_RANKING: Ranking = { topEntries: [], rankedCount: 0, competitors: new Map() };
+export const EMPTY_RANKING: Ranking = {
+  ids: [],
+  scores: [],
+  versions: [],
+  rankedCount: 0,
+  hasTeams: false,
+  topEntries: [],
+  indexesById: new Map(),
+};
 
 export async function readRanking(database: Queryable, huntId: string): Promise<Ranking> {
   const [states, topEntries] = await Promise.all([
-    listCompetitorStates(database, huntId),
+    readCompetitorStates(database, huntId),
     listRankedEntries(database, { huntId, limit: LIMITS.liveLeaderboardRows }),
   ]);
-  const competitors: Ranking["competitors"] = new Map();
-  states.forEach(({ id, score, version, isTeam, isRanked }, index) => {
-    const ahead = isRanked ? states[index - 1] : undefined;
-    const rank = isRanked ? index + 1 : null;
-    const pointsBehind = ahead ? ahead.score - score : null;
-    competitors.set(id, { version, isTeam, standing: { rank, score, pointsBehind } });
-  });
-  return { topEntries, competitors, rankedCount: states.filter(({ isRanked }) => isRanked).length };
+  const indexesById = new Map<string, number>();
+  states.ids.forEach((id, index) => indexesById.set(id, index));
+  return { ...states, topEntries, indexesById };
+}
+
+export function getStanding(ranking: Ranking, competitorId: string | null): Standing | undefined {
+  const index = ranking.indexesById.get(competitorId ?? "");
+  if (index === undefined) return undefined;
+  const score = ranking.scores[index] ?? 0;
+  if (index >= ranking.rankedCount) return { rank: null, score, pointsBehind: null };
+  const scoreAhead = ranking.scores[index - 1];
+  return {
+    rank: index + 1,
+    score,
+    pointsBehind: scoreAhead === undefined ? null : scoreAhead - score,
+  };
+}
+
+/** A competitor that the ranking lacks is at version 0. */
+export function getVersion({ indexesById, versions }: Ranking, competitorId: string): number {
+  const index = indexesById.get(competitorId);
+  return index === undefined ? 0 : (versions[index] ?? 0);
 }

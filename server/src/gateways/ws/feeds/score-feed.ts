@@ -2,7 +2,7 @@ import type { Context } from "../../../usecases/context.js";
 import type { Feed, Subscriber } from "../subscribers.js";
 import { pushLeaderboard } from "./leaderboard.js";
 import { type CompetitorChange, pushProgress } from "./progress.js";
-import { EMPTY_RANKING, type Ranking, readRanking } from "./ranking.js";
+import { EMPTY_RANKING, getVersion, type Ranking, readRanking } from "./ranking.js";
 
 function confirmSubscriptions(huntId: string, subscribers: Subscriber[]): void {
   for (const subscriber of subscribers) {
@@ -13,9 +13,10 @@ function confirmSubscriptions(huntId: string, subscribers: Subscriber[]): void {
 
 function listCompetitorChanges(previous: Ranking, current: Ranking): CompetitorChange[] {
   const changes: CompetitorChange[] = [];
-  current.competitors.forEach(({ version, isTeam, standing }, id) => {
-    const afterVersion = previous.competitors.get(id)?.version ?? 0;
-    if (version !== afterVersion) changes.push({ id, afterVersion, isTeam, score: standing.score });
+  current.ids.forEach((id, index) => {
+    const afterVersion = getVersion(previous, id);
+    if (current.versions[index] === afterVersion) return;
+    changes.push({ id, afterVersion, isTeam: current.hasTeams, score: current.scores[index] ?? 0 });
   });
   return changes;
 }
