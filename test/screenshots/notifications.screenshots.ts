@@ -81,6 +81,6 @@ test("Settings with a denied permission", async ({ createUser, openPhone }) => {
   const phone = await openPhone({ user: await createUser("Maya Chen"), path: "/settings" });
   await restartWithPermission(phone, "blocked");
 
-  await expect(phone.getByRole("button", { name: "Open settings" })).toBeVisible();
+  await expect(phone.getByRole("button", { name: "Open Settings" })).toBeVisible();
   await captureScreen(phone, "notification-permission-denied");
 });

@@ -1,3 +1,4 @@
+import star from "@lobehub/fluent-emoji-3d/assets/1f31f.webp";
 import tree from "@lobehub/fluent-emoji-3d/assets/1f333.webp";
 import gift from "@lobehub/fluent-emoji-3d/assets/1f381.webp";
 import balloon from "@lobehub/fluent-emoji-3d/assets/1f388.webp";
@@ -7,7 +8,6 @@ import ticket from "@lobehub/fluent-emoji-3d/assets/1f39f-fe0f.webp";
 import carousel from "@lobehub/fluent-emoji-3d/assets/1f3a0.webp";
 import ferrisWheel from "@lobehub/fluent-emoji-3d/assets/1f3a1.webp";
 import circus from "@lobehub/fluent-emoji-3d/assets/1f3aa.webp";
-import flag from "@lobehub/fluent-emoji-3d/assets/1f3c1.webp";
 import trophy from "@lobehub/fluent-emoji-3d/assets/1f3c6.webp";
 import mountain from "@lobehub/fluent-emoji-3d/assets/1f3d4-fe0f.webp";
 import camping from "@lobehub/fluent-emoji-3d/assets/1f3d5-fe0f.webp";
@@ -57,7 +57,6 @@ export const illustrations = {
   city,
   compass,
   ferrisWheel,
-  flag,
   fountain,
   gift,
   graduationCap,
@@ -81,6 +80,7 @@ export const illustrations = {
   sailboat,
   satellite,
   speechBalloon,
+  star,
   thinkingFace,
   ticket,
   tower,

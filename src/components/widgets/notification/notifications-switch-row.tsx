@@ -36,7 +36,7 @@ export function NotificationsSwitchRow(): ReactElement {
           className="mx-2 mb-2 rounded-tile"
         >
           <Button
-            label={permission.canAskAgain ? "Allow" : "Open settings"}
+            label={permission.canAskAgain ? "Allow" : "Open Settings"}
             variant="secondary"
             size="small"
             onPress={

@@ -31,7 +31,7 @@ export function FinishSummary({ hunt, progress, summary }: FinishSummaryProps): 
   return (
     <InverseSurface className="gap-3 rounded-card p-3">
       <View className="flex-row items-center gap-4 p-2">
-        <Illustration name={rank && rank <= PODIUM_SIZE ? "trophy" : "flag"} size={64} />
+        <Illustration name={rank && rank <= PODIUM_SIZE ? "trophy" : "star"} size={64} />
         <View className="flex-1 gap-0.5">
           <Text variant="detail" tone="secondary">
             This {words.hunt} has ended

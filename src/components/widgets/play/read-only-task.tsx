@@ -28,7 +28,7 @@ const statusIllustrations: Record<TaskState["status"], IllustrationName> = {
   open: "map",
   refused: "map",
   locked: "lock",
-  closed: "flag",
+  closed: "hourglass",
   held: "hourglass",
   waiting: "satellite",
   done: "partyPopper",

@@ -17,5 +17,5 @@ const appearances: Record<TemplateId, TemplateAppearance> = {
 
 /** A newer server can list a template that this version of the app does not know. */
 export function getTemplateAppearance(templateId: TemplateId): TemplateAppearance {
-  return appearances[templateId] ?? { illustration: "flag", gradient: gradients.indigo };
+  return appearances[templateId] ?? { illustration: "compass", gradient: gradients.indigo };
 }

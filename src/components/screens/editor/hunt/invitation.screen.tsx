@@ -58,7 +58,7 @@ function InvitationContent({ hunt }: { hunt: Hunt }): ReactElement {
         />
       ) : (
         <EmptyState
-          illustration="flag"
+          illustration="hourglass"
           title={`This ${words.hunt} has ended`}
           message={`${capitalize(words.players)} can no longer join it.`}
         />

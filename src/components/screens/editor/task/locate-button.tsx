@@ -77,7 +77,7 @@ export function LocateButton({
         <Notice tone="warning" title={notice.title} message={notice.message}>
           {settingsMethod && (
             <Button
-              label="Open settings"
+              label="Open Settings"
               variant="secondary"
               size="small"
               onPress={() => systemSettings[settingsMethod]()}

@@ -85,7 +85,7 @@ const questionSchema = commonSchema.extend({
 const coordinatesSchema = z
   .string()
   .trim()
-  .min(1, "Choose where players check in")
+  .min(1, "Choose where to check in")
   .transform(parseCoordinates)
   .pipe(
     z.object(

@@ -1,7 +1,7 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import type { ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
@@ -11,6 +11,9 @@ import { taskTypeAppearances } from "@/components/widgets/task/task-types";
 import type { Task } from "@/shared/api/types";
 import { describePrerequisite } from "@/shared/domain/clue-chain";
 import { formatCount } from "@/shared/domain/format-number";
+
+/** Below this window width the arrows stack, to leave the title room. */
+const SIDE_BY_SIDE_MIN_WIDTH = 360;
 
 interface TaskListRowProps {
   task: Task;
@@ -32,6 +35,7 @@ export function TaskListRow({
   onMove,
 }: TaskListRowProps): ReactElement {
   const points = formatCount(task.points, "point");
+  const isNarrow = useWindowDimensions().width < SIDE_BY_SIDE_MIN_WIDTH;
   return (
     <Card className="flex-row items-center p-0 pr-1.5">
       <Pressable
@@ -58,7 +62,7 @@ export function TaskListRow({
         </View>
       </Pressable>
       {!isReadOnly && (
-        <>
+        <View className={isNarrow ? "flex-col" : "flex-row"}>
           <IconButton
             icon={ChevronUp}
             label={`Move ${task.title} up`}
@@ -75,7 +79,7 @@ export function TaskListRow({
             isDisabled={isLast}
             onPress={() => onMove(1)}
           />
-        </>
+        </View>
       )}
     </Card>
   );

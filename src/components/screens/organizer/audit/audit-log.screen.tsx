@@ -16,6 +16,7 @@ import { getPagingProps } from "@/shared/api/paging";
 import { formatDateTime } from "@/shared/domain/format-time";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
+import { useVocabulary } from "@/shared/providers/vocabulary.provider";
 
 import { auditWordings, formatAuditEntry } from "./audit-wordings";
 
@@ -57,12 +58,13 @@ function AuditLog({ huntId }: { huntId: string }): ReactElement {
 }
 
 function AuditRow({ entry }: { entry: AuditEntry }): ReactElement {
+  const words = useVocabulary();
   const { icon, tone } = auditWordings[entry.action];
   return (
     <Card className="flex-row gap-3 p-3">
       <IconTile icon={icon} tone={tone} size={44} />
       <View accessible className="flex-1 gap-0.5">
-        <Text variant="bodyStrong">{formatAuditEntry(entry)}</Text>
+        <Text variant="bodyStrong">{formatAuditEntry(entry, words)}</Text>
         {entry.reason ? <Text variant="detail">Reason: {entry.reason}</Text> : null}
         <Text variant="detail" tone="secondary">
           {entry.actorName ?? "A former organizer"} · {formatDateTime(entry.createdAt)}

@@ -22,11 +22,13 @@ import type { Tone } from "@/components/ui/surface";
 import type { AuditEntry } from "@/shared/api/audit-log.queries";
 import { formatAdjustment } from "@/shared/domain/format-adjustment";
 import { formatCount } from "@/shared/domain/format-number";
+import type { Vocabulary } from "@/shared/domain/vocabulary";
 
 import { rosterAuditWordings } from "./roster-audit-wordings";
 
 interface AuditFields {
   player: string;
+  words: Vocabulary;
   subject: string;
   detail: string;
 }
@@ -74,7 +76,7 @@ export const auditWordings: Record<AuditEntry["action"], AuditWording> = {
   task_deleted: {
     icon: Trash,
     tone: "danger",
-    formatText: ({ subject }) => `Deleted the task “${subject}”`,
+    formatText: ({ subject, words }) => `Deleted the ${words.task} “${subject}”`,
   },
   answer_accepted: {
     icon: Lightbulb,
@@ -110,12 +112,13 @@ export const auditWordings: Record<AuditEntry["action"], AuditWording> = {
   },
   hunt_extended: {
     icon: ClockPlus,
-    formatText: ({ detail }) => `Extended the hunt by ${formatCount(Number(detail), "minute")}`,
+    formatText: ({ detail, words }) =>
+      `Extended the ${words.hunt} by ${formatCount(Number(detail), "minute")}`,
   },
   hunt_ended_early: {
     icon: FlagTriangleRight,
     tone: "warning",
-    formatText: () => "Ended the hunt early",
+    formatText: ({ words }) => `Ended the ${words.hunt} early`,
   },
   prize_collected: {
     icon: PackageCheck,
@@ -146,9 +149,13 @@ export const auditWordings: Record<AuditEntry["action"], AuditWording> = {
   },
 };
 
-export function formatAuditEntry({ action, playerName, subject, detail }: AuditEntry): string {
+export function formatAuditEntry(
+  { action, playerName, subject, detail }: AuditEntry,
+  words: Vocabulary,
+): string {
   return auditWordings[action].formatText({
-    player: playerName ?? "a player",
+    player: playerName ?? `a ${words.player}`,
+    words,
     subject: subject ?? "",
     detail: detail ?? "",
   });

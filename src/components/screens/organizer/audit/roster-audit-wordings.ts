@@ -17,7 +17,10 @@ import type { AuditWording } from "./audit-wordings";
 
 /** The actions on players, teams and co-organizers. */
 export const rosterAuditWordings = {
-  player_renamed: { icon: Pencil, formatText: ({ player }) => `Renamed a player, now ${player}` },
+  player_renamed: {
+    icon: Pencil,
+    formatText: ({ player, words }) => `Renamed a ${words.player}, now ${player}`,
+  },
   player_moved: {
     icon: ArrowLeftRight,
     formatText: ({ player, subject }) => `Moved ${player} to “${subject}”`,
@@ -62,7 +65,10 @@ export const rosterAuditWordings = {
         : "Removed the limit on team size",
   },
   prepared_teams_required: { icon: Lock, formatText: () => "Allowed prepared teams only" },
-  new_teams_allowed: { icon: LockOpen, formatText: () => "Let players create their own teams" },
+  new_teams_allowed: {
+    icon: LockOpen,
+    formatText: ({ words }) => `Let ${words.players} create their own teams`,
+  },
   join_code_replaced: { icon: KeyRound, formatText: () => "Replaced the join code" },
   organizer_invited: { icon: KeyRound, formatText: () => "Created a co-organizer code" },
   invitation_revoked: { icon: KeyRound, formatText: () => "Revoked a co-organizer code" },

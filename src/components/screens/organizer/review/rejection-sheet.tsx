@@ -17,7 +17,7 @@ import { type CompletionSheetProps, DecisionSheet } from "./decision-sheet";
 const REASON_LIMITS = REQUEST_LIMITS.decideCompletion.reason;
 
 const TASK_REASONS: Record<TaskType, string[]> = {
-  photo: ["We can’t see anything", "It doesn’t show the task"],
+  photo: ["We can’t see anything", "It shows something else"],
   question: ["The answer was shared"],
   qr: ["The code was shared"],
   gps: ["You weren’t at the spot"],
