@@ -5,10 +5,12 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { mergeClasses } from "@/shared/theme/merge-classes";
 import { COMPACT_FONT_SCALE_LIMIT } from "@/shared/theme/tokens";
 
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
+import { useIsNarrowWindow } from "./use-is-narrow-window";
 
 const leftButtons = {
   back: { icon: ChevronLeft, label: "Back" },
@@ -37,6 +39,7 @@ export function ScreenHeader({
   isFrosted = false,
 }: ScreenHeaderProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrowWindow();
   return (
     <View
       pointerEvents="box-none"
@@ -60,7 +63,10 @@ export function ScreenHeader({
               variant="subheading"
               numberOfLines={2}
               maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-              className="max-w-full text-center"
+              className={mergeClasses(
+                "max-w-full text-center",
+                isNarrow && "text-[15px] leading-[20px]",
+              )}
             >
               {title}
             </Text>

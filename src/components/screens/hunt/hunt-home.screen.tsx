@@ -11,6 +11,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { PagedList } from "@/components/ui/paged-list";
 import { Screen } from "@/components/ui/screen";
 import { Skeleton, SkeletonList } from "@/components/ui/skeleton";
+import { useIsNarrowWindow } from "@/components/ui/use-is-narrow-window";
 import { AnnouncementsButton } from "@/components/widgets/announcement/announcements-button";
 import { Countdown } from "@/components/widgets/hunt/countdown";
 import { HuntCover } from "@/components/widgets/hunt/hunt-cover";
@@ -161,10 +162,16 @@ function TaskList({ hunt }: { hunt: Hunt }): ReactElement {
 
 function MapChip({ huntId }: { huntId: string }): ReactElement {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowWindow();
+  const openMap = (): void => navigation.navigate("HuntMap", { huntId });
   return (
     // The filters scroll through their gutter, so the margin keeps them clear of this chip.
     <View className="ml-6">
-      <Chip icon={MapIcon} label="Map" onPress={() => navigation.navigate("HuntMap", { huntId })} />
+      {isNarrow ? (
+        <IconButton icon={MapIcon} label="Map" size="small" onPress={openMap} />
+      ) : (
+        <Chip icon={MapIcon} label="Map" onPress={openMap} />
+      )}
     </View>
   );
 }

@@ -52,7 +52,7 @@ export function PhotoPost({ photo, huntTitle, isReadOnly }: PhotoPostProps): Rea
         {photo.taskTitle ? (
           <View className="flex-1 flex-row items-center gap-2">
             <Icon icon={Camera} size={18} color={colors.taskPhoto} />
-            <Text variant="detailStrong" tone="secondary" className="shrink">
+            <Text variant="detailStrong" tone="secondary" numberOfLines={2} className="shrink">
               {photo.taskTitle}
             </Text>
           </View>

@@ -1,19 +1,17 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import type { ReactElement } from "react";
-import { Pressable, useWindowDimensions, View } from "react-native";
+import { Pressable, View } from "react-native";
 
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
+import { useIsNarrowWindow } from "@/components/ui/use-is-narrow-window";
 import { TaskTypeIcon } from "@/components/widgets/task/task-type-icon";
 import { taskTypeAppearances } from "@/components/widgets/task/task-types";
 import type { Task } from "@/shared/api/types";
 import { describePrerequisite } from "@/shared/domain/clue-chain";
 import { formatCount } from "@/shared/domain/format-number";
-
-/** Below this window width the arrows stack, to leave the title room. */
-const SIDE_BY_SIDE_MIN_WIDTH = 360;
 
 interface TaskListRowProps {
   task: Task;
@@ -35,7 +33,7 @@ export function TaskListRow({
   onMove,
 }: TaskListRowProps): ReactElement {
   const points = formatCount(task.points, "point");
-  const isNarrow = useWindowDimensions().width < SIDE_BY_SIDE_MIN_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   return (
     <Card className="flex-row items-center p-0 pr-1.5">
       <Pressable

@@ -99,7 +99,7 @@ function TaskList({ hunt }: { hunt: Hunt }): ReactElement {
               >
                 <Button
                   label="Import a spreadsheet"
-                  className="px-6"
+                  size="small"
                   icon={FileUp}
                   variant="secondary"
                   onPress={openImport}
