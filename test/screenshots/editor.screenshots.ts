@@ -152,12 +152,10 @@ test("an ended hunt with outdated winners", async ({ createUser, openPhone }) =>
   await createReward(user, hunt, { name: "Sunset sailing trip", topRank: 1 });
   await joinHunt(firstPlayer, hunt);
   await joinHunt(latePlayer, hunt);
+  const completedAt = getTimeInHours(0);
   await completeTask(firstPlayer, task);
-  await updateHunt(user, hunt, { endsAt: getTimeInHours(-0.25) });
-  await submitCompletion(latePlayer, lateTask, {
-    answer: "Eiffel Tower",
-    completedAt: getTimeInHours(-0.5),
-  });
+  await updateHunt(user, hunt, { endsAt: getTimeInHours(0) });
+  await submitCompletion(latePlayer, lateTask, { answer: "Eiffel Tower", completedAt });
   const phone = await openPhone({ user, path: `/organizer/${hunt.id}` });
 
   await expect(getButton(phone, "Update winners")).toBeVisible();
