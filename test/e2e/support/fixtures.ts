@@ -31,6 +31,8 @@ interface Fixtures {
   openPhone: (options?: PhoneOptions) => Promise<Page>;
 }
 
+const FAILING_LOG_TYPES = ["error", "warning"];
+
 function readOrigin(variableName: "TEST_API_URL" | "PREVIEW_URL"): string {
   const origin = process.env[variableName] as string | undefined;
   if (!origin) throw new Error(`${variableName} was not set by global-setup.ts.`);
@@ -53,7 +55,7 @@ function isApiFailureLog(message: ConsoleMessage, apiUrl: string): boolean {
 function recordErrors(context: BrowserContext, apiUrl: string, errors: string[]): void {
   context.on("weberror", (webError) => errors.push(webError.error().stack ?? "Page error"));
   context.on("console", (message) => {
-    if (message.type() === "error" && !isApiFailureLog(message, apiUrl)) {
+    if (FAILING_LOG_TYPES.includes(message.type()) && !isApiFailureLog(message, apiUrl)) {
       errors.push(`${message.text()} (${message.location().url})`);
     }
   });
@@ -103,6 +105,6 @@ export const test = baseTest.extend<Fixtures>({
     });
 
     await Promise.all(contexts.map((context) => context.close()));
-    expect(errors, "console errors and page errors").toEqual([]);
+    expect(errors, "console errors, console warnings and page errors").toEqual([]);
   },
 });
