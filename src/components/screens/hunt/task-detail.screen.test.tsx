@@ -1,8 +1,13 @@
+import { notifyManager } from "@tanstack/react-query";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import type { Task } from "@/shared/api/types";
 
-import { createCompletionResult, createTask } from "../../../../test/fixtures/entities";
+import {
+  createCompletion,
+  createCompletionResult,
+  createTask,
+} from "../../../../test/fixtures/entities";
 import { createErrorResponse } from "../../../../test/support/fake-server";
 import {
   createTestContext,
@@ -86,6 +91,28 @@ it("links to the system settings when location is denied", async () => {
 
   await act(() => Promise.resolve());
   expect(context.device.controls.getState().openedSettings).toEqual(["app"]);
+});
+
+it("keeps an unsent photo when a teammate completes the task", async () => {
+  await openTask({ type: "photo" });
+  fireEvent.press(screen.getByRole("button", { name: "Choose from gallery" }));
+  await findPhotoPreview();
+  const completions = [createCompletion({ participantId: "participant-2", displayName: "Ana" })];
+
+  act(() => {
+    context.server.emit({
+      type: "progress",
+      huntId: "hunt-1",
+      score: 50,
+      team: null,
+      completions,
+      grants: [],
+    });
+  });
+  // The query cache notifies its observers on the next timer.
+  await act(() => new Promise((resolve) => notifyManager.schedule(() => resolve(undefined))));
+
+  expect(screen.getByLabelText("Your photo")).toBeOnTheScreen();
 });
 
 it("previews a gallery photo when the camera is denied", async () => {

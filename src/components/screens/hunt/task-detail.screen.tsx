@@ -40,7 +40,9 @@ function TaskDetail({
 }: LoadedTask): ReactElement {
   const submission = useTaskSubmission(task);
   // A submission passes through `waiting` and `done`, and its input must stay on screen meanwhile.
-  const state: TaskState = submission.isSubmitting ? { status: "open" } : storedState;
+  const keepsInput =
+    submission.isSubmitting || (submission.hasDraft && storedState.status === "done");
+  const state: TaskState = keepsInput ? { status: "open" } : storedState;
 
   if (hunt.isParticipant && canSubmitTask(task, state, play.phase)) {
     const TaskInput = task.choices ? ChoiceTask : taskInputs[task.type];

@@ -34,7 +34,11 @@ export function PhotoTask({ hunt, task, state, submission }: TaskInputProps): Re
       return sourceUri ? imageProcessor.preparePhoto(sourceUri) : null;
     },
     onMutate: submission.clearError,
-    onSuccess: (photo) => photo && setPhotoUri(photo.uri),
+    onSuccess(photo) {
+      if (!photo) return;
+      setPhotoUri(photo.uri);
+      submission.markDraft();
+    },
     onError: () => submission.showError(UNREADABLE_PHOTO_MESSAGE),
     onSettled: () => setIsCameraOpen(false),
   });

@@ -13,6 +13,9 @@ import { useVocabulary } from "@/shared/providers/vocabulary.provider";
 export interface TaskSubmission {
   /** Stays true after a success, while the result overlay replaces the screen. */
   isSubmitting: boolean;
+  /** True once the screen holds a photo, which a teammate's completion must not discard. */
+  hasDraft: boolean;
+  markDraft: () => void;
   /** Why the last attempt on this screen failed, in the user's words. */
   errorMessage: string | null;
   submit: (payload: OutboxPayload<"completion">, photoUri?: string) => Promise<void>;
@@ -32,6 +35,7 @@ export function useTaskSubmission(task: Task): TaskSubmission {
   const { submitTask, skipTask } = usePlayActions();
   const previousRank = useOwnStanding(huntId)?.rank ?? undefined;
   const [isSubmitting, setIsSubmitting] = useState(false);
+  const [hasDraft, setHasDraft] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   // The ref also blocks a second scan or key press that arrives before the next render.
   const isSubmittingRef = useRef(false);
@@ -66,6 +70,8 @@ export function useTaskSubmission(task: Task): TaskSubmission {
 
   return {
     isSubmitting,
+    hasDraft,
+    markDraft: () => setHasDraft(true),
     errorMessage,
     submit: (payload, photoUri) => runSubmission(() => submitTask(task, payload, photoUri)),
     skip: skipTask && (() => runSubmission(() => skipTask(task))),
