@@ -115,7 +115,8 @@ test("a phone that remembers the account continues with it after a restart", asy
   await pressButton(phone, "Sign out");
   await pressButton(phone, "Remember my account");
   await expect(phone.getByRole("button", { name: "Continue as Ana" })).toBeVisible();
-  await phone.reload();
+  // A reload would open the address of Settings as a deep link, which a phone's restart does not.
+  await phone.goto(new URL("/", phone.url()).href);
 
   await pressButton(phone, "Continue as Ana");
 

@@ -9,7 +9,7 @@ interface Fixture {
 
 async function createTourImages(): Promise<Fixture> {
   const { files } = createTestDevice();
-  const downloadImage = jest.fn(async (mediaKey: string) => `file:///cache/${mediaKey}`);
+  const downloadImage = jest.fn((mediaKey: string) => Promise.resolve(`file:///cache/${mediaKey}`));
   const tourImages = new TourImages("user-1", files, downloadImage);
   await tourImages.start();
   return { files, downloadImage, tourImages };
@@ -54,9 +54,9 @@ it("deletes a replaced image of that tour only", async () => {
 
 it("drops a download that finishes after the session has ended", async () => {
   const { files, downloadImage, tourImages } = await createTourImages();
-  downloadImage.mockImplementation(async () => {
+  downloadImage.mockImplementation(() => {
     tourImages.stop();
-    return "file:///cache/vase";
+    return Promise.resolve("file:///cache/vase");
   });
 
   await expect(tourImages.storeImages("tour-1", ["vase"])).rejects.toThrow("has ended");
