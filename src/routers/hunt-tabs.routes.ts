@@ -11,7 +11,7 @@ import { PhotoStreamScreen } from "@/components/screens/photos/photo-stream.scre
 import type { IconComponent } from "@/components/ui/icon";
 import type { Hunt } from "@/shared/api/types";
 import { canSeeLeaderboard, canSeePhotoStream } from "@/shared/domain/hunt-visibility";
-import { capitalize, getVocabulary } from "@/shared/domain/vocabulary";
+import { capitalizeText, getVocabulary } from "@/shared/domain/vocabulary";
 import type { HuntTabParams } from "@/shared/interfaces/routes";
 
 export interface HuntTab {
@@ -31,7 +31,7 @@ export const huntTabs: HuntTab[] = [
     name: "Tasks",
     icon: ListChecks,
     component: HuntHomeScreen,
-    getLabel: (hunt) => capitalize(getVocabulary(hunt).tasks),
+    getLabel: (hunt) => capitalizeText(getVocabulary(hunt).tasks),
   },
   { name: "Leaderboard", icon: Trophy, component: LeaderboardScreen, isVisible: canSeeLeaderboard },
   { name: "Photos", icon: Images, component: PhotoStreamScreen, isVisible: canSeePhotoStream },

@@ -3,11 +3,11 @@ import { AnnouncementsScreen } from "@/components/screens/hunt/announcements.scr
 import { HuntMapScreen } from "@/components/screens/hunt/hunt-map.screen";
 import { TaskDetailScreen } from "@/components/screens/hunt/task-detail.screen";
 import { UploadsScreen } from "@/components/screens/hunt/uploads.screen";
-import { JoinHuntScreen } from "@/components/screens/play/join-hunt.screen";
-import { JoinTeamScreen } from "@/components/screens/play/join-team.screen";
-import { ScanInvitationScreen } from "@/components/screens/play/scan-invitation.screen";
-import { SwitchTeamScreen } from "@/components/screens/play/switch-team.screen";
-import { TeamScreen } from "@/components/screens/play/team.screen";
+import { JoinHuntScreen } from "@/components/screens/join/join-hunt.screen";
+import { JoinTeamScreen } from "@/components/screens/join/join-team.screen";
+import { ScanInvitationScreen } from "@/components/screens/join/scan-invitation.screen";
+import { SwitchTeamScreen } from "@/components/screens/team/switch-team.screen";
+import { TeamScreen } from "@/components/screens/team/team.screen";
 
 import { ABOVE_OVERLAY_OPTIONS, defineRoute, OVERLAY_OPTIONS, type StackRoute } from "./root-stack";
 

@@ -1,5 +1,5 @@
 import { formatNumber } from "@/shared/domain/format-number";
-import { capitalize, DEFAULT_VOCABULARY, type Vocabulary } from "@/shared/domain/vocabulary";
+import { capitalizeText, DEFAULT_VOCABULARY, type Vocabulary } from "@/shared/domain/vocabulary";
 
 import { ApiError, NetworkError } from "./api-error";
 import { API_LIMITS } from "./limits.generated";
@@ -35,7 +35,7 @@ function getCodeMessages(words: Vocabulary): Record<ErrorCode, string> {
     hunt_not_ended: `This ${words.hunt} is still running. Try again once it has ended.`,
     hunt_ended: `This ${words.hunt} has ended.`,
     hunt_archived: `This ${words.hunt} is archived and can’t be changed.`,
-    hunt_has_completions: `${capitalize(words.players)} have already completed ${words.tasks}, so this ${words.hunt} can’t return to draft.`,
+    hunt_has_completions: `${capitalizeText(words.players)} have already completed ${words.tasks}, so this ${words.hunt} can’t return to draft.`,
     team_mode_locked: "Team mode can’t change once someone has joined.",
 
     task_limit_reached: `A ${words.hunt} can have up to ${API_LIMITS.tasksPerHunt} ${words.tasks}. Delete one to add another.`,

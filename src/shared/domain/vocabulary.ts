@@ -39,6 +39,6 @@ export function getVocabulary({ format }: Pick<Hunt, "format">): Vocabulary {
   return vocabularies[format];
 }
 
-export function capitalize(text: string): string {
+export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -1,6 +1,6 @@
 import type { Hunt, Task } from "@/shared/api/types";
 import { getQrSecret } from "@/shared/domain/qr-secret";
-import { capitalize, getVocabulary } from "@/shared/domain/vocabulary";
+import { capitalizeText, getVocabulary } from "@/shared/domain/vocabulary";
 
 import { BRAND_MARKUP, escapeHtml, renderQrCode } from "./markup";
 
@@ -19,7 +19,7 @@ async function renderCard(hunt: Hunt, { number, title, qrPayload }: TaskCard): P
   return `
     <article class="card">
       <header>
-        <span class="badge">${capitalize(getVocabulary(hunt).task)} ${number}</span>
+        <span class="badge">${capitalizeText(getVocabulary(hunt).task)} ${number}</span>
         ${BRAND_MARKUP}
       </header>
       <h2 class="${titleClass}" dir="auto">${escapeHtml(title)}</h2>

@@ -4,7 +4,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
 import { DistanceList } from "@/components/widgets/map/distance-list";
 import { TasksMap } from "@/components/widgets/map/tasks-map";
-import { PlayLoader } from "@/components/widgets/play/task-loader";
+import { PlayLoader } from "@/components/widgets/task/task-loader";
 import type { Hunt } from "@/shared/api/types";
 import { listMappedTasks } from "@/shared/domain/hunt-map";
 import { numberTasks } from "@/shared/domain/tour";

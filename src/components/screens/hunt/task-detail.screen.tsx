@@ -1,15 +1,15 @@
 import type { ComponentType, ReactElement } from "react";
 
-import { ChoiceTask } from "@/components/widgets/play/choice-task";
-import { GpsTask } from "@/components/widgets/play/gps-task";
-import { InfoTask } from "@/components/widgets/play/info-task";
-import { PhotoTask } from "@/components/widgets/play/photo-task";
-import { QrTask } from "@/components/widgets/play/qr-task";
-import { QuestionTask } from "@/components/widgets/play/question-task";
-import { ReadOnlyTask } from "@/components/widgets/play/read-only-task";
-import type { TaskInputProps } from "@/components/widgets/play/task-input";
-import { type LoadedTask, TaskLoader } from "@/components/widgets/play/task-loader";
-import { useTaskSubmission } from "@/components/widgets/play/use-task-submission";
+import { ChoiceTask } from "@/components/widgets/task-input/choice-task";
+import { GpsTask } from "@/components/widgets/task-input/gps-task";
+import { InfoTask } from "@/components/widgets/task-input/info-task";
+import { PhotoTask } from "@/components/widgets/task-input/photo-task";
+import { QrTask } from "@/components/widgets/task-input/qr-task";
+import { QuestionTask } from "@/components/widgets/task-input/question-task";
+import { ReadOnlyTask } from "@/components/widgets/task-input/read-only-task";
+import type { TaskInputProps } from "@/components/widgets/task-input/task-input";
+import { useTaskSubmission } from "@/components/widgets/task-input/use-task-submission";
+import { type LoadedTask, TaskLoader } from "@/components/widgets/task/task-loader";
 import type { TaskType } from "@/shared/api/types";
 import { canSubmitTask, findNextTask, type TaskState } from "@/shared/domain/task-state";
 import type { RootScreenProps } from "@/shared/interfaces/routes";

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { PagedList } from "@/components/ui/paged-list";
 import { Screen } from "@/components/ui/screen";
-import { TaskRow } from "@/components/widgets/play/task-row";
+import { TaskRow } from "@/components/widgets/task/task-row";
 import { formatTaskDistance } from "@/shared/domain/hunt-map";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 

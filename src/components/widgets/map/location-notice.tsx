@@ -3,7 +3,7 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import type { ReactElement } from "react";
 
 import { Notice } from "@/components/ui/notice";
-import { PermissionNotice } from "@/components/widgets/play/permission-notice";
+import { PermissionNotice } from "@/components/widgets/permission/permission-notice";
 import type { PermissionControl } from "@/shared/hooks/use-permission";
 import type { PositionState } from "@/shared/hooks/use-position";
 

@@ -9,7 +9,7 @@ import { Button } from "@/components/ui/button";
 import { IconTile } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
-import { describeTask } from "@/components/widgets/play/task-row";
+import { describeTask } from "@/components/widgets/task/task-row";
 import { StopNumber } from "@/components/widgets/tour/stop-number";
 import type { Hunt } from "@/shared/api/types";
 import { formatTaskDistance } from "@/shared/domain/hunt-map";

@@ -12,7 +12,7 @@ import { useImageField } from "@/components/widgets/media/use-image-field";
 import { getErrorCodeMessage } from "@/shared/api/error-messages";
 import type { Hunt } from "@/shared/api/types";
 import { formatCount } from "@/shared/domain/format-number";
-import { capitalize, getVocabulary } from "@/shared/domain/vocabulary";
+import { capitalizeText, getVocabulary } from "@/shared/domain/vocabulary";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
 import { VocabularyProvider } from "@/shared/providers/vocabulary.provider";
@@ -112,7 +112,7 @@ function HuntEditor({ hunt, format }: { hunt?: Hunt; format: Hunt["format"] }): 
       <ListGroup className="mt-1">
         <TeamModeRow control={control} hunt={hunt} />
         <ListRow
-          label={capitalize(words.tasks)}
+          label={capitalizeText(words.tasks)}
           icon={ListChecks}
           value={formatTaskSummary(hunt)}
           isDisabled={areListsDisabled}

@@ -12,7 +12,7 @@ import { useToast } from "@/components/ui/toast.provider";
 import { useArchiveHunt, useDeleteHunt, useDuplicateHunt } from "@/shared/api/hunts.queries";
 import type { Hunt } from "@/shared/api/types";
 import { formatCount } from "@/shared/domain/format-number";
-import { capitalize, getVocabulary, type Vocabulary } from "@/shared/domain/vocabulary";
+import { capitalizeText, getVocabulary, type Vocabulary } from "@/shared/domain/vocabulary";
 import { useIsOwner } from "@/shared/hooks/use-is-owner";
 import { useHuntPhase } from "@/shared/hooks/use-now";
 
@@ -67,7 +67,7 @@ export function HuntMenu({ hunt, action, hasChanges, leaveScreen }: HuntMenuProp
     });
     if (!isConfirmed) return;
     await archiveMutation.mutateAsync();
-    returnToMyHunts(`${capitalize(words.hunt)} archived`);
+    returnToMyHunts(`${capitalizeText(words.hunt)} archived`);
   }
 
   async function deleteHunt(): Promise<void> {
@@ -82,7 +82,7 @@ export function HuntMenu({ hunt, action, hasChanges, leaveScreen }: HuntMenuProp
     });
     if (!isConfirmed) return;
     await deleteMutation.mutateAsync();
-    returnToMyHunts(`${capitalize(words.hunt)} deleted`);
+    returnToMyHunts(`${capitalizeText(words.hunt)} deleted`);
   }
 
   const duplicateAction: SheetAction = {
@@ -118,13 +118,13 @@ export function HuntMenu({ hunt, action, hasChanges, leaveScreen }: HuntMenuProp
     <>
       <IconButton
         icon={Ellipsis}
-        label={`${capitalize(words.hunt)} options`}
+        label={`${capitalizeText(words.hunt)} options`}
         onPress={() => setIsOpen(true)}
       />
       <ActionSheet
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
-        title={`${capitalize(words.hunt)} options`}
+        title={`${capitalizeText(words.hunt)} options`}
         actions={actions}
       />
     </>

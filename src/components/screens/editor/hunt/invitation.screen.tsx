@@ -19,7 +19,7 @@ import { MINUTE_MS } from "@/shared/domain/duration";
 import { formatNumber } from "@/shared/domain/format-number";
 import { formatTimeWindow } from "@/shared/domain/format-time";
 import { buildInvitationUrl, formatInvitation } from "@/shared/domain/invitation";
-import { capitalize, getVocabulary } from "@/shared/domain/vocabulary";
+import { capitalizeText, getVocabulary } from "@/shared/domain/vocabulary";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import { useHuntPhase, useNow } from "@/shared/hooks/use-now";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
@@ -60,7 +60,7 @@ function InvitationContent({ hunt }: { hunt: Hunt }): ReactElement {
         <EmptyState
           illustration="hourglass"
           title={`This ${words.hunt} has ended`}
-          message={`${capitalize(words.players)} can no longer join it.`}
+          message={`${capitalizeText(words.players)} can no longer join it.`}
         />
       )}
     </Screen>
@@ -132,7 +132,7 @@ function Invitation({ hunt, joinCode }: { hunt: Hunt; joinCode: string }): React
       <ListGroup>
         <PrintRow hunt={hunt} />
         <ListRow
-          label={capitalize(getVocabulary(hunt).players)}
+          label={capitalizeText(getVocabulary(hunt).players)}
           icon={Users}
           value={`${formatNumber(hunt.participantCount)} joined`}
           onPress={() => navigation.navigate("Players", { huntId: hunt.id })}

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { type Control, useController } from "react-hook-form";
 
 import { ListGroup, SwitchRow } from "@/components/ui/list";
-import { capitalize, type Vocabulary } from "@/shared/domain/vocabulary";
+import { capitalizeText, type Vocabulary } from "@/shared/domain/vocabulary";
 
 import type { HuntFormValues } from "./hunt-form.schema";
 
@@ -22,7 +22,7 @@ export function VisibilitySection({
 }: VisibilitySectionProps): ReactElement {
   const leaderboard = useController({ control, name: "hasLeaderboard" }).field;
   const photoStream = useController({ control, name: "hasPhotoStream" }).field;
-  const players = capitalize(words.players);
+  const players = capitalizeText(words.players);
   return (
     <ListGroup className="mt-1">
       <SwitchRow

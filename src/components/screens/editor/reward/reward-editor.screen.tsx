@@ -19,7 +19,7 @@ import {
   useUpdateReward,
 } from "@/shared/api/rewards.queries";
 import type { Hunt } from "@/shared/api/types";
-import { capitalize, getVocabulary } from "@/shared/domain/vocabulary";
+import { capitalizeText, getVocabulary } from "@/shared/domain/vocabulary";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
 
@@ -83,7 +83,7 @@ function RewardEditor({ hunt, reward }: { hunt: Hunt; reward?: Reward }): ReactE
     const isConfirmed = await confirm({
       title: "Delete this reward?",
       message: hunt.hasCompletions
-        ? `${capitalize(words.players)} who have earned “${name}” will lose it.`
+        ? `${capitalizeText(words.players)} who have earned “${name}” will lose it.`
         : `Nobody has earned “${name}” yet.`,
       confirmLabel: "Delete",
       isDestructive: true,

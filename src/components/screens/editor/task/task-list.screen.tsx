@@ -4,8 +4,8 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
-import { ListGroup } from "@/components/ui/list";
 import { IconButton } from "@/components/ui/icon-button";
+import { ListGroup } from "@/components/ui/list";
 import { PagedList } from "@/components/ui/paged-list";
 import { Screen } from "@/components/ui/screen";
 import { SkeletonList } from "@/components/ui/skeleton";
@@ -16,7 +16,7 @@ import { API_LIMITS } from "@/shared/api/limits.generated";
 import { useTasks } from "@/shared/api/tasks.queries";
 import type { Hunt } from "@/shared/api/types";
 import { formatCount } from "@/shared/domain/format-number";
-import { capitalize, getVocabulary } from "@/shared/domain/vocabulary";
+import { capitalizeText, getVocabulary } from "@/shared/domain/vocabulary";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
 
@@ -49,7 +49,7 @@ function TaskList({ hunt }: { hunt: Hunt }): ReactElement {
 
   return (
     <Screen
-      title={capitalize(words.tasks)}
+      title={capitalizeText(words.tasks)}
       subtitle={
         hunt.taskCount > 0 &&
         `${formatCount(hunt.taskCount, words.task)} · ${formatCount(hunt.totalPoints, "point")}`

@@ -4,7 +4,7 @@ import { useController } from "react-hook-form";
 import { Field } from "@/components/ui/field";
 import { taskTypeAppearances } from "@/components/widgets/task/task-types";
 import type { TaskType } from "@/shared/api/types";
-import { capitalize } from "@/shared/domain/vocabulary";
+import { capitalizeText } from "@/shared/domain/vocabulary";
 import { useVocabulary } from "@/shared/providers/vocabulary.provider";
 
 import { TilePicker } from "../common/tile-picker";
@@ -28,7 +28,7 @@ export function TaskTypeSection({ control }: { control: TaskFormControl }): Reac
   return (
     <Field
       label="Type"
-      hint={`${capitalize(words.players)} ${typeHints[field.value]}`}
+      hint={`${capitalizeText(words.players)} ${typeHints[field.value]}`}
       isLabelHidden
     >
       <TilePicker

@@ -4,7 +4,7 @@ import { useToast } from "@/components/ui/toast.provider";
 import { getErrorMessage } from "@/shared/api/error-messages";
 import { useMoveTask } from "@/shared/api/tasks.queries";
 import type { Task } from "@/shared/api/types";
-import { capitalize } from "@/shared/domain/vocabulary";
+import { capitalizeText } from "@/shared/domain/vocabulary";
 import { useDevice } from "@/shared/providers/device.provider";
 import { useVocabulary } from "@/shared/providers/vocabulary.provider";
 
@@ -41,7 +41,7 @@ export function useTaskOrder(huntId: string, savedTasks: Task[]): TaskOrder {
       .catch((error: unknown) =>
         showToast({
           tone: "danger",
-          title: `${capitalize(words.task)} not moved`,
+          title: `${capitalizeText(words.task)} not moved`,
           message: getErrorMessage(error, words),
         }),
       )

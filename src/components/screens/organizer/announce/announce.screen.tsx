@@ -22,7 +22,7 @@ import { createRequiredTextSchema } from "@/shared/api/field-schemas";
 import { REQUEST_LIMITS } from "@/shared/api/limits.generated";
 import type { Hunt } from "@/shared/api/types";
 import type { Team } from "@/shared/domain/team";
-import { capitalize, getVocabulary, type Vocabulary } from "@/shared/domain/vocabulary";
+import { capitalizeText, getVocabulary, type Vocabulary } from "@/shared/domain/vocabulary";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
 
@@ -108,7 +108,7 @@ function Announce({ hunt }: { hunt: Hunt }): ReactElement {
           <EmptyState
             illustration="megaphone"
             title="Nothing sent yet"
-            message={`${capitalize(words.players)} see an announcement at once, and it stays in their inbox.`}
+            message={`${capitalizeText(words.players)} see an announcement at once, and it stays in their inbox.`}
             className="px-0"
           />
         }

@@ -14,7 +14,7 @@ import { useWrongAnswers } from "@/shared/api/wrong-answers.queries";
 import { SECOND_MS } from "@/shared/domain/duration";
 import { formatCompetitorCount } from "@/shared/domain/format-competitors";
 import { formatNumber } from "@/shared/domain/format-number";
-import { capitalize, getVocabulary } from "@/shared/domain/vocabulary";
+import { capitalizeText, getVocabulary } from "@/shared/domain/vocabulary";
 import { useActivityRefetch } from "@/shared/realtime/use-activity-refetch";
 
 import { AcceptAnswerButton } from "./accept-answer-button";
@@ -33,7 +33,7 @@ export function QuestionCard({ hunt, task }: QuestionCardProps): ReactElement {
     <Card className="gap-3">
       <View className="gap-1">
         <Text variant="caption" tone="accent" numberOfLines={2}>
-          {capitalize(words.task)} {task.order + 1} · {task.title}
+          {capitalizeText(words.task)} {task.order + 1} · {task.title}
         </Text>
         <Text role="heading" variant="bodyStrong">
           {task.question}

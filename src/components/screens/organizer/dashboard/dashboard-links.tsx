@@ -13,7 +13,7 @@ import { WinnersRow } from "@/components/screens/organizer/winners/winners-row";
 import { ListGroup, ListRow } from "@/components/ui/list";
 import { SectionHeader } from "@/components/ui/section-header";
 import type { Hunt } from "@/shared/api/types";
-import { capitalize, getVocabulary } from "@/shared/domain/vocabulary";
+import { capitalizeText, getVocabulary } from "@/shared/domain/vocabulary";
 import { useHuntPhase } from "@/shared/hooks/use-now";
 import { useOpenHuntTab } from "@/shared/hooks/use-open-hunt-tab";
 
@@ -30,7 +30,7 @@ export function DashboardLinks({ hunt }: { hunt: Hunt }): ReactElement {
     else navigation.navigate("JoinHunt", { code: hunt.joinCode ?? undefined });
   }
 
-  const playersLabel = capitalize(words.players);
+  const playersLabel = capitalizeText(words.players);
   const playLabel = hunt.format === "tour" ? "Take this tour" : "Play this hunt";
   return (
     <>

@@ -14,7 +14,7 @@ import {
 } from "@/shared/api/review.queries";
 import type { Hunt } from "@/shared/api/types";
 import { formatNumber } from "@/shared/domain/format-number";
-import { capitalize } from "@/shared/domain/vocabulary";
+import { capitalizeText } from "@/shared/domain/vocabulary";
 import { useVocabulary } from "@/shared/providers/vocabulary.provider";
 import { mergeClasses } from "@/shared/theme/merge-classes";
 
@@ -98,7 +98,9 @@ function CompletionActions({
         <Button
           {...primary}
           label="Credit it"
-          onPress={() => sendDecision({ status: "accepted" }, `${capitalize(words.task)} credited`)}
+          onPress={() =>
+            sendDecision({ status: "accepted" }, `${capitalizeText(words.task)} credited`)
+          }
         />
       )}
       {status === "rejected" && (

@@ -19,7 +19,7 @@ import { PlayerPicker } from "@/components/widgets/roster/player-picker";
 import { createOptionalTextSchema } from "@/shared/api/field-schemas";
 import { REQUEST_LIMITS } from "@/shared/api/limits.generated";
 import { useCreditTask } from "@/shared/api/review.queries";
-import { capitalize } from "@/shared/domain/vocabulary";
+import { capitalizeText } from "@/shared/domain/vocabulary";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
 import { useVocabulary } from "@/shared/providers/vocabulary.provider";
@@ -100,7 +100,7 @@ function CreditForm({ huntId }: { huntId: string }): ReactElement {
         className="grow-0 gap-3 py-2"
       />
       <PressableField
-        label={capitalize(words.task)}
+        label={capitalizeText(words.task)}
         placeholder="Choose"
         icon={ChevronDown}
         value={task.name || undefined}
@@ -108,7 +108,7 @@ function CreditForm({ huntId }: { huntId: string }): ReactElement {
         onPress={() => openPicker("task")}
       />
       <PressableField
-        label={capitalize(words.player)}
+        label={capitalizeText(words.player)}
         placeholder="Choose"
         icon={ChevronDown}
         value={player.name || undefined}

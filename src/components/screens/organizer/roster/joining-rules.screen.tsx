@@ -14,12 +14,12 @@ import { Screen } from "@/components/ui/screen";
 import { SectionHeader } from "@/components/ui/section-header";
 import { InverseSurface } from "@/components/ui/surface";
 import { Text } from "@/components/ui/text";
+import { useToastAction } from "@/components/widgets/query/use-toast-action";
 import { useReplaceJoinCode, useUpdateJoiningRules } from "@/shared/api/roster.queries";
 import type { Hunt, Schemas } from "@/shared/api/types";
-import { capitalize, getVocabulary } from "@/shared/domain/vocabulary";
+import { capitalizeText, getVocabulary } from "@/shared/domain/vocabulary";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import { useHuntPhase } from "@/shared/hooks/use-now";
-import { useToastAction } from "@/components/widgets/query/use-toast-action";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
 
 import { TeamSizeSheet } from "./team-size-sheet";
@@ -81,7 +81,7 @@ function JoiningRules({ hunt }: { hunt: Hunt }): ReactElement {
             <SwitchRow
               icon={ListChecks}
               label="Prepared teams only"
-              description={`${capitalize(words.players)} can’t create their own.`}
+              description={`${capitalizeText(words.players)} can’t create their own.`}
               isOn={rules.requiresPreparedTeam}
               isDisabled={isDisabled}
               onChange={(requiresPreparedTeam) => changeRules({ requiresPreparedTeam })}

@@ -8,6 +8,7 @@ import { type ReactElement, useState } from "react";
 
 import { ActionSheet, type SheetAction } from "@/components/ui/action-sheet";
 import { usePrompt } from "@/components/ui/confirm.provider";
+import { useToastAction } from "@/components/widgets/query/use-toast-action";
 import { REQUEST_LIMITS } from "@/shared/api/limits.generated";
 import {
   type RosterPlayer,
@@ -16,8 +17,7 @@ import {
 } from "@/shared/api/roster.queries";
 import type { Hunt } from "@/shared/api/types";
 import { formatDateTime } from "@/shared/domain/format-time";
-import { useToastAction } from "@/components/widgets/query/use-toast-action";
-import { capitalize, getVocabulary } from "@/shared/domain/vocabulary";
+import { capitalizeText, getVocabulary } from "@/shared/domain/vocabulary";
 
 import { NameSheet } from "./name-sheet";
 import { REASON_INPUT, useDisqualifyAction } from "./use-disqualify-action";
@@ -115,7 +115,7 @@ export function PlayerActions({ hunt, player, onClose }: PlayerActionsProps): Re
         <NameSheet
           title={`Rename ${words.player}`}
           message={`Only in this ${words.hunt}. Their account keeps its name.`}
-          label={`${capitalize(words.player)} name`}
+          label={`${capitalizeText(words.player)} name`}
           limits={REQUEST_LIMITS.renamePlayer.displayName}
           initialName={renamedPlayer.displayName}
           submitLabel="Save"

@@ -17,7 +17,7 @@ import type { RosterTeam } from "@/shared/api/roster.queries";
 import type { Hunt } from "@/shared/api/types";
 import { formatCount } from "@/shared/domain/format-number";
 import { toNameSearch } from "@/shared/domain/search-text";
-import { capitalize, getVocabulary } from "@/shared/domain/vocabulary";
+import { capitalizeText, getVocabulary } from "@/shared/domain/vocabulary";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import { useHuntPhase } from "@/shared/hooks/use-now";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
@@ -78,7 +78,7 @@ function Roster({ hunt, initialTab }: { hunt: Hunt; initialTab: Tab }): ReactEle
 
   return (
     <Screen
-      title={capitalize(words.players)}
+      title={capitalizeText(words.players)}
       subtitle={<JoiningStatus hunt={hunt} />}
       left={useBackButton()}
       right={

@@ -5,13 +5,13 @@ import { Pressable, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { TaskArtwork } from "@/components/widgets/task/task-artwork";
 import { formatCount, formatNumber } from "@/shared/domain/format-number";
 import { useIsOffline } from "@/shared/hooks/use-is-offline";
 import { useDevice } from "@/shared/providers/device.provider";
 import { mergeClasses } from "@/shared/theme/merge-classes";
 
 import { AttemptNotice } from "./attempt-notice";
-import { TaskArtwork } from "./task-artwork";
 import type { TaskInputProps } from "./task-input";
 import { TaskInputPanel } from "./task-input-panel";
 

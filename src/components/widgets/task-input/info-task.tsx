@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/ui/button";
+import { TaskArtwork } from "@/components/widgets/task/task-artwork";
 
 import { AttemptNotice } from "./attempt-notice";
-import { TaskArtwork } from "./task-artwork";
 import type { TaskInputProps } from "./task-input";
 import { TaskInputPanel } from "./task-input-panel";
 

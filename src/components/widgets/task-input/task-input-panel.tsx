@@ -2,11 +2,11 @@ import FastForward from "lucide-react-native/icons/fast-forward";
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/ui/button";
+import { TaskPanel, type TaskPanelProps } from "@/components/widgets/task/task-panel";
 import type { TaskType } from "@/shared/api/types";
 
 import { TaskHint } from "./task-hint";
 import type { TaskInputProps } from "./task-input";
-import { TaskPanel, type TaskPanelProps } from "./task-panel";
 
 const skipLabels: Partial<Record<TaskType, string>> = {
   gps: "Pretend I’m there",

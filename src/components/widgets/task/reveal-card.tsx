@@ -4,8 +4,8 @@ import { View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { canRevealText, type TaskWithState } from "@/shared/domain/task-state";
 import type { Hunt } from "@/shared/api/types";
+import { canRevealText, type TaskWithState } from "@/shared/domain/task-state";
 
 /** The text that completing a task reveals. Renders nothing until then. */
 export function RevealCard({

@@ -5,13 +5,14 @@ import { Pressable, View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { HuntLogo } from "@/components/widgets/hunt/hunt-logo";
 import type { Hunt, Schemas } from "@/shared/api/types";
 import { MINUTE_MS } from "@/shared/domain/duration";
 import { formatCount } from "@/shared/domain/format-number";
 import { formatHuntSchedule } from "@/shared/domain/hunt-phase";
 import { getVocabulary } from "@/shared/domain/vocabulary";
 import { useNow } from "@/shared/hooks/use-now";
+
+import { HuntLogo } from "./hunt-logo";
 
 /** About two lines. A longer description starts collapsed. */
 const SHORT_DESCRIPTION_LENGTH = 100;

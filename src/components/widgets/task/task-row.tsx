@@ -10,13 +10,14 @@ import { Pressable, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import type { Tone } from "@/components/ui/surface";
 import { Text } from "@/components/ui/text";
-import { TaskTypeIcon } from "@/components/widgets/task/task-type-icon";
-import { taskTypeAppearances } from "@/components/widgets/task/task-types";
 import { StopNumber } from "@/components/widgets/tour/stop-number";
 import { describePrerequisite, getTaskTitle } from "@/shared/domain/clue-chain";
 import { formatCount, formatNumber } from "@/shared/domain/format-number";
 import type { TaskWithState } from "@/shared/domain/task-state";
 import { colors } from "@/shared/theme/tokens";
+
+import { TaskTypeIcon } from "./task-type-icon";
+import { taskTypeAppearances } from "./task-types";
 
 export function describeTask({ task, state, prerequisite }: TaskWithState): {
   text: string;

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { CountUp } from "@/components/ui/count-up";
 import { Illustration } from "@/components/ui/illustration";
 import { Text } from "@/components/ui/text";
+import { EarnedRewardRow } from "@/components/widgets/reward/earned-reward-row";
 import { useOwnStanding } from "@/shared/api/leaderboard.queries";
 import { useRewards } from "@/shared/api/rewards.queries";
 import type { Progress, Task, TaskType } from "@/shared/api/types";
@@ -11,8 +12,6 @@ import { formatCount, formatNumber } from "@/shared/domain/format-number";
 import { formatRankChange } from "@/shared/domain/rank-change";
 import type { TaskState } from "@/shared/domain/task-state";
 import { useDevice } from "@/shared/providers/device.provider";
-
-import { EarnedRewardRow } from "./earned-reward-row";
 
 const headlines: Record<TaskType, string> = {
   question: "That’s right!",

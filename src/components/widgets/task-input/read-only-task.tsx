@@ -10,19 +10,19 @@ import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { HeldNotice } from "@/components/widgets/outbox/held-upload-card";
 import { UploadProgress } from "@/components/widgets/outbox/upload-progress";
+import { PrerequisiteNotice } from "@/components/widgets/task/chain-notice";
+import { RevealCard } from "@/components/widgets/task/reveal-card";
+import { TaskArtwork } from "@/components/widgets/task/task-artwork";
+import { TaskMap } from "@/components/widgets/task/task-map";
+import { TaskPanel } from "@/components/widgets/task/task-panel";
 import type { Hunt, Task } from "@/shared/api/types";
 import { formatCount } from "@/shared/domain/format-number";
 import { formatDateTime } from "@/shared/domain/format-time";
 import type { TaskState, TaskWithState } from "@/shared/domain/task-state";
-import { capitalize, getVocabulary } from "@/shared/domain/vocabulary";
+import { capitalizeText, getVocabulary } from "@/shared/domain/vocabulary";
 import { useOpenHuntTab } from "@/shared/hooks/use-open-hunt-tab";
 
 import { AttemptNotice } from "./attempt-notice";
-import { PrerequisiteNotice } from "./chain-notice";
-import { RevealCard } from "./reveal-card";
-import { TaskArtwork } from "./task-artwork";
-import { TaskMap } from "./task-map";
-import { TaskPanel } from "./task-panel";
 
 const statusIllustrations: Record<TaskState["status"], IllustrationName> = {
   open: "map",
@@ -133,7 +133,7 @@ function StatusNotice({ hunt, state }: { hunt: Hunt; state: TaskState }): ReactE
           <Notice
             icon={Flag}
             title={`This ${words.hunt} has ended`}
-            message={`${capitalize(words.tasks)} can’t be completed now.`}
+            message={`${capitalizeText(words.tasks)} can’t be completed now.`}
           />
         </>
       );

@@ -5,7 +5,7 @@ import { StatTile, StatTiles } from "@/components/ui/stat-tiles";
 import { useOwnStanding } from "@/shared/api/leaderboard.queries";
 import { formatNumber, formatOrdinal } from "@/shared/domain/format-number";
 import type { ProgressSummary } from "@/shared/domain/task-state";
-import { capitalize } from "@/shared/domain/vocabulary";
+import { capitalizeText } from "@/shared/domain/vocabulary";
 import { useVocabulary } from "@/shared/providers/vocabulary.provider";
 
 interface ScoreTilesProps {
@@ -26,7 +26,7 @@ export function ScoreTiles({ huntId, score, summary }: ScoreTilesProps): ReactEl
       />
       <StatTile value={summary.doneCount} suffix={`/ ${summary.totalCount} done`}>
         <ProgressBar
-          label={`${capitalize(words.tasks)} done`}
+          label={`${capitalizeText(words.tasks)} done`}
           progress={summary.doneCount / summary.totalCount}
         />
       </StatTile>

@@ -13,7 +13,7 @@ import { formatNumber } from "@/shared/domain/format-number";
 import { formatDateTime } from "@/shared/domain/format-time";
 import type { ProgressSummary } from "@/shared/domain/task-state";
 import { numberTasks } from "@/shared/domain/tour";
-import { capitalize, getVocabulary } from "@/shared/domain/vocabulary";
+import { capitalizeText, getVocabulary } from "@/shared/domain/vocabulary";
 import type { HuntPlay } from "@/shared/hooks/use-hunt-play";
 import { useIsPreview } from "@/shared/hooks/use-play-actions";
 
@@ -33,7 +33,7 @@ export function HuntOverview({ hunt, play, summary }: HuntOverviewProps): ReactE
   if (!progress) return <OrganizerOverview hunt={hunt} />;
   const hasEnded = phase === "ended" || phase === "archived";
   const isTour = hunt.format === "tour";
-  const tasksTitle = capitalize(getVocabulary(hunt).tasks);
+  const tasksTitle = capitalizeText(getVocabulary(hunt).tasks);
   return (
     <>
       {progress.isDisqualified && <DisqualifiedNotice isTeam={hunt.teamMode} />}

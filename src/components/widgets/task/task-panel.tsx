@@ -5,13 +5,13 @@ import { Chip } from "@/components/ui/chip";
 import { TaskFrame } from "@/components/ui/task-frame";
 import { Text } from "@/components/ui/text";
 import { MediaImage } from "@/components/widgets/media/media-image";
-import { taskTypeAppearances } from "@/components/widgets/task/task-types";
 import type { Task } from "@/shared/api/types";
 import { getTaskTitle } from "@/shared/domain/clue-chain";
 import { formatCount, formatNumber } from "@/shared/domain/format-number";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 
 import { TaskImageButton, TaskImageRow } from "./task-image";
+import { taskTypeAppearances } from "./task-types";
 
 const LONG_TITLE_LENGTH = 40;
 

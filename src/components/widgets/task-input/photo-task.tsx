@@ -4,15 +4,15 @@ import Images from "lucide-react-native/icons/images";
 import { type ReactElement, useState } from "react";
 
 import { Button } from "@/components/ui/button";
-import { usePermission } from "@/shared/hooks/use-permission";
+import { PermissionNotice } from "@/components/widgets/permission/permission-notice";
+import { TaskArtwork } from "@/components/widgets/task/task-artwork";
 import { useGallery } from "@/shared/hooks/use-gallery";
+import { usePermission } from "@/shared/hooks/use-permission";
 import { useDevice } from "@/shared/providers/device.provider";
 
 import { AttemptNotice } from "./attempt-notice";
-import { PermissionNotice } from "./permission-notice";
 import { PhotoCamera } from "./photo-camera";
 import { PhotoPreview } from "./photo-preview";
-import { TaskArtwork } from "./task-artwork";
 import type { TaskInputProps } from "./task-input";
 import { TaskInputPanel } from "./task-input-panel";
 

@@ -5,9 +5,10 @@ import { View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { RewardImage } from "@/components/widgets/reward/reward-image";
 import type { Reward } from "@/shared/api/rewards.queries";
 import { useOpenHuntTab } from "@/shared/hooks/use-open-hunt-tab";
+
+import { RewardImage } from "./reward-image";
 
 export function EarnedRewardRow({ reward }: { reward: Reward }): ReactElement {
   const openHuntTab = useOpenHuntTab(reward.huntId);

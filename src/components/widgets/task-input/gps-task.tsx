@@ -6,6 +6,8 @@ import { type ReactElement, useEffect, useRef } from "react";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { Notice } from "@/components/ui/notice";
+import { PermissionNotice } from "@/components/widgets/permission/permission-notice";
+import { TaskMap } from "@/components/widgets/task/task-map";
 import { getCheckInTarget, measureCheckIn } from "@/shared/domain/check-in";
 import { getVocabulary } from "@/shared/domain/vocabulary";
 import { usePermission } from "@/shared/hooks/use-permission";
@@ -15,10 +17,8 @@ import { useDevice } from "@/shared/providers/device.provider";
 
 import { AttemptNotice } from "./attempt-notice";
 import { DistanceCard } from "./distance-card";
-import { PermissionNotice } from "./permission-notice";
 import type { TaskInputProps } from "./task-input";
 import { TaskInputPanel } from "./task-input-panel";
-import { TaskMap } from "./task-map";
 
 export function GpsTask({ hunt, task, state, submission }: TaskInputProps): ReactElement {
   const words = getVocabulary(hunt);

@@ -7,7 +7,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { FullScreenImage } from "@/components/widgets/media/full-screen-image";
 import { MediaImage } from "@/components/widgets/media/media-image";
-import { capitalize } from "@/shared/domain/vocabulary";
+import { capitalizeText } from "@/shared/domain/vocabulary";
 import { useVocabulary } from "@/shared/providers/vocabulary.provider";
 
 const OPEN_LABEL = "View image full screen";
@@ -24,7 +24,7 @@ function TaskImageViewer({
   const [aspectRatio, setAspectRatio] = useState(1);
   return (
     <FullScreenImage
-      label={`${capitalize(words.task)} image`}
+      label={`${capitalizeText(words.task)} image`}
       aspectRatio={aspectRatio}
       onClose={onClose}
     >

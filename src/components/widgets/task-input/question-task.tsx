@@ -6,11 +6,11 @@ import { z } from "zod";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
+import { TaskArtwork } from "@/components/widgets/task/task-artwork";
 import { createRequiredTextSchema } from "@/shared/api/field-schemas";
 import { REQUEST_LIMITS } from "@/shared/api/limits.generated";
 
 import { AttemptNotice } from "./attempt-notice";
-import { TaskArtwork } from "./task-artwork";
 import type { TaskInputProps } from "./task-input";
 import { TaskInputPanel } from "./task-input-panel";
 

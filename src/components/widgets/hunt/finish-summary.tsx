@@ -5,14 +5,13 @@ import { Illustration } from "@/components/ui/illustration";
 import { StatTile, StatTiles } from "@/components/ui/stat-tiles";
 import { InverseSurface } from "@/components/ui/surface";
 import { Text } from "@/components/ui/text";
+import { EarnedRewardRow } from "@/components/widgets/reward/earned-reward-row";
 import { useOwnStanding } from "@/shared/api/leaderboard.queries";
 import { useRewards } from "@/shared/api/rewards.queries";
 import type { Hunt, Progress } from "@/shared/api/types";
 import { formatNumber, formatOrdinal } from "@/shared/domain/format-number";
 import type { ProgressSummary } from "@/shared/domain/task-state";
 import { getVocabulary } from "@/shared/domain/vocabulary";
-
-import { EarnedRewardRow } from "./earned-reward-row";
 
 const PODIUM_SIZE = 3;
 

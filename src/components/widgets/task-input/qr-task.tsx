@@ -11,6 +11,10 @@ import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { Notice } from "@/components/ui/notice";
 import { FormTextField } from "@/components/widgets/form/form-fields";
+import { PermissionNotice } from "@/components/widgets/permission/permission-notice";
+import { ScannerView } from "@/components/widgets/scanner/scanner-view";
+import { TaskArtwork } from "@/components/widgets/task/task-artwork";
+import { TaskPanel } from "@/components/widgets/task/task-panel";
 import { getErrorCodeMessage } from "@/shared/api/error-messages";
 import { isPayloadOfTask, QR_SECRET_LENGTH } from "@/shared/domain/qr-payload";
 import { getVocabulary } from "@/shared/domain/vocabulary";
@@ -18,12 +22,8 @@ import { usePermission } from "@/shared/hooks/use-permission";
 import { useDevice } from "@/shared/providers/device.provider";
 
 import { AttemptNotice } from "./attempt-notice";
-import { PermissionNotice } from "./permission-notice";
-import { ScannerView } from "./scanner-view";
-import { TaskArtwork } from "./task-artwork";
 import type { TaskInputProps } from "./task-input";
 import { TaskInputPanel } from "./task-input-panel";
-import { TaskPanel } from "./task-panel";
 
 const secretSchema = z.object({
   qrSecret: z
