@@ -23,10 +23,11 @@ jest.mock("@/shared/domain/format-standing", () => {
   };
 });
 
-let mockRenderedNames: string[] = [];
+let mockRenderedNames: string[];
 let context: TestContext;
 
 beforeEach(async () => {
+  mockRenderedNames = [];
   context = await createTestContext();
 });
 
