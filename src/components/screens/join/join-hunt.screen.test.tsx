@@ -1,8 +1,12 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { createHunt, createUser } from "@//fixtures/entities";
-import { createErrorResponse } from "@//support/fake-server";
-import { createTestContext, renderApp, type TestContext } from "@//support/render-app";
+import { createHunt, createUser } from "../../../../test/fixtures/entities";
+import { createErrorResponse } from "../../../../test/support/fake-server";
+import {
+  createTestContext,
+  renderApp,
+  type TestContext,
+} from "../../../../test/support/render-app";
 
 let context: TestContext;
 

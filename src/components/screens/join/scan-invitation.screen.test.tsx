@@ -1,7 +1,11 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { createHunt } from "@//fixtures/entities";
-import { createTestContext, renderApp, type TestContext } from "@//support/render-app";
+import { createHunt } from "../../../../test/fixtures/entities";
+import {
+  createTestContext,
+  renderApp,
+  type TestContext,
+} from "../../../../test/support/render-app";
 
 let context: TestContext;
 

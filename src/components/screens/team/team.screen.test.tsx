@@ -1,8 +1,18 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { createCompletion, createHunt, createPage, createProgress } from "@//fixtures/entities";
-import { createTestContext, renderApp, type TestContext } from "@//support/render-app";
 import type { ProgressCompletion } from "@/shared/api/types";
+
+import {
+  createCompletion,
+  createHunt,
+  createPage,
+  createProgress,
+} from "../../../../test/fixtures/entities";
+import {
+  createTestContext,
+  renderApp,
+  type TestContext,
+} from "../../../../test/support/render-app";
 
 const TEAM = { id: "team-1", name: "Night Owls", isClosed: false, memberCount: 1 };
 
