@@ -1,7 +1,12 @@
 import "tsx/cjs";
 
 import type { ExpoConfig } from "expo/config";
-import { AndroidConfig, withAndroidManifest } from "expo/config-plugins";
+import {
+  AndroidConfig,
+  type ConfigPlugin,
+  withAndroidManifest,
+  withEntitlementsPlist,
+} from "expo/config-plugins";
 
 import { parseApiUrl } from "./src/shared/domain/api-url";
 
@@ -79,9 +84,20 @@ const config: ExpoConfig = {
   extra: { hasGoogleMapsKey: Boolean(googleMapsApiKey) },
 };
 
-// On a phone set to Arabic or Hebrew, Android would mirror the English screens and their codes.
-export default withAndroidManifest(config, (manifestConfig) => {
-  const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
-  application.$["android:supportsRtl"] = "false";
-  return manifestConfig;
-});
+/** On a phone set to Arabic or Hebrew, Android would mirror the English screens and their codes. */
+const withLeftToRightLayout: ConfigPlugin = (baseConfig) =>
+  withAndroidManifest(baseConfig, (modConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
+    application.$["android:supportsRtl"] = "false";
+    return modConfig;
+  });
+
+/** expo-notifications always adds the push entitlement, which local notifications do not need. */
+const withoutPushEntitlement: ConfigPlugin = (baseConfig) =>
+  withEntitlementsPlist(baseConfig, (modConfig) => {
+    delete modConfig.modResults["aps-environment"];
+    return modConfig;
+  });
+
+// A mod that is added here runs after those of `plugins`.
+export default withoutPushEntitlement(withLeftToRightLayout(config));

@@ -6,7 +6,7 @@ interface ManifestElement {
 }
 
 interface NativeProjects {
-  ios: { infoPlist: Record<string, unknown> };
+  ios: { infoPlist: Record<string, unknown>; entitlements: object };
   android: { manifest: { manifest: Record<"uses-permission" | "application", ManifestElement[]> } };
 }
 
@@ -51,6 +51,10 @@ it("gives a reason for each iOS permission, and declares no other", () => {
     // A build phase of expo-dev-client removes this key from a release.
     NSLocalNetworkUsageDescription: expect.stringMatching(/^Expo Dev Launcher/) as string,
   });
+});
+
+it("declares no iOS entitlement", () => {
+  expect(ios.entitlements).toEqual({});
 });
 
 it("keeps the Android layout left to right", () => {

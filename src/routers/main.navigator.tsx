@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { MyHuntsScreen } from "@/components/screens/main/my-hunts.screen";
 import { DrawerContent } from "@/components/widgets/navigation/drawer-content";
 import { NotificationHost } from "@/components/widgets/notification/notification-host";
-import { useGalleryRecovery } from "@/shared/hooks/use-gallery";
+import { usePickRecovery } from "@/shared/hooks/use-system-picker";
 import type { MainDrawerParams } from "@/shared/interfaces/routes";
 import { applyOpacity, colors, radii } from "@/shared/theme/tokens";
 
@@ -13,7 +13,7 @@ import { HuntNavigator } from "./hunt.navigator";
 const Drawer = createDrawerNavigator<MainDrawerParams>();
 
 export function MainNavigator(): ReactElement {
-  useGalleryRecovery();
+  usePickRecovery();
   return (
     <>
       <Drawer.Navigator

@@ -7,9 +7,9 @@ import {
   OrganizerLeaderboardScreen,
   OrganizerPhotosScreen,
 } from "@/components/screens/organizer/dashboard/hunt-tab.screens";
+import { ExportScreen } from "@/components/screens/organizer/export/export.screen";
 import { JoinAsOrganizerScreen } from "@/components/screens/organizer/organizers/join-as-organizer.screen";
 import { OrganizersScreen } from "@/components/screens/organizer/organizers/organizers.screen";
-import { ExportScreen } from "@/components/screens/organizer/export/export.screen";
 import { CreditTaskScreen } from "@/components/screens/organizer/review/credit-task.screen";
 import { ReviewScreen } from "@/components/screens/organizer/review/review.screen";
 import { JoiningRulesScreen } from "@/components/screens/organizer/roster/joining-rules.screen";
@@ -18,7 +18,7 @@ import { PlayersScreen } from "@/components/screens/organizer/roster/players.scr
 import { PrizeScannerScreen } from "@/components/screens/organizer/winners/prize-scanner.screen";
 import { WinnersScreen } from "@/components/screens/organizer/winners/winners.screen";
 
-import { ABOVE_OVERLAY_OPTIONS, defineRoute, MODAL_OPTIONS, type StackRoute } from "./root-stack";
+import { defineRoute, MODAL_OPTIONS, type StackRoute } from "./root-stack";
 
 export const organizerRoutes: StackRoute[] = [
   defineRoute("Dashboard", "organizer/:huntId", DashboardScreen),
@@ -35,12 +35,7 @@ export const organizerRoutes: StackRoute[] = [
   defineRoute("MovePlayer", "organizer/:huntId/players/:participantId/move", MovePlayerScreen),
   defineRoute("JoiningRules", "organizer/:huntId/joining", JoiningRulesScreen),
   defineRoute("Organizers", "organizer/:huntId/organizers", OrganizersScreen),
-  defineRoute(
-    "JoinAsOrganizer",
-    "co-organize/:code?",
-    JoinAsOrganizerScreen,
-    ABOVE_OVERLAY_OPTIONS,
-  ),
+  defineRoute("JoinAsOrganizer", "co-organize/:code?", JoinAsOrganizerScreen),
   defineRoute("Export", "organizer/:huntId/export", ExportScreen),
   defineRoute("BigScreen", "organizer/:huntId/big-screen", BigScreenScreen),
 ];

@@ -9,12 +9,12 @@ import { ScanInvitationScreen } from "@/components/screens/join/scan-invitation.
 import { SwitchTeamScreen } from "@/components/screens/team/switch-team.screen";
 import { TeamScreen } from "@/components/screens/team/team.screen";
 
-import { ABOVE_OVERLAY_OPTIONS, defineRoute, OVERLAY_OPTIONS, type StackRoute } from "./root-stack";
+import { defineRoute, OVERLAY_OPTIONS, type StackRoute } from "./root-stack";
 
 export const playRoutes: StackRoute[] = [
   defineRoute("JoinHunt", "join/:code?", JoinHuntScreen, OVERLAY_OPTIONS),
-  defineRoute("ScanInvitation", "scan-invitation", ScanInvitationScreen, ABOVE_OVERLAY_OPTIONS),
-  defineRoute("JoinTeam", "join/:joinCode/team", JoinTeamScreen, ABOVE_OVERLAY_OPTIONS),
+  defineRoute("ScanInvitation", "scan-invitation", ScanInvitationScreen),
+  defineRoute("JoinTeam", "join/:joinCode/team", JoinTeamScreen),
   defineRoute("Team", "hunts/:huntId/team", TeamScreen),
   defineRoute("SwitchTeam", "hunts/:huntId/team/switch", SwitchTeamScreen),
   defineRoute("HuntMap", "hunts/:huntId/map", HuntMapScreen),

@@ -18,10 +18,21 @@ export const OVERLAY_OPTIONS: NativeStackNavigationOptions = {
   contentStyle: { backgroundColor: "transparent" },
 };
 
-/** For a screen that opens above an overlay. By default, iOS would show it as an inset page sheet. */
-export const ABOVE_OVERLAY_OPTIONS: NativeStackNavigationOptions = {
-  presentation: "fullScreenModal",
-};
+/**
+ * The options of every screen. A link or a notification can open any screen above Join, the only one
+ * with `OVERLAY_OPTIONS`, and iOS would by default present it there as an inset page sheet.
+ */
+export function getScreenOptions({
+  route,
+  navigation,
+}: RootScreenProps<keyof RootStackParams>): NativeStackNavigationOptions {
+  const { routes } = navigation.getState();
+  const routeIndex = routes.findIndex(({ key }) => key === route.key);
+  const isAboveOverlay = routes.some(
+    ({ name }, index) => name === "JoinHunt" && index < routeIndex,
+  );
+  return { headerShown: false, presentation: isAboveOverlay ? "fullScreenModal" : "card" };
+}
 
 export interface StackRoute {
   name: keyof RootStackParams;

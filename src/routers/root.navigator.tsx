@@ -10,7 +10,7 @@ import { colors } from "@/shared/theme/tokens";
 import { authRoutes } from "./auth.routes";
 import { linking } from "./linking";
 import { MainNavigator } from "./main.navigator";
-import { RootStack } from "./root-stack";
+import { getScreenOptions, RootStack } from "./root-stack";
 import { signedInRoutes } from "./signed-in.routes";
 
 const navigationTheme: Theme = {
@@ -48,7 +48,7 @@ export function RootNavigator(): ReactElement {
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
         layout={renderWithSession}
         screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
-        screenOptions={{ headerShown: false }}
+        screenOptions={getScreenOptions}
       >
         {session ? (
           <RootStack.Group navigationKey={session.user.id}>

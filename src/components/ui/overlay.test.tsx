@@ -20,6 +20,43 @@ function SaveButton(): ReactElement {
   return <Button label="Save" onPress={() => showToast({ message: "Saved" })} />;
 }
 
+function OverlayStack({ labels }: { labels: string[] }): ReactElement {
+  return (
+    <ToastProvider>
+      <SaveButton />
+      {labels.map((label) => (
+        <Overlay key={label} label={label} onRequestClose={jest.fn()}>
+          {null}
+        </Overlay>
+      ))}
+    </ToastProvider>
+  );
+}
+
+function pressSave(): void {
+  fireEvent.press(screen.getByRole("button", { name: "Save" }));
+}
+
+it("shows a toast inside the top overlay only", () => {
+  render(<OverlayStack labels={["Sheet", "Dialog"]} />);
+
+  pressSave();
+
+  const toastCounts = screen
+    .UNSAFE_getAllByType(Overlay)
+    .map((overlay) => within(overlay).queryAllByText("Saved").length);
+  expect(toastCounts).toEqual([0, 1]);
+});
+
+it("keeps a toast after its overlay closes", () => {
+  render(<OverlayStack labels={["Sheet"]} />);
+  pressSave();
+
+  screen.rerender(<OverlayStack labels={[]} />);
+
+  expect(screen.getByText("Saved")).toBeOnTheScreen();
+});
+
 if (Platform.OS === "android") {
   it("asks to close on the back button", () => {
     const onRequestClose = jest.fn();
@@ -41,7 +78,7 @@ if (Platform.OS === "android") {
   it("shows a toast in the window's overlay layer, above modal screens", () => {
     render(<SaveButton />, { wrapper: ToastProvider });
 
-    fireEvent.press(screen.getByRole("button", { name: "Save" }));
+    pressSave();
 
     expect(within(screen.UNSAFE_getByType(FullWindowOverlay)).getByText("Saved")).toBeOnTheScreen();
   });

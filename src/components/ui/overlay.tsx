@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { FullWindowOverlay } from "react-native-screens";
 
 import { InverseContext } from "./surface";
+import { ToastOutlet } from "./toast.provider";
 
 interface OverlayProps {
   label: string;
@@ -19,7 +20,10 @@ export function Overlay(props: OverlayProps): ReactElement {
   return isInScreen ? <ScreenOverlay {...props} /> : <WindowOverlay {...props} />;
 }
 
-/** A link or a notification can open another screen at any time, which the overlay would cover. */
+/**
+ * A link or a notification can open another screen at any time, which the overlay would cover.
+ * The children unmount meanwhile, so keep typed text in the component that renders the overlay.
+ */
 function ScreenOverlay(props: OverlayProps): ReactElement | null {
   return useIsFocused() ? <WindowOverlay {...props} /> : null;
 }
@@ -32,7 +36,10 @@ function WindowOverlay({ label, onRequestClose, children }: OverlayProps): React
 
   const content = (
     <GestureHandlerRootView style={StyleSheet.absoluteFill} onAccessibilityEscape={onRequestClose}>
-      <InverseContext value={false}>{children}</InverseContext>
+      <InverseContext value={false}>
+        {children}
+        <ToastOutlet />
+      </InverseContext>
     </GestureHandlerRootView>
   );
   // An iOS view controller presents one Modal at a time, so a dialog could not follow a sheet.

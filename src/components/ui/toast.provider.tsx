@@ -2,36 +2,40 @@ import {
   createContext,
   type ReactElement,
   type ReactNode,
+  useCallback,
   useContext,
   useEffect,
+  useId,
+  useLayoutEffect,
   useState,
 } from "react";
-import { AccessibilityInfo, Platform, Pressable, View } from "react-native";
-import Animated, { FadeInUp } from "react-native-reanimated";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AccessibilityInfo, Platform } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
 
-import { GUTTER, TRANSITION_DURATION_MS } from "@/shared/theme/tokens";
-
-import { IconTile } from "./icon";
-import { noticeAppearances, type NoticeContent } from "./notice";
-import { InverseSurface } from "./surface";
-import { Text } from "./text";
+import { Toast, type ToastOptions } from "./toast";
 
 const TOAST_DURATION_MS = 4500;
-const TOAST_SHADOW = { boxShadow: "0 8px 28px rgba(0, 0, 0, 0.55)" };
-
-export interface ToastOptions extends NoticeContent {
-  /** Runs when the toast is tapped, which also dismisses it. */
-  onPress?: () => void;
-}
 
 type ShowToast = (options: ToastOptions) => void;
 
+interface ToastOutlets {
+  toastElement: ReactElement | null;
+  topOutletId: string | undefined;
+  /** Returns a function that removes the outlet. */
+  addOutlet: (outletId: string) => () => void;
+}
+
 const ToastContext = createContext<ShowToast | null>(null);
+const OutletsContext = createContext<ToastOutlets | null>(null);
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<ToastOptions | null>(null);
+  const [outletIds, setOutletIds] = useState<string[]>([]);
+
+  const addOutlet = useCallback((outletId: string) => {
+    setOutletIds((ids) => [...ids, outletId]);
+    return () => setOutletIds((ids) => ids.filter((id) => id !== outletId));
+  }, []);
 
   useEffect(() => {
     if (!toast) return;
@@ -42,16 +46,26 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     return () => clearTimeout(timer);
   }, [toast]);
 
+  const toastElement = toast && (
+    <Toast key={toast.message} {...toast} onDismiss={() => setToast(null)} />
+  );
+  const topOutletId = outletIds.at(-1);
   return (
     <ToastContext value={setToast}>
-      {children}
-      {toast && (
-        <ToastLayer key={toast.message}>
-          <Toast {...toast} onDismiss={() => setToast(null)} />
-        </ToastLayer>
+      <OutletsContext value={{ toastElement, topOutletId, addOutlet }}>{children}</OutletsContext>
+      {toastElement && !topOutletId && (
+        <ToastLayer key={toastElement.key}>{toastElement}</ToastLayer>
       )}
     </ToastContext>
   );
+}
+
+/** An overlay covers the app's root view, so the latest one shows the toast through its outlet. */
+export function ToastOutlet(): ReactNode {
+  const outletId = useId();
+  const { toastElement, topOutletId, addOutlet } = useContext(OutletsContext) ?? {};
+  useLayoutEffect(() => addOutlet?.(outletId), [addOutlet, outletId]);
+  return topOutletId === outletId && toastElement;
 }
 
 /** Returns a function that shows a banner at the top of the screen, replacing the current one. */
@@ -61,72 +75,12 @@ export function useToast(): ShowToast {
   return showToast;
 }
 
-/** iOS draws sheets and modal screens above the app's root view. */
+/** iOS draws modal screens above the app's root view. */
 function ToastLayer({ children }: { children: ReactElement }): ReactElement {
   if (Platform.OS !== "ios") return children;
   return (
     <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
       {children}
     </FullWindowOverlay>
-  );
-}
-
-interface ToastProps extends ToastOptions {
-  onDismiss: () => void;
-}
-
-function Toast({
-  tone = "info",
-  title,
-  message,
-  icon,
-  onPress,
-  onDismiss,
-}: ToastProps): ReactElement {
-  const insets = useSafeAreaInsets();
-  const appearance = noticeAppearances[tone];
-  return (
-    <Animated.View
-      entering={FadeInUp.duration(TRANSITION_DURATION_MS)}
-      pointerEvents="box-none"
-      // The offset leaves the header's buttons reachable.
-      style={{
-        position: "absolute",
-        top: Math.max(insets.top, 12) + 64,
-        left: GUTTER,
-        right: GUTTER,
-      }}
-    >
-      <Pressable
-        role="button"
-        accessibilityHint={onPress ? "Opens it" : "Dismisses the message"}
-        onPress={() => {
-          onDismiss();
-          onPress?.();
-        }}
-        className="max-w-full self-center active:opacity-90"
-      >
-        <InverseSurface
-          className="flex-row items-center gap-3 rounded-row p-2 pr-5"
-          style={TOAST_SHADOW}
-        >
-          <IconTile icon={icon ?? appearance.icon} tone={appearance.tone} size={40} />
-          <View className="shrink">
-            {title ? (
-              <Text variant="detailStrong" numberOfLines={2}>
-                {title}
-              </Text>
-            ) : null}
-            <Text
-              variant={title ? "detail" : "detailStrong"}
-              tone={title ? "secondary" : "primary"}
-              numberOfLines={4}
-            >
-              {message}
-            </Text>
-          </View>
-        </InverseSurface>
-      </Pressable>
-    </Animated.View>
   );
 }

@@ -7,9 +7,10 @@ import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { HuntPreviewCard } from "@/components/widgets/join/hunt-preview-card";
 import { JoinCodeForm } from "@/components/widgets/join/join-code-form";
-import { JoinDetailsForm } from "@/components/widgets/join/join-details-form";
+import { JoinDetailsForm, useJoinDetailsForm } from "@/components/widgets/join/join-details-form";
 import { useEnterHunt } from "@/components/widgets/join/use-enter-hunt";
 import { usePreviewHunt } from "@/shared/api/join.queries";
+import { normalizeJoinCode } from "@/shared/domain/join-code";
 import { getVocabulary } from "@/shared/domain/vocabulary";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
 import { useAppServices } from "@/shared/providers/app-services.provider";
@@ -23,7 +24,8 @@ export function JoinHuntScreen({ route }: RootScreenProps<"JoinHunt">): ReactEle
 function JoinHuntSheet({ linkedCode }: { linkedCode: string }): ReactElement {
   const navigation = useNavigation<RootScreenProps<"JoinHunt">["navigation"]>();
   const { clock } = useAppServices();
-  const [initialCode, setInitialCode] = useState(linkedCode);
+  const [typedCode, setTypedCode] = useState(normalizeJoinCode(linkedCode));
+  const detailsForm = useJoinDetailsForm();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const enterHunt = useEnterHunt();
   const preview = usePreviewHunt();
@@ -43,14 +45,14 @@ function JoinHuntSheet({ linkedCode }: { linkedCode: string }): ReactElement {
     });
   }
 
-  function resetLookup(): void {
-    setInitialCode("");
+  function changeCode(joinCode: string): void {
+    setTypedCode(joinCode);
     preview.reset();
     reentry.reset();
   }
 
   function openScanner(): void {
-    resetLookup();
+    changeCode("");
     // Without its linked code, the sheet also restarts when the same code is scanned.
     navigation.setParams({ code: undefined });
     navigation.navigate("ScanInvitation");
@@ -60,11 +62,11 @@ function JoinHuntSheet({ linkedCode }: { linkedCode: string }): ReactElement {
     return (
       <Sheet {...sheetProps} title="Join Hunt" message="Enter the code from your organizer">
         <JoinCodeForm
-          initialCode={initialCode}
+          joinCode={typedCode}
           isPending={preview.isPending || reentry.isPending}
           error={preview.error ?? reentry.error}
           onSubmit={lookUpCode}
-          onEdit={resetLookup}
+          onChange={changeCode}
           onScan={openScanner}
         />
         <Button
@@ -84,12 +86,13 @@ function JoinHuntSheet({ linkedCode }: { linkedCode: string }): ReactElement {
       {/* With the card, the name field would not fit above the keyboard. */}
       {!isKeyboardVisible && <HuntPreviewCard hunt={hunt} joinCode={joinCode} />}
       <JoinDetailsForm
+        form={detailsForm}
         words={getVocabulary(hunt)}
         submitLabel={hunt.teamMode ? "Choose a team" : getVocabulary(hunt).joinLabel}
         onSubmit={() =>
           hunt.teamMode ? navigation.navigate("JoinTeam", { joinCode }) : enterHunt({ joinCode })
         }
-        onChangeCode={resetLookup}
+        onChangeCode={() => changeCode("")}
       />
     </Sheet>
   );

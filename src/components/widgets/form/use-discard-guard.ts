@@ -9,7 +9,7 @@ interface DiscardGuard {
 }
 
 /** Returns a function that asks whether unsaved changes may be discarded. */
-export function useConfirmDiscard(): () => Promise<boolean> {
+function useConfirmDiscard(): () => Promise<boolean> {
   const confirm = useConfirm();
   return () =>
     confirm({
@@ -38,4 +38,17 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
   }
 
   return { leaveScreen };
+}
+
+/**
+ * Guards the unsaved changes of a sheet, which a link or a notification would close with its screen.
+ * Returns a function that runs `closeSheet`, after a confirmation if there are any.
+ */
+export function useSheetDiscardGuard(hasUnsavedChanges: boolean): (closeSheet: () => void) => void {
+  const confirmDiscard = useConfirmDiscard();
+  useDiscardGuard(hasUnsavedChanges);
+  return (closeSheet) => {
+    if (!hasUnsavedChanges) return closeSheet();
+    void confirmDiscard().then((isConfirmed) => isConfirmed && closeSheet());
+  };
 }

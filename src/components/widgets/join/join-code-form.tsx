@@ -1,5 +1,5 @@
 import ScanLine from "lucide-react-native/icons/scan-line";
-import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
+import { type ReactElement, useEffect, useEffectEvent } from "react";
 
 import { Button } from "@/components/ui/button";
 import { CodeField } from "@/components/ui/code-field";
@@ -11,25 +11,24 @@ import { JOIN_CODE_LENGTH, normalizeJoinCode } from "@/shared/domain/join-code";
 import { useIsOffline } from "@/shared/hooks/use-is-offline";
 
 interface JoinCodeFormProps {
-  initialCode: string;
+  joinCode: string;
   isPending: boolean;
   error: Error | null;
   /** Called as soon as the code is complete, and again for each press of Join. */
   onSubmit: (joinCode: string) => void;
-  onEdit: () => void;
+  onChange: (joinCode: string) => void;
   onScan: () => void;
 }
 
 export function JoinCodeForm({
-  initialCode,
+  joinCode,
   isPending,
   error,
   onSubmit,
-  onEdit,
+  onChange,
   onScan,
 }: JoinCodeFormProps): ReactElement {
   const isOffline = useIsOffline();
-  const [joinCode, setJoinCode] = useState(() => normalizeJoinCode(initialCode));
   const isComplete = joinCode.length >= JOIN_CODE_LENGTH;
 
   function submitCode(): void {
@@ -41,9 +40,7 @@ export function JoinCodeForm({
 
   function changeCode(text: string): void {
     const newCode = normalizeJoinCode(text);
-    if (newCode === joinCode) return;
-    onEdit();
-    setJoinCode(newCode);
+    if (newCode !== joinCode) onChange(newCode);
   }
 
   const isNetworkError = error instanceof NetworkError;
@@ -57,7 +54,7 @@ export function JoinCodeForm({
         findCode={findLinkedJoinCode}
         onSubmit={submitCode}
         error={error && !isNetworkError ? getErrorMessage(error) : undefined}
-        autoFocus={initialCode === ""}
+        autoFocus={!isComplete}
       />
       {(isNetworkError || isOffline) && (
         <Notice tone="warning" message="Joining needs a connection. Check yours and try again." />

@@ -1,20 +1,34 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
-import { useForm } from "react-hook-form";
+import { useForm, type UseFormReturn, useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { z } from "zod";
 
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { FormTextField } from "@/components/widgets/form/form-fields";
-import { displayNameSchema, useUpdateProfile } from "@/shared/api/profile.queries";
+import { useDiscardGuard } from "@/components/widgets/form/use-discard-guard";
 import { getErrorMessage } from "@/shared/api/error-messages";
+import { displayNameSchema, useUpdateProfile } from "@/shared/api/profile.queries";
 import type { Vocabulary } from "@/shared/domain/vocabulary";
 import { useCurrentUser } from "@/shared/providers/user-services.provider";
 
 const schema = z.object({ displayName: displayNameSchema });
 
+type DetailsForm = UseFormReturn<z.infer<typeof schema>>;
+
+/** Call it outside the sheet, whose content unmounts while another screen covers it. */
+export function useJoinDetailsForm(): DetailsForm {
+  const { displayName } = useCurrentUser();
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: { displayName } });
+  const typedName = useWatch({ control: form.control, name: "displayName" });
+  const { isSubmitting } = form.formState;
+  useDiscardGuard(typedName.trim() !== displayName && !isSubmitting);
+  return form;
+}
+
 interface JoinDetailsFormProps {
+  form: DetailsForm;
   words: Vocabulary;
   submitLabel: string;
   /** Called once a changed display name is saved. A rejection is shown. */
@@ -23,6 +37,7 @@ interface JoinDetailsFormProps {
 }
 
 export function JoinDetailsForm({
+  form,
   words,
   submitLabel,
   onSubmit,
@@ -30,10 +45,7 @@ export function JoinDetailsForm({
 }: JoinDetailsFormProps): ReactElement {
   const user = useCurrentUser();
   const updateProfile = useUpdateProfile();
-  const { control, handleSubmit, setError, formState } = useForm({
-    resolver: zodResolver(schema),
-    defaultValues: { displayName: user.displayName },
-  });
+  const { control, handleSubmit, reset, setError, formState } = form;
 
   const submitForm = handleSubmit(async ({ displayName }) => {
     try {
@@ -43,6 +55,11 @@ export function JoinDetailsForm({
       setError("root", { message: getErrorMessage(error, words) });
     }
   });
+
+  function changeCode(): void {
+    reset({ displayName: user.displayName });
+    onChangeCode();
+  }
 
   const submitError = formState.errors.root?.message;
   return (
@@ -60,7 +77,7 @@ export function JoinDetailsForm({
       {submitError && <Notice tone="danger" message={submitError} />}
       <View className="gap-1">
         <Button label={submitLabel} onPress={submitForm} />
-        <Button label="Use another code" variant="plain" size="small" onPress={onChangeCode} />
+        <Button label="Use another code" variant="plain" size="small" onPress={changeCode} />
       </View>
     </>
   );

@@ -9,7 +9,7 @@ import {
 import { ApiError, NetworkError } from "@/shared/api/api-error";
 import { getErrorCodeMessage, getErrorMessage } from "@/shared/api/error-messages";
 import { useUploadImage } from "@/shared/api/media.queries";
-import { useGallery } from "@/shared/hooks/use-gallery";
+import { useGallery } from "@/shared/hooks/use-system-picker";
 import { useDevice } from "@/shared/providers/device.provider";
 
 interface ImageFieldOptions<Values extends FieldValues, Output> {
@@ -50,7 +50,7 @@ export function useImageField<Values extends FieldValues, Output>({
   const uploadImage = useUploadImage(setProgress);
   const prepareImage = format === "logo" ? imageProcessor.prepareLogo : imageProcessor.preparePhoto;
 
-  async function loadImage(getUri: () => Promise<string | null> | string): Promise<void> {
+  async function loadImage(getUri: () => Promise<string | null> | string | null): Promise<void> {
     setErrorMessage(null);
     try {
       const uri = await getUri();

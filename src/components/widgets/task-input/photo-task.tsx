@@ -6,8 +6,8 @@ import { type ReactElement, useState } from "react";
 import { Button } from "@/components/ui/button";
 import { PermissionNotice } from "@/components/widgets/permission/permission-notice";
 import { TaskArtwork } from "@/components/widgets/task/task-artwork";
-import { useGallery } from "@/shared/hooks/use-gallery";
 import { usePermission } from "@/shared/hooks/use-permission";
+import { useGallery } from "@/shared/hooks/use-system-picker";
 import { useDevice } from "@/shared/providers/device.provider";
 
 import { AttemptNotice } from "./attempt-notice";
@@ -29,7 +29,7 @@ export function PhotoTask({ hunt, task, state, submission }: TaskInputProps): Re
   const isCameraDenied = cameraAccess.permission?.status === "denied";
 
   const { mutate: loadPhoto, isPending: isLoadingPhoto } = useMutation({
-    async mutationFn(getSourceUri: () => Promise<string | null> | string) {
+    async mutationFn(getSourceUri: () => Promise<string | null> | string | null) {
       const sourceUri = await getSourceUri();
       return sourceUri ? imageProcessor.preparePhoto(sourceUri) : null;
     },

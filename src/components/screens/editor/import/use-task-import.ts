@@ -13,6 +13,7 @@ import {
 import type { Hunt } from "@/shared/api/types";
 import { formatCount } from "@/shared/domain/format-number";
 import { getVocabulary } from "@/shared/domain/vocabulary";
+import { useSystemPicker } from "@/shared/hooks/use-system-picker";
 import { useDevice } from "@/shared/providers/device.provider";
 
 import { useEditorAction } from "../common/use-editor-action";
@@ -52,9 +53,12 @@ export function useTaskImport(hunt: Hunt): TaskImport {
   const previewImport = usePreviewImport(hunt.id);
   const importMutation = useImportTasks(hunt.id);
   const [state, setState] = useState<ImportState>({ step: "guide" });
+  const runPicker = useSystemPicker<null>("file", () =>
+    setErrorMessage("Your phone closed Waypost before the file arrived. Choose it again."),
+  );
 
   async function chooseFile(): Promise<void> {
-    const document = await documentPicker.pickDocument(MIME_TYPES);
+    const document = await runPicker(() => documentPicker.pickDocument(MIME_TYPES), null);
     if (!document) return;
     const { uri, name: fileName, sizeBytes } = document;
     if (sizeBytes > API_LIMITS.importBytes) {

@@ -2,11 +2,9 @@ import WifiOff from "lucide-react-native/icons/wifi-off";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
-import { Button } from "@/components/ui/button";
 import { ChipRow } from "@/components/ui/chip";
 import { ListGroup, SwitchRow } from "@/components/ui/list";
 import { Notice } from "@/components/ui/notice";
-import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { useToast } from "@/components/ui/toast.provider";
 import { useDelayStart, useEndHunt, useExtendHunt } from "@/shared/api/announcements.queries";
@@ -17,7 +15,7 @@ import { formatDay, formatDuration, formatTime } from "@/shared/domain/format-ti
 import { getVocabulary } from "@/shared/domain/vocabulary";
 import { useHuntPhase, useNow } from "@/shared/hooks/use-now";
 
-import { ScheduleForm, type ScheduleRequest } from "./schedule-form";
+import { ScheduleFormSheet, type ScheduleRequest } from "./schedule-form-sheet";
 
 const DEFAULT_MINUTES = 15;
 const MINUTE_OPTIONS = [5, 15, 30, 60, 120].map((minutes) => ({
@@ -83,7 +81,17 @@ export function DelayStartSheet({ hunt, onClose }: ScheduleSheetProps): ReactEle
   }
 
   return (
-    <Sheet isOpen title="Delay the start" onClose={onClose}>
+    <ScheduleFormSheet
+      title="Delay the start"
+      notePlaceholder="We’re waiting out the rain"
+      submitButton={{
+        label: `Delay by ${formatDuration(delayMs)}`,
+        isDisabled: Date.parse(hunt.startsAt) + delayMs >= endTime,
+        disabledReason: getErrorCodeMessage("invalid_time_window"),
+      }}
+      onSubmit={delayStart}
+      onClose={onClose}
+    >
       <TimeShift
         label="New start"
         baseTime={Date.parse(hunt.startsAt)}
@@ -98,14 +106,7 @@ export function DelayStartSheet({ hunt, onClose }: ScheduleSheetProps): ReactEle
           onChange={(isOn) => setKeepsEnd(!isOn)}
         />
       </ListGroup>
-      <ScheduleForm
-        label={`Delay by ${formatDuration(delayMs)}`}
-        placeholder="We’re waiting out the rain"
-        isDisabled={Date.parse(hunt.startsAt) + delayMs >= endTime}
-        disabledReason={getErrorCodeMessage("invalid_time_window")}
-        onSubmit={delayStart}
-      />
-    </Sheet>
+    </ScheduleFormSheet>
   );
 }
 
@@ -129,12 +130,15 @@ export function ExtendSheet({
   }
 
   return (
-    <Sheet
-      isOpen
-      title={`${hasEnded ? "Reopen" : "Extend"} the ${getVocabulary(hunt).hunt}`}
+    <ScheduleFormSheet
+      title={`${hasEnded ? "Reopen" : "Extend"} the ${words.hunt}`}
       message={
         hasEnded ? "Uncollected prizes for top ranks are decided again at the new end." : undefined
       }
+      notePlaceholder={`Time for one more ${words.task}`}
+      submitButton={{ label: hasEnded ? `Reopen for ${duration}` : `Extend by ${duration}` }}
+      exitButton={hasEnded ? undefined : { label: "End now", onPress: onEndNow }}
+      onSubmit={extendHunt}
       onClose={onClose}
     >
       <TimeShift
@@ -143,22 +147,14 @@ export function ExtendSheet({
         minutes={minutes}
         onChange={setMinutes}
       />
-      <ScheduleForm
-        label={hasEnded ? `Reopen for ${duration}` : `Extend by ${duration}`}
-        placeholder={`Time for one more ${words.task}`}
-        onSubmit={extendHunt}
-      />
-      {!hasEnded && (
-        <Button label="End now" variant="secondary" className="-mt-3" onPress={onEndNow} />
-      )}
-    </Sheet>
+    </ScheduleFormSheet>
   );
 }
 
 export function EndNowSheet({ hunt, onClose }: ScheduleSheetProps): ReactElement {
   const endMutation = useEndHunt(hunt.id);
   const finishChange = useFinishChange(onClose);
-  const vocabulary = getVocabulary(hunt);
+  const words = getVocabulary(hunt);
 
   async function endHunt(request: ScheduleRequest): Promise<void> {
     const { endsAt } = await endMutation.mutateAsync(request);
@@ -166,10 +162,13 @@ export function EndNowSheet({ hunt, onClose }: ScheduleSheetProps): ReactElement
   }
 
   return (
-    <Sheet
-      isOpen
-      title={`End the ${vocabulary.hunt} now?`}
-      message={`All ${vocabulary.tasks} close at once, and everyone is told.`}
+    <ScheduleFormSheet
+      title={`End the ${words.hunt} now?`}
+      message={`All ${words.tasks} close at once, and everyone is told.`}
+      notePlaceholder="Meet us back at the start"
+      submitButton={{ label: `End ${words.hunt}`, variant: "danger" }}
+      exitButton={{ label: "Keep it running", onPress: onClose }}
+      onSubmit={endHunt}
       onClose={onClose}
     >
       <Notice
@@ -178,13 +177,6 @@ export function EndNowSheet({ hunt, onClose }: ScheduleSheetProps): ReactElement
         title="Phones without signal learn of it late"
         message="What they do meanwhile appears in Review, where you can credit it."
       />
-      <ScheduleForm
-        label={`End ${vocabulary.hunt}`}
-        variant="danger"
-        placeholder="Meet us back at the start"
-        onSubmit={endHunt}
-      />
-      <Button label="Keep it running" variant="secondary" className="-mt-3" onPress={onClose} />
-    </Sheet>
+    </ScheduleFormSheet>
   );
 }

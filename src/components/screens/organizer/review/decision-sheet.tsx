@@ -5,7 +5,7 @@ import { EditorNotice } from "@/components/screens/editor/common/editor-notice";
 import { useEditorAction } from "@/components/screens/editor/common/use-editor-action";
 import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
-import { useConfirmDiscard } from "@/components/widgets/form/use-discard-guard";
+import { useSheetDiscardGuard } from "@/components/widgets/form/use-discard-guard";
 import {
   type Decision,
   type ReviewedCompletion,
@@ -42,7 +42,7 @@ export function DecisionSheet({
   handleSubmit,
   children,
 }: DecisionSheetProps): ReactElement {
-  const confirmDiscard = useConfirmDiscard();
+  const requestClose = useSheetDiscardGuard(hasTypedText);
   const { errorMessage, runAction } = useEditorAction();
   const decideMutation = useDecideCompletion(huntId);
 
@@ -51,12 +51,8 @@ export function DecisionSheet({
     onClose();
   }
 
-  async function requestClose(): Promise<void> {
-    if (!hasTypedText || (await confirmDiscard())) onClose();
-  }
-
   return (
-    <Sheet isOpen title={title} message={message} onClose={() => void requestClose()}>
+    <Sheet isOpen title={title} message={message} onClose={() => requestClose(onClose)}>
       {children}
       <EditorNotice errorMessage={errorMessage} />
       <Button

@@ -6,7 +6,7 @@ import { z } from "zod";
 import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { FormTextField } from "@/components/widgets/form/form-fields";
-import { useConfirmDiscard } from "@/components/widgets/form/use-discard-guard";
+import { useSheetDiscardGuard } from "@/components/widgets/form/use-discard-guard";
 import { getErrorMessage } from "@/shared/api/error-messages";
 import { createRequiredTextSchema } from "@/shared/api/field-schemas";
 
@@ -33,12 +33,12 @@ export function NameSheet({
   onSubmit,
   onClose,
 }: NameSheetProps): ReactElement {
-  const confirmDiscard = useConfirmDiscard();
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(z.object({ name: createRequiredTextSchema(limits, "Enter a name") })),
     defaultValues: { name: initialName },
   });
   const { isDirty, isSubmitting } = formState;
+  const requestClose = useSheetDiscardGuard(isDirty);
 
   const submitName = handleSubmit(async ({ name }) => {
     try {
@@ -49,12 +49,8 @@ export function NameSheet({
     }
   });
 
-  async function closeSheet(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   return (
-    <Sheet isOpen title={title} message={message} onClose={() => void closeSheet()}>
+    <Sheet isOpen title={title} message={message} onClose={() => requestClose(onClose)}>
       <FormTextField
         control={control}
         name="name"

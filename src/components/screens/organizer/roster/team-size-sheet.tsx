@@ -9,6 +9,7 @@ import { useEditorAction } from "@/components/screens/editor/common/use-editor-a
 import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { FormNumberField } from "@/components/widgets/form/form-fields";
+import { useSheetDiscardGuard } from "@/components/widgets/form/use-discard-guard";
 import { createIntegerSchema } from "@/shared/api/field-schemas";
 import { REQUEST_LIMITS } from "@/shared/api/limits.generated";
 import { useUpdateJoiningRules } from "@/shared/api/roster.queries";
@@ -28,10 +29,11 @@ export function TeamSizeSheet({
 }): ReactElement {
   const { errorMessage, runAction } = useEditorAction();
   const rulesMutation = useUpdateJoiningRules(hunt.id);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { maxTeamSize: String(hunt.maxTeamSize ?? SUGGESTED_TEAM_SIZE) },
   });
+  const requestClose = useSheetDiscardGuard(formState.isDirty);
 
   function saveSize(changes: { maxTeamSize: number | null }): Promise<void> {
     return runAction(async () => {
@@ -45,7 +47,7 @@ export function TeamSizeSheet({
       isOpen
       title="Team size"
       message="Teams that are already larger keep their players."
-      onClose={onClose}
+      onClose={() => requestClose(onClose)}
     >
       <FormNumberField
         control={control}

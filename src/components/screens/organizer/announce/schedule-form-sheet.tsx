@@ -1,12 +1,14 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
 
 import { useEditorAction } from "@/components/screens/editor/common/use-editor-action";
 import { Button, type ButtonProps } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
+import { Sheet } from "@/components/ui/sheet";
 import { FormTextField } from "@/components/widgets/form/form-fields";
+import { useSheetDiscardGuard } from "@/components/widgets/form/use-discard-guard";
 import { createOptionalTextSchema } from "@/shared/api/field-schemas";
 import { REQUEST_LIMITS } from "@/shared/api/limits.generated";
 import { useDevice } from "@/shared/providers/device.provider";
@@ -19,40 +21,62 @@ export interface ScheduleRequest {
   text?: string;
 }
 
-interface ScheduleFormProps extends Omit<ButtonProps, "onPress"> {
-  placeholder: string;
+interface ScheduleFormSheetProps {
+  title: string;
+  message?: string;
+  notePlaceholder: string;
+  submitButton: Omit<ButtonProps, "onPress">;
+  /** A second button, which leaves the sheet. */
+  exitButton?: { label: string; onPress: () => void };
   /** A rejection is shown. */
   onSubmit: (request: ScheduleRequest) => Promise<void>;
+  onClose: () => void;
+  children: ReactNode;
 }
 
-/** The note and button of a schedule sheet. All attempts share a `clientId`, so one applies. */
-export function ScheduleForm({
-  placeholder,
+/** The frame of a schedule change, with its note. All attempts share a `clientId`, so one applies. */
+export function ScheduleFormSheet({
+  title,
+  message,
+  notePlaceholder,
+  submitButton,
+  exitButton,
   onSubmit,
-  ...buttonProps
-}: ScheduleFormProps): ReactElement {
+  onClose,
+  children,
+}: ScheduleFormSheetProps): ReactElement {
   const words = useVocabulary();
   const { random } = useDevice();
   const [clientId] = useState(() => random.createUuid());
   const action = useEditorAction();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(noteSchema),
     defaultValues: { text: "" },
   });
+  const requestClose = useSheetDiscardGuard(formState.isDirty);
   const submitForm = handleSubmit(({ text }) =>
     action.runAction(() => onSubmit({ clientId, text: text || undefined })),
   );
   return (
-    <>
+    <Sheet isOpen title={title} message={message} onClose={() => requestClose(onClose)}>
+      {children}
       <FormTextField
         control={control}
         name="text"
         label={`Note to ${words.players} (optional)`}
-        placeholder={placeholder}
+        placeholder={notePlaceholder}
         returnKeyType="done"
       />
       {action.errorMessage && <Notice tone="danger" message={action.errorMessage} />}
-      <Button {...buttonProps} onPress={() => submitForm()} />
-    </>
+      <Button {...submitButton} onPress={() => submitForm()} />
+      {exitButton && (
+        <Button
+          label={exitButton.label}
+          variant="secondary"
+          className="-mt-3"
+          onPress={() => requestClose(exitButton.onPress)}
+        />
+      )}
+    </Sheet>
   );
 }
