@@ -12,6 +12,9 @@ import type { Clock, Context } from "./usecases/context.js";
 import { createRateLimiters } from "./usecases/rate-limits.js";
 import { SessionCache } from "./usecases/sessions/session-cache.js";
 
+const LOG_BUFFER_BYTES = 4096;
+const LOG_FLUSH_INTERVAL_MS = 200;
+
 const systemClock: Clock = { getTime: () => new Date() };
 
 /** Creates the services without connecting to anything. */
@@ -47,7 +50,12 @@ export function createContext(
 function createLogger({ logLevel }: Config): Logger {
   // A PostgreSQL error's detail quotes row values, and its client holds the password.
   const redact = { paths: ["err.detail", "err.client"], remove: true };
-  return pino({ level: logLevel, redact }, destination({ sync: false }));
+  const output = destination({
+    sync: false,
+    minLength: LOG_BUFFER_BYTES,
+    periodicFlush: LOG_FLUSH_INTERVAL_MS,
+  });
+  return pino({ level: logLevel, redact }, output);
 }
 
 export async function startContext({ signals, jobs }: Context): Promise<void> {

@@ -7,7 +7,7 @@ import {
   type SubmissionKey,
 } from "./completion-state.js";
 import { type CompletionWrite, insertCompletions } from "./completion-writes.js";
-import type { Queryable } from "./database.js";
+import { isConflict, type Queryable } from "./database.js";
 
 /** Combines the reads, and the writes, of concurrent submissions into one statement each. */
 export interface CompletionBatches {
@@ -15,9 +15,22 @@ export interface CompletionBatches {
   writes: DataLoader<CompletionWrite, boolean>;
 }
 
+/** A conflict of one write fails the whole statement, so all of its writes count as skipped. */
+async function writeBatch(
+  database: Queryable,
+  writes: readonly CompletionWrite[],
+): Promise<boolean[]> {
+  try {
+    return await insertCompletions(database, writes);
+  } catch (error) {
+    if (isConflict(error)) return writes.map(() => false);
+    throw error;
+  }
+}
+
 export function createCompletionBatches(database: Queryable): CompletionBatches {
   return {
     states: createBatchLoader((keys) => findCompletionStates(database, keys)),
-    writes: createBatchLoader((writes) => insertCompletions(database, writes)),
+    writes: createBatchLoader((writes) => writeBatch(database, writes)),
   };
 }

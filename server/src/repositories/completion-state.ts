@@ -5,6 +5,7 @@ import type { HuntSchedule } from "../domain/hunts.js";
 import type { Threshold } from "../domain/rewards.js";
 import type { CompetitorTotals } from "../domain/scoring.js";
 import type { Task } from "../domain/tasks.js";
+import { alignRows, unnestItems, type WithItemIndex } from "./batch-rows.js";
 import type { Queryable } from "./database.js";
 import { DEDUCTION_COLUMNS, selectScoredAt } from "./task-states.js";
 import { TASK_COLUMNS } from "./tasks.js";
@@ -40,8 +41,8 @@ export async function findCompletionStates(
   database: Queryable,
   keys: readonly SubmissionKey[],
 ): Promise<(CompletionState | undefined)[]> {
-  const rows = await database.queryRows<CompletionState & { keyIndex: number }>(sql`
-    SELECT key.ordinal::int - 1 AS key_index, ${TASK_COLUMNS},
+  const rows = await database.queryRows<WithItemIndex<CompletionState>>(sql`
+    SELECT item_index, ${TASK_COLUMNS},
       hunts.status, hunts.starts_at, hunts.ends_at, hunts.planned_ends_at,
       participants.id AS participant_id, participants.joined_at, participants.competitor_id,
       competitors.score, competitors.task_count, competitors.reached_at, competitors.version,
@@ -49,7 +50,7 @@ export async function findCompletionStates(
       coalesce(
         (
           SELECT id FROM completions
-          WHERE participant_id = participants.id AND client_id = key.client_id
+          WHERE participant_id = participants.id AND client_id = "clientId"
         ),
         (
           SELECT id FROM completions
@@ -69,14 +70,10 @@ export async function findCompletionStates(
           AND threshold_points <= competitors.score + tasks.points
           AND (threshold_points > competitors.score OR NOT has_completions)
       ) AS thresholds
-    FROM unnest(
-      ${keys.map(({ taskId }) => taskId)}::uuid[],
-      ${keys.map(({ userId }) => userId)}::uuid[],
-      ${keys.map(({ clientId }) => clientId)}::uuid[]
-    ) WITH ORDINALITY AS key (task_id, user_id, client_id, ordinal)
-    JOIN tasks ON tasks.id = key.task_id
+    FROM ${unnestItems(keys, sql`"taskId" uuid, "userId" uuid, "clientId" uuid`)}
+    JOIN tasks ON tasks.id = "taskId"
     JOIN hunts ON hunts.id = tasks.hunt_id
-    JOIN participants ON participants.hunt_id = hunts.id AND participants.user_id = key.user_id
+    JOIN participants ON participants.hunt_id = hunts.id AND participants.user_id = "userId"
     JOIN competitors ON competitors.id = participants.competitor_id
     LEFT JOIN deductions ON deductions.competitor_id = competitors.id AND deductions.task_id = tasks.id
     CROSS JOIN LATERAL (
@@ -86,6 +83,5 @@ export async function findCompletionStates(
       OFFSET 0
     ) AS history
     WHERE participants.status = 'active'`);
-  const states = new Map(rows.map((row) => [row.keyIndex, row]));
-  return keys.map((_key, index) => states.get(index));
+  return alignRows(keys, rows);
 }

@@ -3,6 +3,7 @@ import sql from "sql-template-tag";
 import type { Completion, CompletionFlag } from "../domain/completions.js";
 import type { Evidence } from "../domain/evidence.js";
 import type { CompetitorTotals, CompletionScore } from "../domain/scoring.js";
+import { unnestItems } from "./batch-rows.js";
 import type { Queryable } from "./database.js";
 import { GRANT_NOTIFICATION_INSERT } from "./notifications.js";
 
@@ -19,6 +20,14 @@ export interface CompletionWrite extends Completion, CompletionScore, Evidence, 
   participantRewardIds: string[];
 }
 
+const WRITE_COLUMNS = sql`
+  id uuid, "huntId" uuid, "taskId" uuid, "participantId" uuid, "competitorId" uuid,
+  "clientId" uuid, "expectedVersion" int, status text, flags text[], "pointsAwarded" int,
+  "scoredAt" timestamptz, "completedAt" timestamptz, "receivedAt" timestamptz, answer text,
+  lat float8, lng float8, "accuracyM" float8, "photoId" uuid, "mediaKey" uuid, caption text,
+  score int, "taskCount" int, "reachedAt" timestamptz, "competitorRewardIds" uuid[],
+  "participantRewardIds" uuid[]`;
+
 /**
  * Writes completions with their photos, totals, grants and notifications in one statement, and
  * returns whether each was written. One is skipped, without waiting, if its competitor is locked
@@ -30,16 +39,7 @@ export async function insertCompletions(
 ): Promise<boolean[]> {
   const rows = await database.queryRows<{ id: string }>(sql`
     WITH input AS (
-      SELECT input.*
-      FROM unnest(${writes.map((write) => JSON.stringify(write))}::json[]) AS element,
-        json_to_record(element) AS input (
-          id uuid, "huntId" uuid, "taskId" uuid, "participantId" uuid, "competitorId" uuid,
-          "clientId" uuid, "expectedVersion" int, status text, flags text[], "pointsAwarded" int,
-          "scoredAt" timestamptz, "completedAt" timestamptz, "receivedAt" timestamptz, answer text,
-          lat float8, lng float8, "accuracyM" float8, "photoId" uuid, "mediaKey" uuid, caption text,
-          score int, "taskCount" int, "reachedAt" timestamptz, "competitorRewardIds" uuid[],
-          "participantRewardIds" uuid[]
-        ),
+      SELECT input.* FROM ${unnestItems(writes, WRITE_COLUMNS)},
         LATERAL (
           SELECT FROM competitors
           WHERE id = "competitorId" AND version = "expectedVersion"

@@ -6,6 +6,8 @@ import { SharedReads } from "./shared-reads.js";
 /** Runs statements, on the pool or inside a transaction. Column names arrive in camelCase. */
 export interface Queryable {
   queryRows<Row>(statement: Sql): Promise<Row[]>;
+  /** Like `queryRows`, for a read that many players make at once. Identical calls share a query. */
+  querySharedRows<Row>(statement: Sql): Promise<Row[]>;
   /** Returns the first row, if there is one. */
   queryOptional<Row>(statement: Sql): Promise<Row | undefined>;
   /** Returns the first row of a statement that always yields one. */
@@ -55,30 +57,34 @@ function createRunner(client: pg.Pool | pg.PoolClient): StatementRunner {
     client.query({ name: getStatementName(text), text, values, rowMode: "array" });
 }
 
-/** Runs identical concurrent SELECTs once, as when every player of a hunt loads its tasks. */
-function shareSelects(runStatement: StatementRunner): StatementRunner {
+function createSharingRunner(runStatement: StatementRunner): StatementRunner {
   const sharedReads = new SharedReads<StatementResult>();
   return (statement) => {
-    const { text, values } = statement;
-    if (!/^\s*SELECT\b/.test(text)) return runStatement(statement);
-    const key = getStatementName(text) + JSON.stringify(values);
+    const key = getStatementName(statement.text) + JSON.stringify(statement.values);
     return sharedReads.read(key, () => runStatement(statement));
   };
 }
 
-function createQueryable(runStatement: StatementRunner): Queryable {
-  async function queryRows<Row>(statement: Sql): Promise<Row[]> {
-    const { fields, rows } = await runStatement(statement);
-    const keys = fields.map(({ name }) => toCamelCase(name));
-    return rows.map((values) => {
-      const row: Record<string, unknown> = {};
-      keys.forEach((key, index) => (row[key] = values[index]));
-      return row as Row;
-    });
-  }
+function toRows<Row>({ fields, rows }: StatementResult): Row[] {
+  const keys = fields.map(({ name }) => toCamelCase(name));
+  // Copying an object that has every key is several times faster than adding the keys to each row.
+  const emptyRow: Record<string, unknown> = {
+    ...Object.fromEntries(keys.map((key) => [key, null])),
+  };
+  return rows.map((values) => {
+    const row = { ...emptyRow };
+    keys.forEach((key, index) => (row[key] = values[index]));
+    return row as Row;
+  });
+}
+
+function createQueryable(runStatement: StatementRunner, runSharedRead = runStatement): Queryable {
+  const queryRows = <Row>(statement: Sql): Promise<Row[]> =>
+    runStatement(statement).then(toRows<Row>);
 
   return {
     queryRows,
+    querySharedRows: <Row>(statement: Sql) => runSharedRead(statement).then(toRows<Row>),
     queryOptional: async <Row>(statement: Sql) => (await queryRows<Row>(statement))[0],
     async queryOne<Row>(statement: Sql) {
       const [row] = await queryRows<Row>(statement);
@@ -97,7 +103,7 @@ const FOREIGN_KEY_VIOLATION = "23503";
  * Deleting an account or a hunt cascades through rows in no fixed order. A concurrent transaction
  * can deadlock with it, or reference a row that it has just deleted.
  */
-function isConflict(error: unknown): boolean {
+export function isConflict(error: unknown): boolean {
   if (!(error instanceof pg.DatabaseError)) return false;
   return error.code === DEADLOCK_DETECTED || error.code === FOREIGN_KEY_VIOLATION;
 }
@@ -152,8 +158,9 @@ export function createDatabase(options: DatabaseOptions): Database {
     }
   }
 
+  const runOnPool = createRunner(pool);
   return {
-    ...createQueryable(shareSelects(createRunner(pool))),
+    ...createQueryable(runOnPool, createSharingRunner(runOnPool)),
     pool,
     runTransaction,
     close: () => pool.end(),

@@ -41,15 +41,19 @@ export function insertHunt(database: Queryable, hunt: NewHunt): Promise<Hunt> {
     RETURNING ${HUNT_COLUMNS}`);
 }
 
-export function findHunt(database: Queryable, huntId: string): Promise<Hunt | undefined> {
-  return database.queryOptional(sql`SELECT ${HUNT_COLUMNS} FROM hunts WHERE id = ${huntId}`);
+export async function findHunt(database: Queryable, huntId: string): Promise<Hunt | undefined> {
+  const [hunt] = await database.querySharedRows<Hunt>(sql`
+    SELECT ${HUNT_COLUMNS} FROM hunts WHERE id = ${huntId}`);
+  return hunt;
 }
 
-export function findHuntSummary(
+export async function findHuntSummary(
   database: Queryable,
   huntId: string,
 ): Promise<HuntSummary | undefined> {
-  return database.queryOptional(sql`SELECT ${SUMMARY_COLUMNS} FROM hunts WHERE id = ${huntId}`);
+  const [hunt] = await database.querySharedRows<HuntSummary>(sql`
+    SELECT ${SUMMARY_COLUMNS} FROM hunts WHERE id = ${huntId}`);
+  return hunt;
 }
 
 export function findHuntByJoinCode(

@@ -27,7 +27,7 @@ export function findReward(database: Queryable, rewardId: string): Promise<Rewar
 
 /** Lists threshold rewards from the lowest threshold, then rank rewards from the top rank. */
 export function listRewards(database: Queryable, huntId: string): Promise<Reward[]> {
-  return database.queryRows(sql`
+  return database.querySharedRows(sql`
     SELECT ${REWARD_COLUMNS} FROM rewards WHERE hunt_id = ${huntId}
     ORDER BY threshold_points, top_rank, created_at, id`);
 }

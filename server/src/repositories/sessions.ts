@@ -1,5 +1,6 @@
 import sql from "sql-template-tag";
 
+import { alignRows, unnestItems, type WithItemIndex } from "./batch-rows.js";
 import type { Queryable } from "./database.js";
 
 export interface Session {
@@ -23,14 +24,13 @@ export async function findSessions(
   database: Queryable,
   tokenHashes: readonly Buffer[],
 ): Promise<(Session | undefined)[]> {
-  const rows = await database.queryRows<Session & { keyIndex: number }>(sql`
-    SELECT key.ordinal::int - 1 AS key_index, sessions.id, device_id, user_id, expires_at
-    FROM unnest(${tokenHashes.map((hash) => hash.toString("hex"))}::text[])
-      WITH ORDINALITY AS key (hash, ordinal)
-    JOIN sessions ON token_hash = decode(key.hash, 'hex')
+  const keys = tokenHashes.map((hash) => ({ hash: hash.toString("hex") }));
+  const rows = await database.queryRows<WithItemIndex<Session>>(sql`
+    SELECT item_index, sessions.id, device_id, user_id, expires_at
+    FROM ${unnestItems(keys, sql`hash text`)}
+    JOIN sessions ON token_hash = decode(hash, 'hex')
     JOIN devices ON devices.id = device_id`);
-  const sessions = new Map(rows.map((row) => [row.keyIndex, row]));
-  return tokenHashes.map((_hash, index) => sessions.get(index));
+  return alignRows(keys, rows);
 }
 
 export async function updateSessionExpiry(

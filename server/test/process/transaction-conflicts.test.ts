@@ -5,7 +5,12 @@ import { lockCompetitors } from "../../src/repositories/competitors.js";
 import { lockHunt } from "../../src/repositories/hunts.js";
 import { notifyAudience } from "../../src/repositories/notifications.js";
 import { deleteUser, lockUser } from "../../src/repositories/users.js";
-import { createLaunchedHunt, createPlayer, sendCompletion } from "../support/fixtures.js";
+import {
+  createLaunchedHunt,
+  createPlayer,
+  createReward,
+  sendCompletion,
+} from "../support/fixtures.js";
 import { createHuntWithPhoto } from "../support/photos.js";
 import { addCoOrganizer } from "../support/roster.js";
 import { setUpTestServer } from "../support/test-server.js";
@@ -49,6 +54,20 @@ test("a request succeeds while a user whom it notifies is being deleted", async 
     return { response };
   });
   expect(await response).toBe("204");
+});
+
+test("a completion succeeds while a teammate who earns its reward is being deleted", async () => {
+  const { hunt, task, organizer } = await createLaunchedHunt(server, { hunt: { teamMode: true } });
+  await createReward(organizer, hunt, { thresholdPoints: 1 });
+  const ana = await createPlayer(server, hunt, { teamName: "Foxes" });
+  const ben = await createPlayer(server, hunt, { teamName: "Foxes" });
+  const { response } = await database.runTransaction(async (transaction) => {
+    await deleteUser(transaction, ben.id);
+    const response = sendCompletion(ana, task).then(getOutcome);
+    await waitUntilBlocked();
+    return { response };
+  });
+  expect(await response).toBe("200");
 });
 
 test("an account deletion that waits for a hunt does not block notifying its players", async () => {
