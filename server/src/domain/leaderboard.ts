@@ -17,10 +17,10 @@ export interface Standing {
   pointsBehind: number | null;
 }
 
-/** An entry with the tie-break time, which orders it but is not sent to clients. */
+/** An entry with its tie-break times in RFC 3339, which order it but are not sent to clients. */
 export interface RankedEntry extends LeaderboardEntry {
-  reachedAt: Date;
-  joinedAt: Date;
+  reachedAt: string;
+  joinedAt: string;
 }
 
 export interface LeaderboardDelta {
@@ -36,8 +36,9 @@ export function toLeaderboardEntry({
   return entry;
 }
 
-function serializeWithoutRank({ rank, ...entry }: RankedEntry): string {
-  return JSON.stringify(entry);
+function differsBeyondRank(previous: RankedEntry | undefined, current: RankedEntry): boolean {
+  const keys = Object.keys(current) as (keyof RankedEntry)[];
+  return keys.some((key) => key !== "rank" && previous?.[key] !== current[key]);
 }
 
 /**
@@ -46,11 +47,11 @@ function serializeWithoutRank({ rank, ...entry }: RankedEntry): string {
  * their ranks.
  */
 export function diffLeaderboard(previous: RankedEntry[], current: RankedEntry[]): LeaderboardDelta {
-  const previousEntries = new Set(previous.map(serializeWithoutRank));
+  const previousEntries = new Map(previous.map((entry) => [entry.id, entry]));
   const currentIds = new Set(current.map(({ id }) => id));
   return {
     entries: current
-      .filter((entry) => !previousEntries.has(serializeWithoutRank(entry)))
+      .filter((entry) => differsBeyondRank(previousEntries.get(entry.id), entry))
       .map(toLeaderboardEntry),
     removedIds: previous.map(({ id }) => id).filter((id) => !currentIds.has(id)),
   };

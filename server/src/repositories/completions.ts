@@ -3,6 +3,7 @@ import sql, { type Sql } from "sql-template-tag";
 import type { Completion, ProgressCompletion } from "../domain/completions.js";
 import type { Deductions, PricedTask } from "../domain/deductions.js";
 import type { CompletionScore, ScoreParts } from "../domain/scoring.js";
+import { type CompetitorVersion, unnestCompetitorVersions } from "./competitor-versions.js";
 import type { Queryable, Transaction } from "./database.js";
 import { DEDUCTION_COLUMNS } from "./task-states.js";
 
@@ -109,15 +110,12 @@ export async function rejectCompletionsOfTask(
 /** Lists each competitor's completions that changed after its given version. */
 export function listProgressCompletions(
   database: Queryable,
-  competitors: { id: string; afterVersion: number }[],
+  competitors: CompetitorVersion[],
 ): Promise<(ProgressCompletion & { competitorId: string })[]> {
   return database.queryRows(sql`
     SELECT ${COMPLETION_COLUMNS}, completions.competitor_id, display_name,
       scored_at IS NOT NULL AS is_scoring
-    FROM unnest(
-      ${competitors.map(({ id }) => id)}::uuid[],
-      ${competitors.map(({ afterVersion }) => afterVersion)}::int[]
-    ) AS competitor (id, after_version)
+    FROM ${unnestCompetitorVersions(competitors)}
     JOIN completions ON completions.competitor_id = competitor.id
       AND competitor_version > after_version AND completions.status <> 'held'
     JOIN participant_profiles ON participant_profiles.id = participant_id

@@ -11,16 +11,20 @@ const REVERSED_RANK_KEY = sql`
   -competitors.score DESC, competitors.reached_at DESC, competitors.joined_at DESC,
   competitors.id DESC`;
 
-/** Selects the entry columns of the competitors that `source` yields, under the alias `entry`. */
+/**
+ * Selects the entry columns of the competitors that `source` yields, under the alias `entry`. The
+ * names are in camelCase, so that a row keeps them inside `json_agg`.
+ */
 function selectEntries(source: Sql, extraColumns: Sql): Sql {
   return sql`
-    SELECT entry.id, coalesce(entry.team_name, player.display_name) AS name, player.avatar_key,
+    SELECT entry.id, coalesce(entry.team_name, player.display_name) AS name,
+      player.avatar_key AS "avatarKey",
       EXISTS (
         SELECT FROM participants JOIN organizers USING (hunt_id, user_id)
         WHERE participants.competitor_id = entry.id
         OFFSET 0 -- Keeps this a lookup per entry, not a scan of every hunt's participants.
-      ) AS is_organizer,
-      entry.score, entry.task_count, ${extraColumns}
+      ) AS "isOrganizer",
+      entry.score, entry.task_count AS "taskCount", ${extraColumns}
     FROM (${source}) AS entry
     LEFT JOIN LATERAL (
       SELECT display_name, avatar_key FROM participant_profiles
@@ -37,21 +41,27 @@ export type RankCursor = [
   id: string,
 ];
 
-export async function listRankedEntries(
-  database: Queryable,
-  { huntId, after, limit }: { huntId: string; after?: RankCursor; limit: number },
-): Promise<RankedEntry[]> {
+interface RankRange {
+  huntId: string;
+  after?: RankCursor;
+  limit: number;
+}
+
+function selectRankedEntries({ huntId, after, limit }: RankRange): Sql {
   const page = sql`
-    SELECT * FROM competitors
+    SELECT *, row_number() OVER (ORDER BY ${RANK_KEY})::int + ${after?.[0] ?? 0} AS rank
+    FROM competitors
     WHERE hunt_id = ${huntId} AND ${IS_RANKED}
       ${after ? sql`AND (${RANK_KEY}) > (${-after[1]}, ${after[2]}, ${after[3]}, ${after[4]})` : empty}
     ORDER BY ${RANK_KEY}
     LIMIT ${limit}`;
-  const rows = await database.queryRows<Omit<RankedEntry, "rank">>(sql`
-    ${selectEntries(page, sql`entry.reached_at, entry.joined_at`)}
-    ORDER BY -entry.score, entry.reached_at, entry.joined_at, entry.id`);
-  const firstRank = (after?.[0] ?? 0) + 1;
-  return rows.map((row, index) => ({ ...row, rank: firstRank + index }));
+  const rankColumns = sql`
+    entry.rank, to_json(entry.reached_at) AS "reachedAt", to_json(entry.joined_at) AS "joinedAt"`;
+  return sql`${selectEntries(page, rankColumns)} ORDER BY entry.rank`;
+}
+
+export function listRankedEntries(database: Queryable, range: RankRange): Promise<RankedEntry[]> {
+  return database.querySharedRows(selectRankedEntries(range));
 }
 
 export type OwnEntry = Omit<LeaderboardEntry, "rank"> & Standing;
@@ -77,13 +87,15 @@ export function findOwnEntry(
 }
 
 export async function countRankedEntries(database: Queryable, huntId: string): Promise<number> {
-  const { rankedCount } = await database.queryOne<{ rankedCount: number }>(sql`
+  const [row] = await database.querySharedRows<{ rankedCount: number }>(sql`
     SELECT count(*)::int AS ranked_count FROM competitors WHERE hunt_id = ${huntId} AND ${IS_RANKED}`);
-  return rankedCount;
+  return row?.rankedCount ?? 0;
 }
 
-/** Every competitor of a hunt, as parallel arrays: the ranked ones in rank order, then the others. */
-export interface CompetitorStates {
+/** A hunt's top entries, and all of its competitors from the same snapshot. */
+export interface RankingSnapshot {
+  topEntries: RankedEntry[];
+  /** `ids`, `scores` and `versions` are parallel: the ranked competitors in order, then the others. */
   ids: string[];
   scores: number[];
   versions: number[];
@@ -92,12 +104,18 @@ export interface CompetitorStates {
 }
 
 /** Arrays in one row cost a fraction of the time and memory of a row per competitor. */
-export function readCompetitorStates(
+export function readRankingSnapshot(
   database: Queryable,
   huntId: string,
-): Promise<CompetitorStates> {
+  topEntryCount: number,
+): Promise<RankingSnapshot> {
   return database.queryOne(sql`
-    SELECT coalesce(json_agg(id), '[]') AS ids, coalesce(json_agg(score), '[]') AS scores,
+    SELECT
+      (
+        SELECT coalesce(json_agg(top_entry), '[]')
+        FROM (${selectRankedEntries({ huntId, limit: topEntryCount })}) AS top_entry
+      ) AS top_entries,
+      coalesce(json_agg(id), '[]') AS ids, coalesce(json_agg(score), '[]') AS scores,
       coalesce(json_agg(version), '[]') AS versions,
       (count(*) FILTER (WHERE is_ranked))::int AS ranked_count, count(team_name) > 0 AS has_teams
     FROM (

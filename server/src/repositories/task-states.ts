@@ -45,20 +45,6 @@ export function listDeductions(
     WHERE competitor_id = ANY (${competitorIds}) AND task_id = ANY (${taskIds})`);
 }
 
-/** Lists the tasks whose deductions changed after each competitor's given version. */
-export function listChangedDeductions(
-  database: Queryable,
-  competitors: { id: string; afterVersion: number }[],
-): Promise<CompetitorTask[]> {
-  return database.queryRows(sql`
-    SELECT competitor_id, task_id
-    FROM unnest(
-      ${competitors.map(({ id }) => id)}::uuid[],
-      ${competitors.map(({ afterVersion }) => afterVersion)}::int[]
-    ) AS competitor (id, after_version)
-    JOIN deductions ON competitor_id = competitor.id AND competitor_version > after_version`);
-}
-
 /** Writes a locked competitor's deductions for a task. */
 export async function upsertDeductions(
   transaction: Transaction,

@@ -1,6 +1,7 @@
 import sql from "sql-template-tag";
 
 import type { Task } from "../domain/tasks.js";
+import { type CompetitorVersion, unnestCompetitorVersions } from "./competitor-versions.js";
 import type { Queryable, Transaction } from "./database.js";
 
 export const TASK_COLUMNS = sql`
@@ -29,22 +30,41 @@ export function findTask(database: Queryable, taskId: string): Promise<Task | un
 }
 
 export function listTasks(database: Queryable, huntId: string): Promise<Task[]> {
-  return database.queryRows(sql`
+  return database.querySharedRows(sql`
     SELECT ${TASK_COLUMNS} FROM tasks WHERE hunt_id = ${huntId} ORDER BY "order"`);
 }
 
-/** Lists the tasks whose view can change when a competitor plays one of `playedTaskIds`. */
-export function listTasksWithState(
+export interface PlayedTask extends Task {
+  /** The competitors that see the task differently than before. */
+  competitorIds: string[];
+}
+
+/** Lists the tasks whose view the competitors' play has changed after their given versions. */
+export function listPlayedTasks(
   database: Queryable,
   huntId: string,
-  playedTaskIds: string[],
-): Promise<Task[]> {
+  competitors: CompetitorVersion[],
+): Promise<PlayedTask[]> {
   return database.queryRows(sql`
-    SELECT ${TASK_COLUMNS} FROM tasks
-    WHERE hunt_id = ${huntId} AND (
-      prerequisite_task_id = ANY (${playedTaskIds})
-      OR id = ANY (${playedTaskIds}) AND num_nonnulls(prerequisite_task_id, hint, reveal_text, choices) > 0
-    )`);
+    WITH plays AS MATERIALIZED (
+      SELECT task_id, array_agg(competitor.id) AS competitor_ids
+      FROM ${unnestCompetitorVersions(competitors)}, LATERAL (
+        SELECT task_id FROM completions
+        WHERE competitor_id = competitor.id AND competitor_version > after_version
+          AND status <> 'held'
+        UNION
+        SELECT task_id FROM deductions
+        WHERE competitor_id = competitor.id AND competitor_version > after_version
+      ) AS play
+      GROUP BY task_id
+    )
+    SELECT ${TASK_COLUMNS}, array_agg(DISTINCT competitor_id) AS competitor_ids
+    FROM tasks
+    JOIN plays ON plays.task_id IN (tasks.id, prerequisite_task_id)
+    CROSS JOIN unnest(plays.competitor_ids) AS competitor_id
+    WHERE hunt_id = ${huntId} AND num_nonnulls(prerequisite_task_id, hint, reveal_text, choices) > 0
+    GROUP BY tasks.id
+    ORDER BY tasks."order"`);
 }
 
 export async function countTasks(database: Queryable, huntId: string): Promise<number> {

@@ -103,6 +103,10 @@ export class EventHub {
   private pollChanges(): void {
     void publishNotifications(this.context);
     this.checkSessions(this.connections.listAll());
-    for (const channel of this.channels.values()) channel.markChanged({ topic: "access" });
+    // The channels' reads are spread over the interval, so that they do not delay pushes.
+    [...this.channels.values()].forEach((channel, index) => {
+      const delayMs = (index / this.channels.size) * POLL_INTERVAL_MS;
+      setTimeout(() => channel.markChanged({ topic: "access" }), delayMs).unref();
+    });
   }
 }

@@ -7,12 +7,6 @@ import type { Feed, Subscriber } from "./subscribers.js";
 
 /** The shortest interval between two pushes of one hunt. An idle hunt pushes at once. */
 const TICK_INTERVAL_MS = 250;
-const MAX_PAUSE_MS = 1000;
-
-/** A slow tick is followed by a pause as long as itself, so that pushes cannot starve requests. */
-function getPauseMs(tickDurationMs: number): number {
-  return Math.max(TICK_INTERVAL_MS - tickDurationMs, Math.min(tickDurationMs, MAX_PAUSE_MS));
-}
 
 function hasSameRoles(first: Membership, second: Membership): boolean {
   return (
@@ -86,7 +80,8 @@ export class HuntChannel {
       this.context.logger.error({ err: error, huntId: this.huntId }, "Pushing changes failed");
       this.resynchronize();
     }
-    setTimeout(() => void this.runTick(), getPauseMs(performance.now() - startTime)).unref();
+    const delayMs = Math.max(0, startTime + TICK_INTERVAL_MS - performance.now());
+    setTimeout(() => void this.runTick(), delayMs).unref();
   }
 
   private async pushChanges(subjects: Map<SignalTopic, Set<string>>): Promise<void> {

@@ -1,3 +1,5 @@
+import { setImmediate as yieldToEventLoop } from "node:timers/promises";
+
 import { diffLeaderboard, type Standing, toLeaderboardEntry } from "../../../domain/leaderboard.js";
 import type { ServerMessage } from "../../schemas/events.js";
 import type { Subscriber } from "../subscribers.js";
@@ -5,6 +7,9 @@ import { getStanding, type Ranking } from "./ranking.js";
 
 /** With more subscribers, the top rows reach only the clients that have the leaderboard open. */
 const MAX_SUBSCRIBERS_FOR_UNWATCHED_ROWS = 200;
+
+/** Requests are served after this many subscribers, since writing to 5,000 sockets takes long. */
+const SUBSCRIBERS_PER_TURN = 50;
 
 type SharedFields = Omit<
   Extract<ServerMessage, { type: "leaderboard" }>,
@@ -37,12 +42,12 @@ function getChangedStanding(
 }
 
 /** Sends a snapshot or the changes to each subscriber who may see the leaderboard. */
-export function pushLeaderboard(
+export async function pushLeaderboard(
   huntId: string,
   subscribers: Subscriber[],
   previous: Ranking,
   current: Ranking,
-): void {
+): Promise<void> {
   const { rankedCount, topEntries } = current;
   const { entries, removedIds } = diffLeaderboard(previous.topEntries, topEntries);
   const countChange = rankedCount === previous.rankedCount ? {} : { rankedCount };
@@ -59,7 +64,8 @@ export function pushLeaderboard(
   });
 
   const isSmallAudience = subscribers.length <= MAX_SUBSCRIBERS_FOR_UNWATCHED_ROWS;
-  for (const subscriber of subscribers) {
+  for (const [index, subscriber] of subscribers.entries()) {
+    if (index > 0 && index % SUBSCRIBERS_PER_TURN === 0) await yieldToEventLoop();
     const { connection, membership, leaderboardState } = subscriber;
     if (!membership.canSeeLeaderboard) {
       subscriber.leaderboardState = "none";

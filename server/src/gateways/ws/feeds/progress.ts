@@ -1,16 +1,15 @@
 import { groupBy } from "../../../domain/collections.js";
+import type { CompetitorVersion } from "../../../repositories/competitor-versions.js";
 import { listProgressCompletions } from "../../../repositories/completions.js";
 import type { Queryable } from "../../../repositories/database.js";
 import { listGrants } from "../../../repositories/grants.js";
-import { listChangedDeductions } from "../../../repositories/task-states.js";
+import { listPlayedTasks } from "../../../repositories/tasks.js";
 import { listTeamsById } from "../../../repositories/teams.js";
 import type { Subscriber } from "../subscribers.js";
 import { pushPlayedTasks } from "./task-feed.js";
 
-export interface CompetitorChange {
-  id: string;
-  /** The version that the competitor's subscribers have already received. */
-  afterVersion: number;
+/** `afterVersion` is the version that the competitor's subscribers have already received. */
+export interface CompetitorChange extends CompetitorVersion {
   isTeam: boolean;
   score: number;
 }
@@ -30,11 +29,11 @@ export async function pushProgress(
     .flatMap(({ id }) => members.get(id) ?? [])
     .flatMap(({ membership }) => membership.participantId ?? []);
   const teamIds = changes.filter(({ isTeam }) => isTeam).map(({ id }) => id);
-  const [completionRows, teamRows, grantRows, deductionRows] = await Promise.all([
+  const [completionRows, teamRows, grantRows, playedTasks] = await Promise.all([
     listProgressCompletions(database, changes),
     teamIds.length > 0 ? listTeamsById(database, teamIds) : [],
     listGrants(database, participantIds),
-    listChangedDeductions(database, changes),
+    listPlayedTasks(database, huntId, changes),
   ]);
   const completions = groupBy(completionRows, ({ competitorId }) => competitorId);
   const teams = new Map(teamRows.map((team) => [team.id, team]));
@@ -55,5 +54,5 @@ export async function pushProgress(
       });
     }
   }
-  await pushPlayedTasks(database, huntId, members, [...completionRows, ...deductionRows]);
+  await pushPlayedTasks(database, huntId, members, playedTasks);
 }

@@ -1,14 +1,9 @@
-import type { RankedEntry, Standing } from "../../../domain/leaderboard.js";
+import type { Standing } from "../../../domain/leaderboard.js";
 import { LIMITS } from "../../../domain/limits.js";
 import type { Queryable } from "../../../repositories/database.js";
-import {
-  type CompetitorStates,
-  listRankedEntries,
-  readCompetitorStates,
-} from "../../../repositories/leaderboard.js";
+import { type RankingSnapshot, readRankingSnapshot } from "../../../repositories/leaderboard.js";
 
-export interface Ranking extends CompetitorStates {
-  topEntries: RankedEntry[];
+export interface Ranking extends RankingSnapshot {
   indexesById: Map<string, number>;
 }
 
@@ -23,13 +18,10 @@ export const EMPTY_RANKING: Ranking = {
 };
 
 export async function readRanking(database: Queryable, huntId: string): Promise<Ranking> {
-  const [states, topEntries] = await Promise.all([
-    readCompetitorStates(database, huntId),
-    listRankedEntries(database, { huntId, limit: LIMITS.liveLeaderboardRows }),
-  ]);
+  const snapshot = await readRankingSnapshot(database, huntId, LIMITS.liveLeaderboardRows);
   const indexesById = new Map<string, number>();
-  states.ids.forEach((id, index) => indexesById.set(id, index));
-  return { ...states, topEntries, indexesById };
+  snapshot.ids.forEach((id, index) => indexesById.set(id, index));
+  return { ...snapshot, indexesById };
 }
 
 export function getStanding(ranking: Ranking, competitorId: string | null): Standing | undefined {

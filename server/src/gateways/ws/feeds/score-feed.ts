@@ -30,7 +30,7 @@ export function createScoreFeed({ database }: Context, huntId: string): Feed {
     const unsynchronized = subscribers.filter(({ isSynchronized }) => !isSynchronized);
     const changes = listCompetitorChanges(previous, current);
     confirmSubscriptions(huntId, unsynchronized);
-    pushLeaderboard(huntId, subscribers, previous, current);
+    await pushLeaderboard(huntId, subscribers, previous, current);
     previous = current;
     await pushProgress(database, huntId, synchronized, changes);
   };

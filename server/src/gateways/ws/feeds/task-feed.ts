@@ -1,8 +1,7 @@
 import { groupBy } from "../../../domain/collections.js";
 import { dependsOnState } from "../../../domain/task-views.js";
-import type { Task } from "../../../domain/tasks.js";
 import type { Queryable } from "../../../repositories/database.js";
-import { listTasks, listTasksWithState } from "../../../repositories/tasks.js";
+import { listTasks, type PlayedTask } from "../../../repositories/tasks.js";
 import type { Context } from "../../../usecases/context.js";
 import { loadTaskPresenter } from "../../../usecases/tasks/present-tasks.js";
 import { broadcastMessage, type Feed, type Subscriber } from "../subscribers.js";
@@ -34,29 +33,24 @@ export async function pushPlayedTasks(
   database: Queryable,
   huntId: string,
   membersByCompetitor: Map<string | null, Subscriber[]>,
-  playedTasks: { competitorId: string; taskId: string }[],
+  tasks: PlayedTask[],
 ): Promise<void> {
-  if (playedTasks.length === 0) return;
-  const tasks = await listTasksWithState(database, huntId, [
-    ...new Set(playedTasks.map(({ taskId }) => taskId)),
-  ]);
-  if (tasks.length === 0) return;
+  const updates = tasks.flatMap((task) =>
+    task.competitorIds
+      .flatMap((competitorId) => membersByCompetitor.get(competitorId) ?? [])
+      .map((subscriber) => ({ subscriber, task })),
+  );
+  if (updates.length === 0) return;
 
-  const updates: { subscriber: Subscriber; tasks: Task[] }[] = [];
-  for (const [competitorId, played] of groupBy(playedTasks, (row) => row.competitorId)) {
-    const affectedTasks = tasks.filter(({ id, prerequisiteTaskId }) =>
-      played.some(({ taskId }) => taskId === id || taskId === prerequisiteTaskId),
-    );
-    if (affectedTasks.length === 0) continue;
-    for (const subscriber of membersByCompetitor.get(competitorId) ?? []) {
-      updates.push({ subscriber, tasks: affectedTasks });
-    }
-  }
   const viewers = updates.map(({ subscriber }) => subscriber.membership);
   const presentTask = await loadTaskPresenter(database, huntId, tasks, viewers);
-  for (const update of updates) {
-    const { connection, membership } = update.subscriber;
-    const items = update.tasks.map((task) => presentTask(task, membership));
+  for (const [{ connection, membership }, ownUpdates] of groupBy(
+    updates,
+    ({ subscriber }) => subscriber,
+  )) {
+    const items = ownUpdates.map(({ task: { competitorIds, ...task } }) =>
+      presentTask(task, membership),
+    );
     connection.send({ type: "tasks", huntId, items, removedIds: [] });
   }
 }
