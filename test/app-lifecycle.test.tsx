@@ -1,4 +1,3 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createHunt, createTask } from "./fixtures/entities";
@@ -25,7 +24,7 @@ describe("start", () => {
     serveHunt(context.server);
     await renderApp(context, { path: "hunts/hunt-1/tasks" });
     await waitFor(
-      async () => expect(await AsyncStorage.getItem("queryCache")).toContain("competitor-1"),
+      async () => expect(await context.device.fileStore.getItem("queryCache")).toContain("competitor-1"),
       { timeout: 60_000 },
     );
     screen.unmount();

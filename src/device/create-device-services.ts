@@ -5,6 +5,7 @@ import { camera } from "./camera";
 import { clipboard } from "./clipboard";
 import { DateTimePicker } from "./date-time-picker";
 import { documentPicker } from "./document-picker";
+import { fileStore } from "./file-store";
 import { files } from "./files";
 import { gallery } from "./gallery";
 import { haptics } from "./haptics";
@@ -28,6 +29,7 @@ export function createDeviceServices(apiUrl: string): DeviceServices {
     DateTimePicker,
     documentPicker,
     files,
+    fileStore,
     gallery,
     haptics,
     imageProcessor,

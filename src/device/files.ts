@@ -20,6 +20,8 @@ export const files: Files = {
   listPersistedFileNames: async () =>
     persistedDirectory.exists ? persistedDirectory.list().map(({ name }) => name) : [],
 
+  getFreeByteCount: () => Paths.availableDiskSpace,
+
   readBase64: async (uri) => new File(uri).base64(),
 
   async uploadFile({ url, token, uri, mimeType, signal, onProgress }) {

@@ -1,6 +1,7 @@
 import { randomBytes, randomUUID } from "node:crypto";
 
 import type { DeviceServices } from "@/shared/interfaces/device-services";
+import type { FileStore } from "@/shared/interfaces/file-store";
 import type { ImageMimeType, LocalImage } from "@/shared/interfaces/image-processor";
 import type { SecureStore } from "@/shared/interfaces/secure-store";
 
@@ -17,7 +18,7 @@ export interface TestDevice extends DeviceServices {
   controls: DeviceControls;
 }
 
-function createTestSecureStore(): SecureStore {
+function createMemoryStore(): FileStore & SecureStore {
   const items = new Map<string, string>();
   return {
     getItem: async (key) => items.get(key) ?? null,
@@ -44,6 +45,7 @@ export function createTestDevice(): TestDevice {
     camera: createTestCamera(store),
     DateTimePicker: TestDateTimePicker,
     files,
+    fileStore: createMemoryStore(),
     gallery: {
       async pickImage() {
         const uri = takeResult(store, "nextImageUri");
@@ -65,7 +67,7 @@ export function createTestDevice(): TestDevice {
       createUuid: () => randomUUID(),
       createBytes: (byteCount) => Uint8Array.from(randomBytes(byteCount)),
     },
-    secureStore: createTestSecureStore(),
+    secureStore: createMemoryStore(),
     viewCapture: { captureView: async () => CAPTURED_VIEW_URI },
   };
 }

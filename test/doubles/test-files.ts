@@ -48,6 +48,7 @@ export function createTestFiles(store: DeviceStore): TestFiles {
       [...contents.keys()]
         .filter((uri) => uri.startsWith(DOCUMENT_URI))
         .map((uri) => uri.slice(DOCUMENT_URI.length)),
+    getFreeByteCount: () => Infinity,
     readBase64: async (uri) => readFile(uri).toString("base64"),
     createTextFile: (fileName, text) => writeCacheFile(fileName, Buffer.from(text)),
 

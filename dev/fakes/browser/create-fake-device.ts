@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { captureRef } from "react-native-view-shot";
 
 import { random } from "@/device/random";
@@ -30,6 +31,7 @@ export async function createFakeDevice(store: DeviceStore): Promise<DeviceServic
     camera: createFakeCamera(store),
     DateTimePicker: FakeDateTimePicker,
     files,
+    fileStore: AsyncStorage,
     gallery: {
       async pickImage() {
         const uri = takeResult(store, "nextImageUri");

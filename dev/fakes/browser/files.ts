@@ -24,6 +24,7 @@ export async function createFakeFiles(): Promise<Files> {
       persistedUris.delete(fileName);
     },
     listPersistedFileNames: async () => [...persistedUris.keys()],
+    getFreeByteCount: () => Infinity,
     readBase64,
 
     async uploadFile({ url, token, uri, mimeType, signal, onProgress }) {

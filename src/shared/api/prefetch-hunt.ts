@@ -25,7 +25,7 @@ export async function prefetchHunt(
     ]);
     const thumbnailKeys = [hunt.logoKey, ...rewards.map((reward) => reward.imageKey)];
     if (hunt.isParticipant) await queryClient.prefetchQuery(getProgressQueryOptions(api, huntId));
-    // `useTourDownload` stores a tour's images as files.
+    // `startTourUpdates` stores a tour's images as files.
     if (hunt.format === "tour") return;
     await Promise.all([
       media.prefetchImages(omitNulls(thumbnailKeys), "thumbnail"),

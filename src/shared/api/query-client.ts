@@ -7,7 +7,7 @@ import { ApiError, isRefusal } from "./api-error";
 declare module "@tanstack/react-query" {
   interface Register {
     queryMeta: {
-      /** `essential` data is evicted from the persisted cache last; `none` is never persisted. */
+      /** Offline play needs `essential` data, which no other data evicts. `none` is never persisted. */
       persistence?: "essential" | "none";
     };
   }

@@ -1,4 +1,3 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import {
   hashKey,
@@ -15,6 +14,7 @@ import {
 import { AppState } from "react-native";
 
 import { SECOND_MS } from "@/shared/domain/duration";
+import type { FileStore } from "@/shared/interfaces/file-store";
 
 import { isRefusal } from "./api-error";
 
@@ -24,16 +24,16 @@ type PersistOptions = PersistQueryClientProviderProps["persistOptions"];
 /** Increment it when a cached response changes shape incompatibly. */
 const CACHE_FORMAT_VERSION = 1;
 
-/** All accounts share one entry, so the size limit holds for the whole phone. */
+/** All accounts share one entry, so the size limits hold for the whole phone. */
 export const CACHE_STORAGE_KEY = "queryCache";
 
-/** Android limits AsyncStorage to 2 MB per entry and 6 MB in total. The rest is the outbox's. */
-const MAX_CACHE_BYTES = 1_500_000;
+/**
+ * The size limit of each kind of query. The tasks of one hunt take up to 10 MB: 200 tasks with every
+ * text at its longest, at 4 bytes per character.
+ */
+const CACHE_BYTE_LIMITS = { essential: 20_000_000, other: 1_500_000 };
 
 const DEFERRED_WRITE_DELAY_MS = 30 * SECOND_MS;
-
-/** The storage works, but the queries that must be stored exceed `MAX_CACHE_BYTES`. */
-export class CacheLimitError extends Error {}
 
 function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === "object" && data !== null && "pages" in data && "pageParams" in data;
@@ -57,30 +57,29 @@ function compactQuery(query: PersistedQuery): PersistedQuery {
   };
 }
 
-function compareByPriority(first: PersistedQuery, second: PersistedQuery): number {
-  const getRank = (query: PersistedQuery): number =>
-    query.meta?.persistence === "essential" ? 0 : 1;
-  return getRank(first) - getRank(second) || second.state.dataUpdatedAt - first.state.dataUpdatedAt;
-}
-
-/** Serializes the queries that fit in `maxBytes`: essential ones first, then the most recent. */
-export function serializeCache(client: PersistedClient, maxBytes = MAX_CACHE_BYTES): string {
+/** Serializes the most recent queries of each kind that fit in its limit. */
+export function serializeCache(client: PersistedClient, byteLimits = CACHE_BYTE_LIMITS): string {
   const encoder = new TextEncoder();
+  const remainingBytes = { ...byteLimits };
+  const recentQueries = client.clientState.queries
+    .map(compactQuery)
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
+
   const queries: PersistedQuery[] = [];
-  let remainingBytes = maxBytes;
-  for (const query of client.clientState.queries.map(compactQuery).sort(compareByPriority)) {
+  for (const query of recentQueries) {
+    const kind = query.meta?.persistence === "essential" ? "essential" : "other";
     const byteCount = encoder.encode(JSON.stringify(query)).length;
-    if (byteCount > remainingBytes) continue;
-    remainingBytes -= byteCount;
+    if (byteCount > remainingBytes[kind]) continue;
+    remainingBytes[kind] -= byteCount;
     queries.push(query);
   }
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
-export function createPersistOptions(userId: string): PersistOptions {
+export function createPersistOptions(userId: string, fileStore: FileStore): PersistOptions {
   return {
     persister: createAsyncStoragePersister({
-      storage: AsyncStorage,
+      storage: fileStore,
       key: CACHE_STORAGE_KEY,
       serialize: serializeCache,
     }),
@@ -134,26 +133,16 @@ export function startPersistence(queryClient: QueryClient, options: PersistOptio
   };
 }
 
-function listMissingHashes(queryKeys: QueryKey[], client: PersistedClient | undefined): string[] {
-  const storedHashes = new Set(client?.clientState.queries.map(({ queryHash }) => queryHash));
-  return queryKeys.map(hashKey).filter((hash) => !storedHashes.has(hash));
-}
-
 /** Writes the cache now, without the usual delay. Rejects unless each of `queryKeys` is stored. */
 export async function persistQueries(
   queryClient: QueryClient,
-  userId: string,
+  options: PersistOptions,
   queryKeys: QueryKey[],
 ): Promise<void> {
-  const options = createPersistOptions(userId);
-  const saveTime = Date.now();
   await persistQueryClientSave({ ...options, queryClient });
   // The persister ignores a failed write, and `serializeCache` leaves out what does not fit.
   const storedClient = await options.persister.restoreClient();
-  const missingHashes = listMissingHashes(queryKeys, storedClient);
-  if (missingHashes.length === 0) return;
-
-  const message = `Queries not stored: ${missingHashes.join(", ")}`;
-  const isWritten = storedClient !== undefined && storedClient.timestamp >= saveTime;
-  throw isWritten ? new CacheLimitError(message) : new Error(message);
+  const storedHashes = new Set(storedClient?.clientState.queries.map(({ queryHash }) => queryHash));
+  const missingHashes = queryKeys.map(hashKey).filter((hash) => !storedHashes.has(hash));
+  if (missingHashes.length > 0) throw new Error(`Queries not stored: ${missingHashes.join(", ")}`);
 }

@@ -5,6 +5,7 @@ import type { Camera } from "./camera";
 import type { Clipboard } from "./clipboard";
 import type { DateTimePickerProps } from "./date-time-picker";
 import type { DocumentPicker } from "./document-picker";
+import type { FileStore } from "./file-store";
 import type { Files } from "./files";
 import type { Gallery } from "./gallery";
 import type { Haptics } from "./haptics";
@@ -28,6 +29,7 @@ export interface DeviceServices {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   documentPicker: DocumentPicker;
   files: Files;
+  fileStore: FileStore;
   gallery: Gallery;
   haptics: Haptics;
   imageProcessor: ImageProcessor;

@@ -31,6 +31,7 @@ export interface Files {
   /** Does nothing if the file is missing. */
   deletePersistedFile: (fileName: string) => Promise<void>;
   listPersistedFileNames: () => Promise<string[]>;
+  getFreeByteCount: () => number;
   readBase64: (uri: string) => Promise<string>;
   /**
    * POSTs the file as the multipart part `file`. Resolves for every HTTP status, and rejects on a

@@ -39,6 +39,15 @@ it("downloads only the missing images on a retry", async () => {
   expect(downloadImage.mock.calls.map(([mediaKey]) => mediaKey)).toEqual(["vase", "mask", "mask"]);
 });
 
+it("downloads nothing while under 100 MB of the disk is free", async () => {
+  const { files, downloadImage, tourImages } = await createTourImages();
+  jest.spyOn(files, "getFreeByteCount").mockReturnValue(99_999_999);
+
+  await expect(tourImages.storeImages("tour-1", ["vase"])).rejects.toThrow("free bytes");
+
+  expect(downloadImage).not.toHaveBeenCalled();
+});
+
 it("deletes a replaced image of that tour only", async () => {
   const { files, tourImages } = await createTourImages();
   await tourImages.storeImages("tour-1", ["vase"]);

@@ -6,9 +6,12 @@ import type { Files } from "@/shared/interfaces/files";
 /** Downloads run in series and share this file, so the cache directory keeps one copy at most. */
 const DOWNLOAD_FILE_NAME = "tour-download.jpg";
 
+/** Downloads stop at this much free disk space, which is left for the outbox and its photos. */
+const MIN_FREE_BYTES = 100_000_000;
+
 export type TourImageFiles = Pick<
   Files,
-  "persistFile" | "getPersistedFileUri" | "deletePersistedFile" | "listPersistedFileNames"
+  "persistFile" | "getPersistedFileUri" | "deletePersistedFile" | "listPersistedFileNames" | "getFreeByteCount"
 >;
 
 export interface StoredImage {
@@ -81,6 +84,9 @@ export class TourImages {
   }
 
   private async addImage(huntId: string, mediaKey: string): Promise<void> {
+    if (this.files.getFreeByteCount() < MIN_FREE_BYTES) {
+      throw new Error(`The disk has fewer than ${MIN_FREE_BYTES} free bytes`);
+    }
     const downloadUri = await this.downloadImage(mediaKey, DOWNLOAD_FILE_NAME);
     this.assertStarted();
     // The decoders read the format from the content, so the extension also serves a PNG.

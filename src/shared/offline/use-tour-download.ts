@@ -3,11 +3,12 @@ import { useStore } from "zustand";
 
 import { huntKeys } from "@/shared/api/hunts.queries";
 import { progressKeys } from "@/shared/api/progress.queries";
-import { persistQueries } from "@/shared/api/query-persistence";
+import { createPersistOptions, persistQueries } from "@/shared/api/query-persistence";
 import { rewardKeys, useRewards } from "@/shared/api/rewards.queries";
 import { taskKeys } from "@/shared/api/tasks.queries";
 import type { Hunt, Task } from "@/shared/api/types";
 import { listTourMediaKeys } from "@/shared/domain/tour";
+import { useDevice } from "@/shared/providers/device.provider";
 import { useCurrentUser, useUserServices } from "@/shared/providers/user-services.provider";
 
 export type TourDownload =
@@ -21,6 +22,7 @@ export type TourDownload =
  */
 export function useTourDownload(hunt: Hunt, tasks: Task[]): TourDownload {
   const { queryClient, tourImages } = useUserServices();
+  const { fileStore } = useDevice();
   const user = useCurrentUser();
   const rewardsQuery = useRewards(hunt.id);
   const mediaKeys = listTourMediaKeys(hunt, tasks, rewardsQuery.data ?? []);
@@ -31,7 +33,7 @@ export function useTourDownload(hunt: Hunt, tasks: Task[]): TourDownload {
 
   async function storeTour(): Promise<true> {
     await tourImages.storeImages(hunt.id, mediaKeys);
-    await persistQueries(queryClient, user.id, [
+    await persistQueries(queryClient, createPersistOptions(user.id, fileStore), [
       huntKeys.detail(hunt.id),
       taskKeys.list(hunt.id),
       progressKeys.detail(hunt.id),

@@ -4,6 +4,8 @@ import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 
 import { createPersistOptions, startPersistence } from "@/shared/api/query-persistence";
 
+import { useDevice } from "./device.provider";
+
 interface PersistedQueryProviderProps {
   queryClient: QueryClient;
   userId: string;
@@ -16,7 +18,8 @@ export function PersistedQueryProvider({
   userId,
   children,
 }: PersistedQueryProviderProps): ReactElement {
-  const [options] = useState(() => createPersistOptions(userId));
+  const { fileStore } = useDevice();
+  const [options] = useState(() => createPersistOptions(userId, fileStore));
   const [isRestoring, setIsRestoring] = useState(true);
 
   useEffect(() => {

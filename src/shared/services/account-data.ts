@@ -16,20 +16,21 @@ export async function countStoredOutboxEntries(
   return storage.getEntries().length;
 }
 
-/** Clears the query cache, and every entry that has `userId` in its key. */
+/** Clears every entry that has `userId` in its key. */
 async function clearStorage(userId: string): Promise<void> {
   const userKeys = (await AsyncStorage.getAllKeys()).filter((key) => key.includes(userId));
-  await AsyncStorage.multiRemove([CACHE_STORAGE_KEY, ...userKeys]);
+  await AsyncStorage.multiRemove(userKeys);
 }
 
 /** Removes a user's outbox with its photos, their tours, caches and reminders from the phone. */
 export async function clearAccountData(
   userId: string,
-  { files, notifications }: Pick<DeviceServices, "files" | "notifications">,
+  { files, fileStore, notifications }: Pick<DeviceServices, "files" | "fileStore" | "notifications">,
 ): Promise<void> {
   await new OutboxStorage(userId, files).remove(() => true);
   await deleteTourImages(userId, files);
   await clearStorage(userId);
+  await fileStore.removeItem(CACHE_STORAGE_KEY);
   const reminderIds = await notifications.listScheduledIds();
   await Promise.all(reminderIds.map((reminderId) => notifications.cancel(reminderId)));
   await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);

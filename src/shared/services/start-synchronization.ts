@@ -3,6 +3,7 @@ import { AppState } from "react-native";
 
 import type { Network } from "@/shared/interfaces/network";
 import { startTourCleanup } from "@/shared/offline/tour-cleanup";
+import { startTourUpdates } from "@/shared/offline/tour-updates";
 import { watchHeldCompletions } from "@/shared/outbox/held-completions";
 
 import type { AppServices } from "./app-services";
@@ -43,6 +44,7 @@ export function startSynchronization(
       if (previous.isOffline && !isOffline) resumeSynchronization();
     }),
     startTourCleanup(services),
+    startTourUpdates(services, clock),
     watchHeldCompletions(outbox, queryClient),
     realtime.onMessage("authenticated", () => setOffline(false)),
     realtime.onMessage("pong", ({ serverTime }) => {

@@ -32,7 +32,7 @@ beforeEach(async () => {
 });
 
 it("deleting the account clears its storage, files, reminders and credential", async () => {
-  await AsyncStorage.setItem("queryCache", "{}");
+  await device.fileStore.setItem("queryCache", "{}");
   await device.files.persistFile(PICKED_IMAGE_URI, "outbox.user-1.photo.jpg");
   const reminder = { id: "reminder", title: "Soon", body: "Soon", data: {} };
   await device.notifications.schedule(reminder, new Date("2100-01-01"));
@@ -40,7 +40,7 @@ it("deleting the account clears its storage, files, reminders and credential", a
   await store.getState().deleteAccount(api);
 
   expect(await AsyncStorage.getAllKeys()).not.toContain(OUTBOX_KEY);
-  expect(await AsyncStorage.getItem("queryCache")).toBeNull();
+  expect(await device.fileStore.getItem("queryCache")).toBeNull();
   expect(await device.files.listPersistedFileNames()).toEqual([]);
   expect(await device.notifications.listScheduledIds()).toEqual([]);
   expect(await device.secureStore.getItem("deviceCredential")).toBeNull();

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { createHunt, createTask } from "../../../../test/fixtures/entities";
+import { createHunt, createPage, createTask } from "../../../../test/fixtures/entities";
 import {
   createTestContext,
   renderApp,
@@ -28,9 +28,31 @@ it("is ready offline only once a failed image has been retried", async () => {
   expect(await screen.findByText("Ready offline")).toBeOnTheScreen();
 });
 
-it("is not ready offline if its stops exceed the cache's size limit", async () => {
-  serveHunt(context.server, { hunt, tasks: [createTask({ revealText: "x".repeat(1_500_000) })] });
+it("opens a tour with 2 MB of text after a restart without a connection", async () => {
+  serveHunt(context.server, { hunt, tasks: [createTask({ revealText: "x".repeat(2_000_000) })] });
+  await renderApp(context, { path });
+  await screen.findByText("Ready offline");
+  screen.unmount();
+  context.server.isReachable = false;
+
   await renderApp(context, { path });
 
-  expect(await screen.findByText("Tour not fully downloaded")).toBeOnTheScreen();
+  expect(await screen.findByText("1 stop saved on this phone")).toBeOnTheScreen();
+});
+
+it("downloads a changed stop image while only My Hunts is open", async () => {
+  serveHunt(context.server, { hunt });
+  await renderApp(context, { path });
+  await screen.findByText("Ready offline");
+  screen.unmount();
+  serveHunt(context.server, { hunt, tasks: [createTask({ imageKey: "mask" })] });
+  context.server
+    .on("GET /hunts", () => createPage([hunt]))
+    .on("GET /media/mask", () => new Response("image"));
+
+  await renderApp(context);
+
+  await waitFor(async () =>
+    expect(await context.device.files.listPersistedFileNames()).toEqual(["tour.user-1.hunt-1.mask.jpg"]),
+  );
 });

@@ -1,4 +1,3 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import type { Hunt } from "@/shared/api/types";
@@ -32,7 +31,7 @@ async function cacheHuntAndGoOffline(): Promise<void> {
   serveHunts([createHunt({ title: "Old Town Dash" })]);
   await renderApp(context);
   await waitFor(
-    async () => expect(await AsyncStorage.getItem("queryCache")).toContain("Old Town Dash"),
+    async () => expect(await context.device.fileStore.getItem("queryCache")).toContain("Old Town Dash"),
     { timeout: 30_000 },
   );
   screen.unmount();

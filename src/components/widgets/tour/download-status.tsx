@@ -10,16 +10,12 @@ import { Notice } from "@/components/ui/notice";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import { NetworkError } from "@/shared/api/api-error";
-import { CacheLimitError } from "@/shared/api/query-persistence";
 import type { Hunt, Task } from "@/shared/api/types";
 import { formatCount } from "@/shared/domain/format-number";
 import { useTourDownload } from "@/shared/offline/use-tour-download";
 
 function getAdvice(error: Error): string {
   if (error instanceof NetworkError) return "Find a connection and try again before you set off.";
-  if (error instanceof CacheLimitError) {
-    return "It has more text than Waypost can keep offline, so stay connected while you take it.";
-  }
   return "It couldn’t be saved. Check your phone’s free space and try again.";
 }
 
