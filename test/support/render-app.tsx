@@ -15,8 +15,13 @@ export interface TestContext {
   device: TestDevice;
 }
 
-/** Call it in `beforeEach`: an empty phone, and a server on which the user has no hunts. */
+/**
+ * Call it in `beforeEach`: an empty phone, and a server on which the user has no hunts. It installs
+ * fake timers, which `findBy` and `waitFor` advance, so no result depends on the machine's speed.
+ */
 export async function createTestContext(): Promise<TestContext> {
+  // React's scheduler keeps the `setImmediate` that it was loaded with.
+  jest.useFakeTimers({ doNotFake: ["setImmediate", "nextTick", "queueMicrotask"] });
   await AsyncStorage.clear();
   const server = new FakeServer().on("GET /hunts", () => createPage([]));
   return { server, device: createTestDevice() };

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { createSession } from "../../../../test/fixtures/entities";
 import { createErrorResponse } from "../../../../test/support/fake-server";
@@ -51,4 +51,16 @@ it("returns with the retry button after a 401", async () => {
 
   expect(await screen.findByText(/been signed out/)).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Try again" })).toBeOnTheScreen();
+});
+
+it("shows an error when the server takes 15 s", async () => {
+  context.server.on(
+    "POST /sessions",
+    (_, signal) => new Promise((_resolve, reject) => signal?.addEventListener("abort", reject)),
+  );
+  await renderApp(context, { session: null });
+  await pressButton("Sign in");
+  await act(() => jest.advanceTimersByTimeAsync(15_000));
+
+  expect(screen.getByRole("alert")).toHaveTextContent(/taking too long/);
 });

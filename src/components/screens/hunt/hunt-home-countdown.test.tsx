@@ -11,8 +11,8 @@ function getPropsOfTexts(): Map<string, unknown> {
 }
 
 it("renders only the countdown again as the seconds pass", async () => {
-  jest.useFakeTimers({ now: Date.parse("2030-06-01T10:00:00Z") });
   const context = await createTestContext();
+  jest.setSystemTime(Date.parse("2030-06-01T10:00:00Z"));
   serveHunt(context.server);
   await renderApp(context, { path: "hunts/hunt-1/tasks" });
   await screen.findByRole("button", { name: "The iron lady" });

@@ -1,4 +1,3 @@
-import { notifyManager } from "@tanstack/react-query";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import type { Task } from "@/shared/api/types";
@@ -110,7 +109,7 @@ it("keeps an unsent photo when a teammate completes the task", async () => {
     });
   });
   // The query cache notifies its observers on the next timer.
-  await act(() => new Promise((resolve) => notifyManager.schedule(() => resolve(undefined))));
+  await act(() => jest.advanceTimersByTimeAsync(0));
 
   expect(screen.getByLabelText("Your photo")).toBeOnTheScreen();
 });

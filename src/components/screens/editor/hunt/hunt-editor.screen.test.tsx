@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import type { Hunt } from "@/shared/api/types";
 
 import { createHunt } from "../../../../../test/fixtures/entities";
 import { FAKE_API_URL } from "../../../../../test/support/fake-server";
+import { pressButton } from "../../../../../test/support/press-button";
 import {
   createTestContext,
   renderApp,
@@ -19,11 +20,6 @@ beforeEach(async () => {
 async function openEditor(fields: Partial<Hunt>, path = "editor/hunt-1"): Promise<void> {
   context.server.on("GET /hunts/hunt-1", () => createHunt({ isOrganizer: true, ...fields }));
   await renderApp(context, { path });
-}
-
-async function pressButton(name: string): Promise<void> {
-  const button = await screen.findByRole("button", { name });
-  await act(() => Promise.resolve(fireEvent.press(button)));
 }
 
 const INVERTED_WINDOW = {
