@@ -25,6 +25,7 @@ function createProject(platform, testMatch) {
     testEnvironment: "<rootDir>/test/jest/environment.js",
     setupFilesAfterEnv: [
       "<rootDir>/test/jest/restore-network.ts",
+      "<rootDir>/test/jest/set-platform-version.ts",
       "<rootDir>/test/jest/mock-native-modules.ts",
     ],
     moduleNameMapper: {
