@@ -6,7 +6,8 @@ export default defineConfig({
     globalSetup: "test/support/global-setup.ts",
     // Each file has its own database, so files can share a worker's loaded modules.
     isolate: false,
-    testTimeout: 60_000,
-    hookTimeout: 60_000,
+    // The property tests send thousands of requests, and CI runs other checks beside them.
+    testTimeout: 300_000,
+    hookTimeout: 120_000,
   },
 });

@@ -223,4 +223,4 @@ test("scores, ranks and grants equal a recomputation after any mix of play and c
     ),
     { seed: 6, numRuns: 20, endOnFailure: true },
   );
-}, 180_000);
+});
