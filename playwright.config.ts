@@ -5,7 +5,13 @@ import which from "which";
 
 import { loadServerEnvironment } from "./dev/scripts/environment";
 
-const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
+/** The headless shell opens no browser window for a context, which makes each test faster. */
+const CHROMIUM_COMMANDS = [
+  "chromium-headless-shell",
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
+];
 
 function findChromium(): string {
   const executablePath =

@@ -3,6 +3,7 @@ import { once } from "node:events";
 import { createReadStream, statSync } from "node:fs";
 import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
+import { availableParallelism } from "node:os";
 import path from "node:path";
 import { promisify } from "node:util";
 
@@ -24,9 +25,11 @@ const CONTENT_TYPES: Record<string, string> = {
 
 export async function exportPreview(): Promise<void> {
   const expoCli = path.join(ROOT_DIRECTORY, "node_modules/expo/bin/cli");
+  // Nothing else runs during the export, and on two cores Metro would use only one.
+  const workerOptions = ["--max-workers", String(availableParallelism())];
   await promisify(execFile)(
     process.execPath,
-    [expoCli, "export", "--platform", "web", "--output-dir", OUTPUT_DIRECTORY],
+    [expoCli, "export", "--platform", "web", "--output-dir", OUTPUT_DIRECTORY, ...workerOptions],
     { cwd: DEV_DIRECTORY, env: { ...process.env, ...UNATTENDED_EXPO_VARIABLES } },
   );
 }
