@@ -24,7 +24,8 @@ describe("start", () => {
     serveHunt(context.server);
     await renderApp(context, { path: "hunts/hunt-1/tasks" });
     await waitFor(
-      async () => expect(await context.device.fileStore.getItem("queryCache")).toContain("competitor-1"),
+      async () =>
+        expect(await context.device.fileStore.getItem("queryCache")).toContain("competitor-1"),
       { timeout: 60_000 },
     );
     screen.unmount();

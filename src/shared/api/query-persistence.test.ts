@@ -20,7 +20,10 @@ const { dehydrateOptions } = createPersistOptions("user-1", createTestDevice().f
 /** Each kind of query has room for one `LARGE_TEXT`. */
 function persistAndRestore(queryClient: QueryClient): QueryClient {
   const clientState = dehydrate(queryClient, dehydrateOptions);
-  const json = serializeCache({ buster: "", timestamp: 0, clientState }, { essential: 3_000, other: 3_000 });
+  const json = serializeCache(
+    { buster: "", timestamp: 0, clientState },
+    { essential: 3_000, other: 3_000 },
+  );
   const restoredClient = createQueryClient();
   hydrate(restoredClient, (JSON.parse(json) as PersistedClient).clientState);
   return restoredClient;
@@ -39,7 +42,9 @@ function createLargestTask(): Task {
     revealText: createText(limits.revealText),
     hint: createText(limits.hint),
     question: createText(limits.question),
-    answers: Array.from({ length: limits.answers.maxItems }, () => createText(limits.answers.items)),
+    answers: Array.from({ length: limits.answers.maxItems }, () =>
+      createText(limits.answers.items),
+    ),
   });
 }
 

@@ -11,7 +11,11 @@ const MIN_FREE_BYTES = 100_000_000;
 
 export type TourImageFiles = Pick<
   Files,
-  "persistFile" | "getPersistedFileUri" | "deletePersistedFile" | "listPersistedFileNames" | "getFreeByteCount"
+  | "persistFile"
+  | "getPersistedFileUri"
+  | "deletePersistedFile"
+  | "listPersistedFileNames"
+  | "getFreeByteCount"
 >;
 
 export interface StoredImage {

@@ -21,10 +21,16 @@ function findImageHuntId(query: Query): string | undefined {
   const huntId = query.queryKey[1];
   if (typeof huntId !== "string") return undefined;
   const queryKeys = [huntKeys.detail(huntId), taskKeys.list(huntId), rewardKeys.list(huntId)];
-  return queryKeys.some((queryKey) => matchQuery({ queryKey, exact: true }, query)) ? huntId : undefined;
+  return queryKeys.some((queryKey) => matchQuery({ queryKey, exact: true }, query))
+    ? huntId
+    : undefined;
 }
 
-function storeTourImages({ queryClient, tourImages }: UserServices, huntId: string, now: number): void {
+function storeTourImages(
+  { queryClient, tourImages }: UserServices,
+  huntId: string,
+  now: number,
+): void {
   const hunt = queryClient.getQueryData<Hunt>(huntKeys.detail(huntId));
   const tasks = queryClient.getQueryData<Task[]>(taskKeys.list(huntId));
   const rewards = queryClient.getQueryData<Reward[]>(rewardKeys.list(huntId));
@@ -52,7 +58,8 @@ export function startTourUpdates(services: UserServices, clock: Clock): () => vo
     if (event.type !== "updated" || event.action.type !== "success") return;
     const huntId = findImageHuntId(event.query);
     if (huntId) storeTourImages(services, huntId, clock.getNow());
-    const isListFetch = !event.action.manual && matchQuery({ queryKey: huntKeys.list("playing") }, event.query);
+    const isListFetch =
+      !event.action.manual && matchQuery({ queryKey: huntKeys.list("playing") }, event.query);
     if (isListFetch) refetchStoredTours(services, clock.getNow());
   });
 }

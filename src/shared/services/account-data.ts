@@ -25,7 +25,11 @@ async function clearStorage(userId: string): Promise<void> {
 /** Removes a user's outbox with its photos, their tours, caches and reminders from the phone. */
 export async function clearAccountData(
   userId: string,
-  { files, fileStore, notifications }: Pick<DeviceServices, "files" | "fileStore" | "notifications">,
+  {
+    files,
+    fileStore,
+    notifications,
+  }: Pick<DeviceServices, "files" | "fileStore" | "notifications">,
 ): Promise<void> {
   await new OutboxStorage(userId, files).remove(() => true);
   await deleteTourImages(userId, files);

@@ -53,6 +53,8 @@ it("downloads a changed stop image while only My Hunts is open", async () => {
   await renderApp(context);
 
   await waitFor(async () =>
-    expect(await context.device.files.listPersistedFileNames()).toEqual(["tour.user-1.hunt-1.mask.jpg"]),
+    expect(await context.device.files.listPersistedFileNames()).toEqual([
+      "tour.user-1.hunt-1.mask.jpg",
+    ]),
   );
 });

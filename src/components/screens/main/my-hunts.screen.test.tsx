@@ -31,7 +31,8 @@ async function cacheHuntAndGoOffline(): Promise<void> {
   serveHunts([createHunt({ title: "Old Town Dash" })]);
   await renderApp(context);
   await waitFor(
-    async () => expect(await context.device.fileStore.getItem("queryCache")).toContain("Old Town Dash"),
+    async () =>
+      expect(await context.device.fileStore.getItem("queryCache")).toContain("Old Town Dash"),
     { timeout: 30_000 },
   );
   screen.unmount();
