@@ -79,6 +79,8 @@ test("new photos wait behind a button while the grid is scrolled", async ({
   const phone = await openPhone({ user: photoHunt.ben, path: photoHunt.streamPath });
   const tile = getPhotoTile(phone, "Player 3");
   await tile.evaluate((element) => element.scrollIntoView({ block: "center" }));
+  // Waits for a stable position over two frames, by which time the scroll event has fired.
+  await tile.click({ trial: true });
   const expectedBox = await tile.boundingBox();
 
   await postPhoto(photoHunt.ana, photoHunt);
