@@ -1,10 +1,14 @@
-import type { QueryClient, QueryKey } from "@tanstack/react-query";
+import type { QueryClient, QueryFilters, QueryKey } from "@tanstack/react-query";
 
 /** Refetches every query under `queryKey`, and abandons requests that started before this call. */
-export async function refetchQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+export async function refetchQueries(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  predicate?: QueryFilters["predicate"],
+): Promise<void> {
   // `invalidateQueries` alone would keep a query's first request.
-  await queryClient.cancelQueries({ queryKey, type: "active" });
-  await queryClient.invalidateQueries({ queryKey });
+  await queryClient.cancelQueries({ queryKey, predicate, type: "active" });
+  await queryClient.invalidateQueries({ queryKey, predicate });
 }
 
 /**

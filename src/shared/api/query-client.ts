@@ -9,6 +9,8 @@ declare module "@tanstack/react-query" {
     queryMeta: {
       /** Offline play needs `essential` data, which no other data evicts. `none` is never persisted. */
       persistence?: "essential" | "none";
+      /** Once loaded, the query is not refetched when a hunt's subscription begins. */
+      isSnapshot?: boolean;
     };
   }
 }

@@ -56,6 +56,7 @@ export function useReviewFeed(
       fetchCompletions(api, huntId, { ...criteria, cursor }),
     ),
     staleTime: 0,
+    meta: { isSnapshot: true },
   });
 }
 

@@ -20,6 +20,14 @@ function refetchHunt(queryClient: QueryClient, { huntId }: { huntId: string }): 
   void refetchQueries(queryClient, huntKeys.scope(huntId));
 }
 
+function refetchLiveQueries(queryClient: QueryClient, { huntId }: { huntId: string }): void {
+  void refetchQueries(
+    queryClient,
+    huntKeys.scope(huntId),
+    ({ meta, state }) => !meta?.isSnapshot || state.data === undefined,
+  );
+}
+
 /** Keeps the query cache current. Each handler lives in its resource's queries module. */
 export function registerEventHandlers(realtime: RealtimeClient, queryClient: QueryClient): void {
   function registerHandler<Type extends MessageType>(
@@ -30,7 +38,7 @@ export function registerEventHandlers(realtime: RealtimeClient, queryClient: Que
   }
 
   // Events may have been missed before the subscription began.
-  registerHandler("subscribed", refetchHunt);
+  registerHandler("subscribed", refetchLiveQueries);
   // If the user's access has ended, the refetch is refused and the open screens say so.
   registerHandler("unsubscribed", refetchHunt);
   registerHandler("unsubscribed", invalidateHuntLists);

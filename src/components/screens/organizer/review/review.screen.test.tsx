@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import type { ReviewedCompletion } from "@/shared/api/review.queries";
 
@@ -65,4 +65,16 @@ it.each([
   await pressButton(buttonName);
 
   await expectDecision({ status: "accepted" });
+});
+
+it("keeps a completion that a new subscription finds behind the button", async () => {
+  await openReview();
+  await screen.findByRole("button", { name: "Reject" });
+  context.server.on("GET /hunts/hunt-1/completions", () =>
+    createPage([createReviewedCompletion({ id: "completion-2" }), createReviewedCompletion()]),
+  );
+
+  act(() => context.server.emit({ type: "subscribed", huntId: "hunt-1" }));
+
+  expect(await screen.findByRole("button", { name: "1 new" })).toBeOnTheScreen();
 });
