@@ -45,3 +45,17 @@ CREATE INDEX ON notifications (sender_id) WHERE sender_id IS NOT NULL;
 CREATE INDEX ON notifications (comment_id) WHERE comment_id IS NOT NULL;
 CREATE INDEX ON notifications (reward_id, participant_id) WHERE reward_id IS NOT NULL;
 CREATE INDEX ON notifications (announcement_id) WHERE announcement_id IS NOT NULL;
+
+-- Most notifications are deleted by a cascade, whose rows the server does not see. So the database
+-- publishes the recipients' inbox signals, in the format of repositories/signal-bus.ts.
+CREATE FUNCTION publish_inbox_signals() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM pg_notify('waypost_signals', json_build_object(
+    'senderId', 'database', 'signal', json_build_object('topic', 'inbox', 'userId', user_id)
+  )::text)
+  FROM (SELECT DISTINCT user_id FROM deleted_rows) AS recipients;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER notifications_deleted AFTER DELETE ON notifications
+  REFERENCING OLD TABLE AS deleted_rows EXECUTE FUNCTION publish_inbox_signals();

@@ -7,6 +7,7 @@ import sql from "sql-template-tag";
 import type { Signal } from "../domain/signals.js";
 import { CONNECTION_TIMEOUT_MS, type Queryable } from "./database.js";
 
+/** The trigger function `publish_inbox_signals` also sends an `Envelope` on this channel. */
 const CHANNEL = "waypost_signals";
 const COALESCE_INTERVAL_MS = 20;
 const RECONNECT_DELAY_MS = 1000;

@@ -1,4 +1,4 @@
-import { expect, onTestFinished, test } from "vitest";
+import { describe, expect, onTestFinished, test } from "vitest";
 
 import { sendDueReminders } from "../../src/usecases/notifications/reminders.js";
 import {
@@ -7,6 +7,7 @@ import {
   createPlayer,
   createReward,
 } from "../support/fixtures.js";
+import { createHuntWithPhoto, postComment } from "../support/photos.js";
 import { setUpTestServer, startTestServer } from "../support/test-server.js";
 import { connectUser } from "../support/test-socket.js";
 
@@ -45,5 +46,41 @@ test("marking notifications read tells the user's connections", async () => {
   await completeTask(ana, task);
   const socket = await connectUser(ana);
   await ana.fetchJson("POST", "/notifications/read");
+  expect(await socket.waitForMessage("inbox")).toEqual({ type: "inbox" });
+});
+
+describe("the recipient's connections are told of a notification that is deleted with", () => {
+  test.for([
+    ["its withdrawn grant", "PATCH", "/rewards/{rewardId}", { thresholdPoints: 200 }],
+    ["its reward", "DELETE", "/rewards/{rewardId}", undefined],
+    ["its hunt", "DELETE", "/hunts/{huntId}", undefined],
+  ] as const)("%s", async ([, method, template, body]) => {
+    const { organizer, hunt, task } = await createLaunchedHunt(server);
+    const reward = await createReward(organizer, hunt, { thresholdPoints: 100 });
+    const ana = await createPlayer(server, hunt);
+    await completeTask(ana, task);
+    const socket = await connectUser(ana);
+    const path = template.replace("{rewardId}", reward.id).replace("{huntId}", hunt.id);
+    await organizer.fetchJson(method, path, body);
+    expect(await socket.waitForMessage("inbox")).toEqual({ type: "inbox" });
+  });
+
+  test.for([
+    ["its comment", "/comments/{commentId}"],
+    ["its sender's account", "/me"],
+  ] as const)("%s", async ([, template]) => {
+    const { ana, ben, photo } = await createHuntWithPhoto(server);
+    const comment = await postComment(ben, photo, "Nice");
+    const socket = await connectUser(ana);
+    await ben.fetchJson("DELETE", template.replace("{commentId}", comment.id));
+    expect(await socket.waitForMessage("inbox")).toEqual({ type: "inbox" });
+  });
+});
+
+test("unblocking a sender tells the user's connections", async () => {
+  const { ana, ben } = await createHuntWithPhoto(server);
+  await ana.fetchJson("PUT", `/me/blocks/${ben.id}`);
+  const socket = await connectUser(ana);
+  await ana.fetchJson("DELETE", `/me/blocks/${ben.id}`);
   expect(await socket.waitForMessage("inbox")).toEqual({ type: "inbox" });
 });

@@ -28,8 +28,9 @@ export async function blockUser(context: Context, actor: Actor, userId: string):
   publishInboxChange(context, actor.userId);
 }
 
-export function unblockUser({ database }: Context, actor: Actor, userId: string): Promise<void> {
-  return deleteBlock(database, { blockerId: actor.userId, blockedId: userId });
+export async function unblockUser(context: Context, actor: Actor, userId: string): Promise<void> {
+  await deleteBlock(context.database, { blockerId: actor.userId, blockedId: userId });
+  publishInboxChange(context, actor.userId);
 }
 
 export function listOwnBlocks(

@@ -115,5 +115,4 @@ export async function removeComment(
   });
   publishCommentChange(context, photo.huntId, comment);
   context.signals.publish({ topic: "reports", huntId: photo.huntId });
-  publishInboxChange(context, photo.author.id);
 }

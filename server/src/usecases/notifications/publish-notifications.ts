@@ -25,7 +25,10 @@ export function publishNotifications(context: Context): Promise<void> {
   });
 }
 
-/** Makes a user's phones refetch their inbox. `userId` is null for a deleted account. */
+/**
+ * Makes a user's phones refetch their inbox. `userId` is null for a deleted account. A deletion
+ * needs no call, because a database trigger publishes it.
+ */
 export function publishInboxChange({ signals }: Context, userId: string | null): void {
   if (userId !== null) signals.publish({ topic: "inbox", userId });
 }

@@ -50,6 +50,5 @@ export async function removePhoto(context: Context, actor: Actor, photoId: strin
   });
   context.signals.publish({ topic: "photo", huntId, subjectId: photoId });
   context.signals.publish({ topic: "reports", huntId });
-  publishInboxChange(context, actor.userId);
   await removeUnusedMedia(context, [storageKey]);
 }
