@@ -46,6 +46,11 @@ export async function countPreparedTeams(database: Queryable, huntId: string): P
   return teamCount;
 }
 
+/** The hunt must be locked and have no participant. */
+export async function deletePreparedTeams(transaction: Transaction, huntId: string): Promise<void> {
+  await transaction.execute(sql`DELETE FROM competitors WHERE hunt_id = ${huntId} AND is_prepared`);
+}
+
 /** Returns those of `competitorIds` that are teams. */
 export function listTeamsById(database: Queryable, competitorIds: string[]): Promise<Team[]> {
   return database.queryRows(sql`

@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 
-import { createHunt, type HuntJson, joinHunt } from "../support/fixtures.js";
+import { createHunt, createLaunchedHunt, type HuntJson, joinHunt } from "../support/fixtures.js";
 import {
   addPlayer,
   createTeamGame,
@@ -65,6 +65,25 @@ describe("prepared teams", () => {
     await expect(fetchAsOwner(game, "DELETE", `/teams/${game.cy.competitorId}`)).rejects.toThrow(
       "team_not_empty",
     );
+  });
+});
+
+describe("switching team mode off", () => {
+  test("deletes the prepared teams", async () => {
+    const game = await createLaunchedHunt(server, { hunt: { teamMode: true } });
+    await fetchAsOwner(game, "POST", "/teams", { teamName: "Bears" });
+    await fetchAsOwner(game, "PATCH", "", { teamMode: false });
+    expect(await listTeamSizes(game)).toEqual([]);
+  });
+
+  test("resets the joining rules for teams", async () => {
+    const game = await createLaunchedHunt(server, { hunt: { teamMode: true } });
+    const rules = { maxTeamSize: 4, requiresPreparedTeam: true };
+    await fetchAsOwner(game, "PATCH", "/joining-rules", rules);
+    expect(await fetchAsOwner(game, "PATCH", "", { teamMode: false })).toMatchObject({
+      maxTeamSize: null,
+      requiresPreparedTeam: false,
+    });
   });
 });
 

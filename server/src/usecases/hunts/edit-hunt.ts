@@ -1,6 +1,7 @@
 import { DomainError } from "../../domain/errors.js";
 import type { Hunt, HuntView } from "../../domain/hunts.js";
 import { hasParticipants } from "../../repositories/participants.js";
+import { deletePreparedTeams } from "../../repositories/teams.js";
 import type { Actor, Context } from "../context.js";
 import { assertAttachable } from "../media/attach-media.js";
 import { changeHunt } from "./change-hunt.js";
@@ -19,6 +20,7 @@ export type HuntContent = Pick<
   | "hasPhotoStream"
 >;
 
+/** Switching `teamMode` off deletes the prepared teams and resets the joining rules for teams. */
 export function editHunt(
   context: Context,
   actor: Actor,
@@ -32,6 +34,10 @@ export function editHunt(
     }
     await assertAttachable(transaction, actor, hunt.logoKey, previousHunt.logoKey);
     await assertAttachable(transaction, actor, hunt.backgroundKey, previousHunt.backgroundKey);
+    if (previousHunt.teamMode && !hunt.teamMode) {
+      await deletePreparedTeams(transaction, huntId);
+      return { ...hunt, maxTeamSize: null, requiresPreparedTeam: false };
+    }
     return hunt;
   });
 }

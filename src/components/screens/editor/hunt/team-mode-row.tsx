@@ -13,6 +13,11 @@ interface TeamModeRowProps {
   hunt?: Hunt;
 }
 
+function getDescription(hunt: Hunt, isOn: boolean): string | undefined {
+  if (hunt.participantCount > 0) return `Locked because ${getVocabulary(hunt).players} have joined`;
+  return hunt.teamMode && !isOn ? "Saving deletes any teams you’ve prepared" : undefined;
+}
+
 export function TeamModeRow({ control, hunt }: TeamModeRowProps): ReactElement {
   const { field, fieldState } = useController({ control, name: "teamMode" });
   const hasPlayers = Boolean(hunt?.participantCount);
@@ -21,9 +26,7 @@ export function TeamModeRow({ control, hunt }: TeamModeRowProps): ReactElement {
   return (
     <SwitchRow
       label="Team mode"
-      description={
-        hunt && hasPlayers ? `Locked because ${getVocabulary(hunt).players} have joined` : undefined
-      }
+      description={hunt && getDescription(hunt, field.value)}
       icon={Users}
       isOn={field.value}
       isDisabled={isLocked || hunt?.status === "archived"}
