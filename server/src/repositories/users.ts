@@ -42,7 +42,7 @@ export async function updateRecoveryCode(
     UPDATE users SET recovery_code_hash = ${recoveryCodeHash} WHERE id = ${userId}`);
 }
 
-/** Blocks every new row that would reference the user until `transaction` ends. */
+/** Blocks edits of the user, and every new row that would reference it, until `transaction` ends. */
 export async function lockUser(transaction: Transaction, userId: string): Promise<void> {
   await transaction.execute(sql`SELECT FROM users WHERE id = ${userId} FOR UPDATE`);
 }

@@ -1,7 +1,7 @@
 import { requireFound } from "../../domain/errors.js";
 import type { User } from "../../domain/users.js";
 import { listPlayedHuntIds } from "../../repositories/participants.js";
-import { findUser, updateUser } from "../../repositories/users.js";
+import { findUser, lockUser, updateUser } from "../../repositories/users.js";
 import type { Actor, Context } from "../context.js";
 import { assertAttachable } from "../media/attach-media.js";
 import { removeUnusedMedia } from "../media/remove-media.js";
@@ -16,10 +16,14 @@ export async function editProfile(
   changes: Partial<Pick<User, "displayName" | "avatarKey">>,
 ): Promise<User> {
   const { database, signals } = context;
-  const previousUser = await getProfile(context, actor);
-  const user = { ...previousUser, ...changes };
-  await assertAttachable(database, actor, user.avatarKey, previousUser.avatarKey);
-  await updateUser(database, user);
+  const [previousUser, user] = await database.runTransaction(async (transaction) => {
+    await lockUser(transaction, actor.userId);
+    const previousUser = requireFound(await findUser(transaction, actor.userId), "user");
+    const user = { ...previousUser, ...changes };
+    await assertAttachable(transaction, actor, user.avatarKey, previousUser.avatarKey);
+    await updateUser(transaction, user);
+    return [previousUser, user];
+  });
 
   await removeUnusedMedia(context, [previousUser.avatarKey]);
   for (const huntId of await listPlayedHuntIds(database, actor.userId)) {
