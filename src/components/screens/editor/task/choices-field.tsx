@@ -1,39 +1,28 @@
 import Check from "lucide-react-native/icons/check";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
-import { useController, useFieldArray, useFormState, useWatch } from "react-hook-form";
+import { useController, useFieldArray, useFormState } from "react-hook-form";
 import { Pressable, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Field } from "@/components/ui/field";
 import { Icon } from "@/components/ui/icon";
 import { FormTextField } from "@/components/widgets/form/form-fields";
-import { formatCount } from "@/shared/domain/format-number";
 import { mergeClasses } from "@/shared/theme/merge-classes";
 import { colors } from "@/shared/theme/tokens";
 
 import { RemoveRowButton } from "./remove-row-button";
-import { TASK_LIMITS, type TaskFormControl, type TaskFormValues } from "./task-form.schema";
+import { TASK_LIMITS, type TaskFormControl } from "./task-form.schema";
 
 const { minItems, maxItems } = TASK_LIMITS.choices;
 
-/** The server's rule: trying every incorrect choice costs all of the points. */
-function describeCost(choices: TaskFormValues["choices"], points: number): string {
-  const incorrectCount = choices.filter(({ isCorrect }) => !isCorrect).length;
-  const isPriced = incorrectCount > 0 && incorrectCount < choices.length && points > 0;
-  if (!isPriced) return "Tick the correct choice. Each wrong one lowers the award.";
-  const cost = formatCount(Math.ceil(points / incorrectCount), "point");
-  return `Each wrong choice costs ${cost}, so guessing doesn’t pay.`;
-}
-
 export function ChoicesField({ control }: { control: TaskFormControl }): ReactElement {
   const { fields, append, remove } = useFieldArray({ control, name: "choices" });
-  const [choices, points] = useWatch({ control, name: ["choices", "points"] });
   const error = useFormState({ control, name: "choices" }).errors.choices;
   return (
     <Field
       label="Choices"
-      hint={describeCost(choices, Number(points))}
+      hint="Tick the correct choice. Each wrong one lowers the award, so guessing doesn’t pay."
       error={error?.root?.message ?? error?.message}
     >
       <View className="gap-2">
