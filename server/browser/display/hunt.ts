@@ -12,12 +12,15 @@ const PHASE_LABELS: Record<Phase, string> = {
 };
 
 /** What replaces the join code when nobody can join. */
-const SUMMARIES: Record<Phase, { title: string; text: string }> = {
-  draft: { title: "Almost ready", text: "The organizer is adding the last touches." },
-  upcoming: { title: "Everyone’s in", text: "Joining is closed. Get ready!" },
-  live: { title: "Game on!", text: "Joining is closed. Good luck out there." },
-  ended: { title: "That’s a wrap!", text: "Thanks for playing, everyone." },
-};
+function getSummary(phase: Phase, { words }: DisplayedHunt): { title: string; text: string } {
+  const summaries = {
+    draft: { title: "Almost ready", text: "The organizer is adding the last touches." },
+    upcoming: { title: "Everyone’s in", text: "Joining is closed. Get ready!" },
+    live: { title: "Game on!", text: "Joining is closed. Good luck out there." },
+    ended: { title: "That’s a wrap!", text: `${words.farewell}, everyone.` },
+  };
+  return summaries[phase];
+}
 
 function getPhase({ isDraft, startsAtMs, endsAtMs }: DisplayedHunt, nowMs: number): Phase {
   if (isDraft) return "draft";
@@ -52,7 +55,8 @@ export function renderBranding(token: string, hunt: DisplayedHunt): void {
 /** Renders everything that depends on the time. */
 export function renderPhase(hunt: DisplayedHunt, nowMs: number, isConnected: boolean): void {
   const phase = getPhase(hunt, nowMs);
-  const players = `${hunt.playerCount.toLocaleString("en")} player${hunt.playerCount === 1 ? "" : "s"}`;
+  const { playerCount, words } = hunt;
+  const players = `${playerCount.toLocaleString("en")} ${playerCount === 1 ? words.player : words.players}`;
   setText("status", isConnected ? `${PHASE_LABELS[phase]} · ${players}` : "Reconnecting…");
   getElement("status").dataset.state = isConnected ? phase : "reconnecting";
 
@@ -65,6 +69,7 @@ export function renderPhase(hunt: DisplayedHunt, nowMs: number, isConnected: boo
   const isJoinable = hunt.joinCode !== null && phase !== "ended";
   setVisible("join", isJoinable);
   setVisible("summary", !isJoinable);
-  setText("summary-title", SUMMARIES[phase].title);
-  setText("summary-text", SUMMARIES[phase].text);
+  const summary = getSummary(phase, hunt);
+  setText("summary-title", summary.title);
+  setText("summary-text", summary.text);
 }

@@ -1,4 +1,5 @@
 import type { ExportedPhoto } from "./exports.js";
+import type { Vocabulary } from "./vocabulary.js";
 
 /** At 4 bytes a code point, this leaves room for a suffix within the usual limit of 255 bytes. */
 const MAX_NAME_CODE_POINTS = 60;
@@ -20,9 +21,13 @@ export function sanitizeFileName(text: string): string {
 export class AlbumPaths {
   private readonly usedPaths = new Set<string>();
 
+  constructor(private readonly words: Vocabulary) {}
+
   createPath({ taskNumber, taskTitle, teamName, playerName, format }: ExportedPhoto): string {
     const directory =
-      taskTitle === null ? "Deleted tasks" : `${String(taskNumber).padStart(2, "0")} ${taskTitle}`;
+      taskTitle === null
+        ? `Deleted ${this.words.tasks}`
+        : `${String(taskNumber).padStart(2, "0")} ${taskTitle}`;
     const name = teamName === null ? playerName : `${teamName} - ${playerName}`;
     const stem = `${sanitizeFileName(directory)}/${sanitizeFileName(name)}`;
 

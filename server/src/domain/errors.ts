@@ -1,3 +1,5 @@
+import { SECOND_MS } from "./durations.js";
+
 /** Every error code of the API, with its HTTP status. */
 export const ERROR_STATUSES = {
   invalid_request: 400,
@@ -23,6 +25,7 @@ export const ERROR_STATUSES = {
   hunt_archived: 409,
   hunt_has_completions: 409,
   team_mode_locked: 409,
+  announcement_rate_limited: 429,
 
   task_limit_reached: 409,
   last_task_required: 409,
@@ -77,8 +80,12 @@ export class DomainError extends Error {
 }
 
 export class RateLimitError extends DomainError {
-  constructor(readonly retryAfterSeconds: number) {
-    super("rate_limited", `Too many attempts; retry after ${retryAfterSeconds} s`);
+  readonly retryAfterSeconds: number;
+
+  constructor(code: ErrorCode, retryAfterMs: number) {
+    const retryAfterSeconds = Math.max(1, Math.ceil(retryAfterMs / SECOND_MS));
+    super(code, `Too many requests; retry after ${retryAfterSeconds} s`);
+    this.retryAfterSeconds = retryAfterSeconds;
   }
 }
 

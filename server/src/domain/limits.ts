@@ -6,6 +6,9 @@ export const LIMITS = {
   preparedTeamsPerHunt: 1000,
   organizersPerHunt: 20,
   organizerInvitationDays: 7,
+  /** Per hunt, in any `announcementWindowMinutes`. */
+  announcementsPerWindow: 60,
+  announcementWindowMinutes: 10,
   uploadBytes: 10 * 1024 * 1024,
   importBytes: 1024 * 1024,
   uploadPixels: 50_000_000,

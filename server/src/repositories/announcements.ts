@@ -27,6 +27,18 @@ export function findAnnouncementByClientId(
     WHERE hunt_id = ${huntId} AND client_id = ${clientId}`);
 }
 
+/** Finds when the announcement at `index` was created. The hunt's newest one has index 0. */
+export async function findAnnouncementTime(
+  database: Queryable,
+  huntId: string,
+  index: number,
+): Promise<Date | undefined> {
+  const row = await database.queryOptional<{ createdAt: Date }>(sql`
+    SELECT created_at FROM announcements WHERE hunt_id = ${huntId}
+    ORDER BY sequence_number DESC OFFSET ${index} LIMIT 1`);
+  return row?.createdAt;
+}
+
 /** Lists the given announcements, oldest first. */
 export function listAnnouncementsById(database: Queryable, ids: string[]): Promise<Announcement[]> {
   return database.queryRows(sql`

@@ -1,7 +1,7 @@
 import { DomainError, requireFound } from "../domain/errors.js";
 import { assertNotArchived, type Hunt } from "../domain/hunts.js";
 import type { Queryable, Transaction } from "../repositories/database.js";
-import { lockHunt } from "../repositories/hunts.js";
+import { findHunt, lockHunt } from "../repositories/hunts.js";
 import { listMemberships, type Membership } from "../repositories/memberships.js";
 import type { Actor } from "./context.js";
 
@@ -37,6 +37,16 @@ export async function requireOrganizer(
   const membership = await requireMember(database, actor, huntId);
   assertOrganizer(membership);
   return membership;
+}
+
+/** Loads a hunt for an organizer's read. */
+export async function requireOrganizedHunt(
+  database: Queryable,
+  actor: Actor,
+  huntId: string,
+): Promise<Hunt> {
+  await requireOrganizer(database, actor, huntId);
+  return requireFound(await findHunt(database, huntId), "hunt");
 }
 
 export async function requirePlayer(

@@ -5,7 +5,6 @@ import {
   RateLimiterRes,
 } from "rate-limiter-flexible";
 
-import { SECOND_MS } from "../domain/durations.js";
 import { RateLimitError } from "../domain/errors.js";
 import type { Database } from "../repositories/database.js";
 
@@ -45,7 +44,7 @@ export function createRateLimiters(database: Database): RateLimiters {
 }
 
 function toRateLimitError({ msBeforeNext }: RateLimiterRes): RateLimitError {
-  return new RateLimitError(Math.max(1, Math.ceil(msBeforeNext / SECOND_MS)));
+  return new RateLimitError("rate_limited", msBeforeNext);
 }
 
 /** Counts one attempt for `key`, and throws `rate_limited` beyond the limit. */

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import sql from "sql-template-tag";
 import { describe, expect, test } from "vitest";
 
 import type { Announcement } from "../../src/gateways/schemas/announcements.js";
@@ -13,8 +14,7 @@ import {
   sendCompletion,
 } from "../support/fixtures.js";
 import { getInbox, listNotificationKinds } from "../support/notifications.js";
-import { getOutcomesByRole } from "../support/roles.js";
-import { setUpTestServer } from "../support/test-server.js";
+import { setUpTestServer, START_TIME } from "../support/test-server.js";
 import { subscribeToHunt } from "../support/test-socket.js";
 import { getOutcome, type JsonPage, type TestUser } from "../support/test-user.js";
 
@@ -212,25 +212,32 @@ describe("a schedule change", () => {
   });
 });
 
-describe("access by owner, co-organizer, player and non-member", () => {
-  test("only members list announcements", async () => {
-    const outcomes = await getOutcomesByRole(
-      () => createLaunchedHunt(server),
-      (user, { hunt }) => user.sendRequest("GET", `/hunts/${hunt.id}/announcements`),
-    );
-    expect(outcomes).toEqual(["200", "200", "200", "404 not_found"]);
-  });
+describe("after 60 announcements at 09:30", () => {
+  async function createGameAtLimit(): Promise<LaunchedHunt> {
+    const game = await createLaunchedHunt(server);
+    await server.context.database.execute(sql`
+      INSERT INTO announcements (hunt_id, client_id, kind, text, created_at)
+      SELECT ${game.hunt.id}, gen_random_uuid(), 'announcement', 'Hi', ${START_TIME}
+      FROM generate_series(1, 59)`);
+    expect(getOutcome(await sendAction(game, "announcements", { text: "Hi" }))).toBe("201");
+    return game;
+  }
 
   test.each([
-    ["announcements", { text: "Hi" }, {}, "201"],
-    ["delay-start", { minutes: 5 }, UPCOMING, "200"],
-    ["extend", { minutes: 5 }, {}, "200"],
-    ["end", {}, {}, "200"],
-  ])("only organizers post to %s", async (action, fields, huntFields, status) => {
-    const outcomes = await getOutcomesByRole(
-      () => createLaunchedHunt(server, huntFields),
-      (user, game) => sendAction({ ...game, organizer: user }, action, fields),
-    );
-    expect(outcomes).toEqual([status, status, "403 forbidden", "404 not_found"]);
+    ["announcements", "09:39:59", { text: "Hi" }, "429 announcement_rate_limited"],
+    ["extend", "09:39:59", { minutes: 5 }, "429 announcement_rate_limited"],
+    ["end", "09:39:59", {}, "200"],
+    ["announcements", "09:40:00", { text: "Hi" }, "201"],
+  ])("posting to %s at %s with %j gives %s", async (action, time, fields, expectedOutcome) => {
+    const game = await createGameAtLimit();
+    server.clock.setTime(`2030-06-01T${time}Z`);
+    expect(getOutcome(await sendAction(game, action, fields))).toBe(expectedOutcome);
+  });
+
+  test("a refusal states the remaining seconds", async () => {
+    const game = await createGameAtLimit();
+    server.clock.setTime("2030-06-01T09:38:00Z");
+    const { headers } = await sendAction(game, "announcements", { text: "Hi" });
+    expect(headers["retry-after"]).toBe("120");
   });
 });

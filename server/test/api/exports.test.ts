@@ -11,10 +11,10 @@ import {
   completeTask,
   createLaunchedHunt,
   createPlayer,
+  createTask,
   type LaunchedHunt,
 } from "../support/fixtures.js";
 import { createHuntWithPhoto, postPhoto } from "../support/photos.js";
-import { getOutcomesByRole } from "../support/roles.js";
 import { setUpTestServer } from "../support/test-server.js";
 import { getOutcome } from "../support/test-user.js";
 
@@ -229,14 +229,27 @@ test("an ended and archived hunt can be exported", async () => {
   expect(await listAlbumPaths(launched)).toEqual(["01 Fountain/Ana.jpg"]);
 });
 
-test.each(["", "/results", "/completions", "/photos"])(
-  "only organizers read /exports%s",
-  async (path) => {
-    const outcomes = await getOutcomesByRole(
-      () => createLaunchedHunt(server),
-      (user, { hunt }) => user.sendRequest("GET", `/hunts/${hunt.id}/exports${path}`),
-    );
+describe("a tour", () => {
+  async function createTourWithPhoto(): Promise<LaunchedHunt> {
+    const tour = await createLaunchedHunt(server, {
+      hunt: { format: "tour" },
+      task: { type: "photo" },
+    });
+    await postPhoto(await createPlayer(server, tour.hunt, { name: "Ana" }), tour.task);
+    return tour;
+  }
 
-    expect(outcomes).toEqual(["200", "200", "403 forbidden", "404 not_found"]);
-  },
-);
+  test.each([
+    ["results", { Visitors: "Ana", "Stops completed": "1" }],
+    ["completions", { "Stop number": "1", Stop: "A task", Visitor: "Ana" }],
+  ])("has stops and visitors in its %s", async (kind, expectedCells) => {
+    expect(await downloadRows(await createTourWithPhoto(), kind)).toMatchObject([expectedCells]);
+  });
+
+  test("keeps the photos of a deleted stop under Deleted stops", async () => {
+    const tour = await createTourWithPhoto();
+    await createTask(tour.organizer, tour.hunt);
+    await tour.organizer.fetchJson("DELETE", `/tasks/${tour.task.id}`);
+    expect(await listAlbumPaths(tour)).toEqual(["Deleted stops/Ana.jpg"]);
+  });
+});

@@ -174,4 +174,26 @@ describe("archiving", () => {
     const response = await organizer.sendRequest("PATCH", `/hunts/${hunt.id}`, { title: "Again" });
     expect([status, getOutcome(response)]).toEqual(["archived", "409 hunt_archived"]);
   });
+
+  test("an unarchived hunt can be edited, and keeps its end", async () => {
+    const { organizer, hunt } = await createLaunchedHunt(server);
+    server.clock.setTime("2030-06-01T12:00:00Z");
+    await organizer.fetchJson("POST", `/hunts/${hunt.id}/archive`);
+    await organizer.fetchJson("POST", `/hunts/${hunt.id}/unarchive`);
+    expect(await organizer.fetchJson("PATCH", `/hunts/${hunt.id}`, { title: "New" })).toMatchObject(
+      {
+        status: "launched",
+        title: "New",
+        endsAt: "2030-06-01T11:00:00.000Z",
+      },
+    );
+  });
+
+  test("unarchiving does not launch a draft", async () => {
+    const organizer = await createUser(server);
+    const { id } = await createHunt(organizer);
+    expect(await organizer.fetchJson("POST", `/hunts/${id}/unarchive`)).toMatchObject({
+      status: "draft",
+    });
+  });
 });

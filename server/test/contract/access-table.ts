@@ -4,6 +4,12 @@ const SIGNED_IN = ROLES.filter((role) => role !== "anonymous");
 const ORGANIZERS: Role[] = ["coOrganizer", "owner"];
 const PLAYERS: Role[] = ["player", "author"];
 
+/** Their caller has the join code, and so already knows of the hunt. */
+export const JOIN_OPERATION_IDS = ["joinHunt", "listJoinableTeams", "previewHunt"];
+
+/** They search only the caller's own tasks or devices, and so refuse anyone else with 404. */
+export const CALLER_SCOPED_OPERATION_IDS = ["createCompletion", "revokeDevice"];
+
 /** Who may call each operation on the world's hunt, photo, comment and devices. */
 const ACCESS_GROUPS: [allowedRoles: readonly Role[], operationIds: string[]][] = [
   [ROLES, ["createSession", "getHealth", "getOperatorLinks", "restoreAccount"]],
@@ -31,10 +37,7 @@ const ACCESS_GROUPS: [allowedRoles: readonly Role[], operationIds: string[]][] =
       "uploadMedia",
     ],
   ],
-  [
-    SIGNED_IN.filter((role) => role !== "removed"),
-    ["joinHunt", "listJoinableTeams", "previewHunt"],
-  ],
+  [SIGNED_IN.filter((role) => role !== "removed"), JOIN_OPERATION_IDS],
   [
     [...PLAYERS, ...ORGANIZERS],
     [
@@ -121,6 +124,7 @@ const ACCESS_GROUPS: [allowedRoles: readonly Role[], operationIds: string[]][] =
       "revokePublicDisplay",
       "setDisqualified",
       "setPlayerRemoved",
+      "unarchiveHunt",
       "undoCollection",
       "updateComment",
       "updateHunt",

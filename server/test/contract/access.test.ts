@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
 import { setUpTestServer } from "../support/test-server.js";
-import { ALLOWED_ROLES } from "./access-table.js";
+import { ALLOWED_ROLES, CALLER_SCOPED_OPERATION_IDS, JOIN_OPERATION_IDS } from "./access-table.js";
 import { OPERATIONS } from "./operations.js";
 import { buildValidRequest, createWorld, type Role, ROLES, sendOperation } from "./world.js";
 
@@ -11,13 +11,19 @@ const readOnlyWorld = await createWorld(server);
 /** A refusal by a rule of the game, such as 409, shows that the caller has passed the access check. */
 function describeAccess(status: number): string {
   if (status === 401) return "unauthenticated";
-  if (status === 403 || status === 404) return "denied";
+  if (status === 403) return "forbidden";
+  if (status === 404) return "not found";
   return status < 500 ? "allowed" : `failed with ${status}`;
 }
 
-function getExpectedAccess(role: Role, allowedRoles: readonly Role[]): string {
-  if (allowedRoles.includes(role)) return "allowed";
-  return role === "anonymous" ? "unauthenticated" : "denied";
+/** A caller outside the hunt must not learn that its resources exist. */
+function getExpectedAccess(operationId: string, role: Role): string {
+  if (ALLOWED_ROLES.get(operationId)?.includes(role)) return "allowed";
+  if (role === "anonymous") return "unauthenticated";
+  if (role !== "nonMember" && role !== "removed") {
+    return CALLER_SCOPED_OPERATION_IDS.includes(operationId) ? "not found" : "forbidden";
+  }
+  return JOIN_OPERATION_IDS.includes(operationId) ? "forbidden" : "not found";
 }
 
 test("the access table lists exactly the operations of the OpenAPI file", () => {
@@ -40,5 +46,5 @@ test.for(OPERATIONS)("$id admits only its roles", async (operation) => {
     const { statusCode } = await sendOperation(world.users[role], operation, request);
     results.push([role, describeAccess(statusCode)]);
   }
-  expect(results).toEqual(triedRoles.map((role) => [role, getExpectedAccess(role, allowedRoles)]));
+  expect(results).toEqual(triedRoles.map((role) => [role, getExpectedAccess(operation.id, role)]));
 });

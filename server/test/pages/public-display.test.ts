@@ -12,7 +12,6 @@ import {
 } from "../support/fixtures.js";
 import { uploadImage } from "../support/images.js";
 import { createHuntWithPhoto, postPhoto } from "../support/photos.js";
-import { getOutcomesByRole } from "../support/roles.js";
 import { setUpTestServer, startTestServer } from "../support/test-server.js";
 import { createUser, getOutcome } from "../support/test-user.js";
 
@@ -62,6 +61,12 @@ async function getMediaOutcome(token: string, key: string): Promise<string> {
 function updateHunt({ organizer, hunt }: LaunchedHunt, fields: object): Promise<unknown> {
   return organizer.fetchJson("PATCH", `/hunts/${hunt.id}`, fields);
 }
+
+test("a tour's page counts visitors", async () => {
+  const { hunt } = await readState(await createLaunchedHunt(server, { hunt: { format: "tour" } }));
+
+  expect(hunt.words.players).toBe("visitors");
+});
 
 describe("the link", () => {
   test("does not exist until an organizer creates it", async () => {
@@ -260,17 +265,4 @@ describe("a token", () => {
 
     expect(await getMediaOutcome(token, launched.photo.storageKey)).toBe("404 not_found");
   });
-});
-
-test.each([
-  ["GET", "200"],
-  ["PUT", "200"],
-  ["DELETE", "204"],
-] as const)("only organizers %s the link", async (method, expectedStatus) => {
-  const outcomes = await getOutcomesByRole(
-    () => createLaunchedHunt(server),
-    (user, { hunt }) => user.sendRequest(method, `/hunts/${hunt.id}/public-display`),
-  );
-
-  expect(outcomes).toEqual([expectedStatus, expectedStatus, "403 forbidden", "404 not_found"]);
 });

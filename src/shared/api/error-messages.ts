@@ -37,6 +37,7 @@ function getCodeMessages(words: Vocabulary): Record<ErrorCode, string> {
     hunt_archived: `This ${words.hunt} is archived and can’t be changed.`,
     hunt_has_completions: `${capitalizeText(words.players)} have already completed ${words.tasks}, so this ${words.hunt} can’t return to draft.`,
     team_mode_locked: "Team mode can’t change once someone has joined.",
+    announcement_rate_limited: `You can send ${API_LIMITS.announcementsPerWindow} announcements and schedule changes in ${API_LIMITS.announcementWindowMinutes} minutes. Wait a few minutes and try again.`,
 
     task_limit_reached: `A ${words.hunt} can have up to ${API_LIMITS.tasksPerHunt} ${words.tasks}. Delete one to add another.`,
     prerequisite_cycle: "That task already depends on this one. Choose another.",

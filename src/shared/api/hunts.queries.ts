@@ -138,6 +138,12 @@ export function useArchiveHunt(huntId: string): UseMutationResult<Hunt, Error, v
   );
 }
 
+export function useUnarchiveHunt(huntId: string): UseMutationResult<Hunt, Error, void> {
+  return useHuntMutation((api) =>
+    api.POST("/hunts/{huntId}/unarchive", { params: { path: { huntId } } }),
+  );
+}
+
 export function useDeleteHunt(huntId: string): UseMutationResult<unknown, Error, void> {
   const { api, queryClient } = useUserServices();
   return useMutation({

@@ -122,6 +122,21 @@ test("an ended hunt can be archived", async ({ createUser, openPhone }) => {
   expect(await listHunts(user)).toMatchObject([{ status: "archived" }]);
 });
 
+test("an archived hunt can be unarchived", async ({ createUser, openPhone }) => {
+  const user = await createUser();
+  const { hunt } = await createLaunchedHunt(user);
+  await updateHunt(user, hunt, { endsAt: getTimeInHours(-0.5) });
+  const params = { path: { huntId: hunt.id } };
+  await readData(user.client.POST("/hunts/{huntId}/archive", { params }));
+  const phone = await openPhone({ user, path: `/editor/${hunt.id}` });
+
+  await getButton(phone, "Hunt options").click();
+  await phone.getByRole("button", { name: "Unarchive hunt" }).click();
+
+  await expect(phone.getByText("Hunt unarchived")).toBeVisible();
+  await expect(getField(phone, "Title")).toBeEditable();
+});
+
 test("an edit that fails offline stays in the form and saves after reconnecting", async ({
   createUser,
   openPhone,

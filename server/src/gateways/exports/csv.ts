@@ -3,36 +3,41 @@ import { pipeline, type Readable } from "node:stream";
 import { stringify } from "csv-stringify";
 
 import type { ExportedCompletion, ExportedResult } from "../../domain/exports.js";
+import { capitalizeText, type Vocabulary } from "../../domain/vocabulary.js";
 
 /** Maps each field of a row to its column header, in column order. */
 type Columns<Row> = Partial<Record<keyof Row, string>>;
 
-export const RESULT_COLUMNS: Columns<ExportedResult> = {
-  rank: "Rank",
-  teamName: "Team",
-  playerNames: "Players",
-  score: "Points",
-  taskCount: "Tasks completed",
-  reachedAt: "Last scored at (UTC)",
-  isDisqualified: "Disqualified",
-};
+export function getResultColumns(words: Vocabulary): Columns<ExportedResult> {
+  return {
+    rank: "Rank",
+    teamName: "Team",
+    playerNames: capitalizeText(words.players),
+    score: "Points",
+    taskCount: `${capitalizeText(words.tasks)} completed`,
+    reachedAt: "Last scored at (UTC)",
+    isDisqualified: "Disqualified",
+  };
+}
 
-export const COMPLETION_COLUMNS: Columns<ExportedCompletion> = {
-  taskNumber: "Task number",
-  taskTitle: "Task",
-  taskType: "Type",
-  teamName: "Team",
-  playerName: "Player",
-  status: "Status",
-  pointsAwarded: "Points",
-  adjustment: "Bonus or penalty",
-  answer: "Answer",
-  rejectionReason: "Rejection reason",
-  flags: "Flags",
-  source: "Source",
-  completedAt: "Completed at (UTC)",
-  receivedAt: "Received at (UTC)",
-};
+export function getCompletionColumns(words: Vocabulary): Columns<ExportedCompletion> {
+  return {
+    taskNumber: `${capitalizeText(words.task)} number`,
+    taskTitle: capitalizeText(words.task),
+    taskType: "Type",
+    teamName: "Team",
+    playerName: capitalizeText(words.player),
+    status: "Status",
+    pointsAwarded: "Points",
+    adjustment: "Bonus or penalty",
+    answer: "Answer",
+    rejectionReason: "Rejection reason",
+    flags: "Flags",
+    source: "Source",
+    completedAt: "Completed at (UTC)",
+    receivedAt: "Received at (UTC)",
+  };
+}
 
 /** Streams `rows` for a spreadsheet: text is never a formula, and numbers stay numbers. */
 export function createCsvStream<Row>(

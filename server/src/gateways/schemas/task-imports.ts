@@ -21,8 +21,11 @@ const FILE_PROBLEM_CODES = [
 
 const CELL_PROBLEM_CODES = [
   "cell_without_column",
+  "merged_cell",
   "date_cell",
   "formula_error",
+  "formula_without_result",
+  "unknown_number_format",
   "rounded_number",
   "unknown_type",
   "not_a_number",

@@ -1,6 +1,6 @@
 import type { TaskType } from "../../domain/tasks.js";
 import { type Column, normalizeName } from "./columns.js";
-import { ProblemError } from "./problems.js";
+import { type Problem, ProblemError } from "./problems.js";
 import { type Cell, getCellText } from "./sheet.js";
 
 export type CellValue = string | number | string[];
@@ -55,21 +55,32 @@ function parseList(text: string): string[] {
     .filter((item) => item !== "");
 }
 
+/** A CSV file keeps no cell types, so only the text shows what a spreadsheet has converted. */
+function detectCsvProblem(text: string, { kind }: Column): Problem["code"] | undefined {
+  if (EXCEL_DATE.test(text)) return "date_cell";
+  if (FORMULA_ERROR.test(text)) return "formula_error";
+  if (kind === "list" && ROUNDED_NUMBER.test(text)) return "rounded_number";
+  return undefined;
+}
+
 /** Reads a cell that is not empty. Text is never converted, so an answer such as 007 is kept. */
-export function parseCell(cell: Cell, { kind }: Column): CellValue {
+export function parseCell(cell: Cell, column: Column): CellValue {
+  const { kind } = column;
+  const isNumeric = kind === "integer" || kind === "coordinate";
+  if (isNumeric && typeof cell !== "string" && cell.number !== undefined) return cell.number;
+
   const text = getCellText(cell).normalize("NFC");
-  if (cell instanceof Date || EXCEL_DATE.test(text)) throw new ProblemError({ code: "date_cell" });
-  if (FORMULA_ERROR.test(text)) throw new ProblemError({ code: "formula_error" });
+  const code = typeof cell === "string" ? detectCsvProblem(text, column) : cell.problemCode;
+  if (code) throw new ProblemError({ code });
   switch (kind) {
     case "type":
       return parseType(text);
     case "text":
       return text.replaceAll("\r\n", "\n");
     case "list":
-      if (ROUNDED_NUMBER.test(text)) throw new ProblemError({ code: "rounded_number" });
       return parseList(text);
     case "integer":
     case "coordinate":
-      return typeof cell === "number" ? cell : parseNumber(text, kind);
+      return parseNumber(text, kind);
   }
 }

@@ -14,8 +14,13 @@ export interface Column {
 }
 
 export const COLUMNS: Column[] = [
-  { field: "type", header: "Type", aliases: ["tasktype", "kind"], kind: "type" },
-  { field: "title", header: "Title", aliases: ["tasktitle", "taskname", "name"], kind: "text" },
+  { field: "type", header: "Type", aliases: ["tasktype", "stoptype", "kind"], kind: "type" },
+  {
+    field: "title",
+    header: "Title",
+    aliases: ["tasktitle", "taskname", "stoptitle", "stopname", "name"],
+    kind: "text",
+  },
   {
     field: "instructions",
     header: "Instructions",

@@ -1,6 +1,6 @@
 import Papa from "papaparse";
 
-import { ProblemError } from "./problems.js";
+import { assertWithinSizeLimit, ProblemError } from "./problems.js";
 import { findHeaderIndex, HEADER_SEARCH_SIZE, type Sheet } from "./sheet.js";
 
 const DELIMITERS = [",", ";", "\t", "|"];
@@ -27,7 +27,7 @@ export function readCsv(content: Buffer): Sheet {
   if (delimiter === undefined) throw new ProblemError({ code: "missing_header" });
 
   const { data, errors } = parseRows(text, delimiter, MAX_ROW_COUNT + 1);
-  if (data.length > MAX_ROW_COUNT) throw new ProblemError({ code: "sheet_too_large" });
+  assertWithinSizeLimit(data.length, MAX_ROW_COUNT);
   if (errors[0]) throw new ProblemError({ code: "invalid_quotes", row: (errors[0].row ?? 0) + 1 });
   return data;
 }

@@ -14,6 +14,10 @@ export class ProblemError extends Error {
   }
 }
 
+export function assertWithinSizeLimit(count: number, limit: number): void {
+  if (count > limit) throw new ProblemError({ code: "sheet_too_large" });
+}
+
 const EXCERPT_LENGTH = 40;
 
 export function getExcerpt(text: string): string {

@@ -1,7 +1,20 @@
 import { findColumn } from "./columns.js";
+import type { Problem } from "./problems.js";
 
-/** Only a workbook has cells that are not text. */
-export type Cell = string | number | boolean | Date | null;
+export interface WorkbookCell {
+  /** What the spreadsheet shows. */
+  text: string;
+  /** The value for a numeric column, which a number format does not round. */
+  number?: number;
+  /** Why `text` cannot be imported. */
+  problemCode?: Problem["code"];
+}
+
+/** Each cell of a merged range but the first, which holds the value. */
+export const MERGED_CELL: WorkbookCell = { text: "" };
+
+/** A cell of a CSV file is a string. */
+export type Cell = string | WorkbookCell;
 
 /** The rows of a file, empty ones included, so that row number = index + 1. */
 export type Sheet = Cell[][];
@@ -11,12 +24,8 @@ export const HEADER_SEARCH_SIZE = 100;
 
 const MIN_HEADER_COLUMNS = 2;
 
-export function getCellText(cell: Cell | undefined): string {
-  if (cell instanceof Date) return cell.toJSON();
-  if (typeof cell === "boolean") return cell ? "TRUE" : "FALSE";
-  // Spreadsheets show 15 significant digits of the stored binary fraction.
-  if (typeof cell === "number") return String(Number(cell.toPrecision(15)));
-  return (cell ?? "").trim();
+export function getCellText(cell: Cell): string {
+  return (typeof cell === "string" ? cell : cell.text).trim();
 }
 
 export function isEmptyRow(cells: Cell[]): boolean {

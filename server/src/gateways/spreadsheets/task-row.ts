@@ -8,7 +8,7 @@ import { PortableTask } from "../schemas/tasks.js";
 import { type CellValue, parseCell } from "./cells.js";
 import { type Column, COLUMNS, type FieldName, type TaskFields } from "./columns.js";
 import { getExcerpt, type Problem, ProblemError } from "./problems.js";
-import { type Cell, getCellText } from "./sheet.js";
+import { type Cell, getCellText, MERGED_CELL } from "./sheet.js";
 
 /** The header's cells by index. `column` is undefined under a header that names no field. */
 export type Header = { text: string; column: Column | undefined }[];
@@ -28,6 +28,14 @@ const taskValidator = Compile(PortableTask);
 
 function findHeaderText(fieldName: string | undefined): string | undefined {
   return COLUMNS.find(({ field }) => field === fieldName)?.header;
+}
+
+/** Finds shifted or merged cells, after which the row's other problems would mislead. */
+function findLayoutProblem(cells: Cell[], header: Header): Problem | undefined {
+  const strayText = cells.map(getCellText).find((text, index) => text && !header[index]?.text);
+  if (strayText) return { code: "cell_without_column", value: getExcerpt(strayText) };
+  const mergedColumn = header.find(({ column }, index) => column && cells[index] === MERGED_CELL);
+  return mergedColumn && { code: "merged_cell", column: mergedColumn.column?.header };
 }
 
 function parseCells(cells: Cell[], header: Header): { values: RowValues; problems: Problem[] } {
@@ -86,10 +94,8 @@ export function readTaskRow(
   header: Header,
   format: HuntFormat,
 ): { task?: TaskFields; problems: Problem[] } {
-  // Usually an unquoted delimiter has shifted the cells, so their other problems would mislead.
-  const strayText = cells.map(getCellText).find((text, index) => text && !header[index]?.text);
-  if (strayText)
-    return { problems: [{ code: "cell_without_column", value: getExcerpt(strayText) }] };
+  const layoutProblem = findLayoutProblem(cells, header);
+  if (layoutProblem) return { problems: [layoutProblem] };
 
   const { values, problems } = parseCells(cells, header);
   if (values.type === "gps") values.radiusM ??= DEFAULT_RADIUS_M;

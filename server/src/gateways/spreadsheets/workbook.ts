@@ -1,85 +1,85 @@
-import { text as readText } from "node:stream/consumers";
+import { parseA1Range } from "@borgar/fx";
 
-import readXlsxFile from "read-excel-file/universal";
-import yauzl from "yauzl";
-
-import { getExcerpt, ProblemError } from "./problems.js";
-import { findHeaderIndex, type Sheet } from "./sheet.js";
+import {
+  type ParsedCell,
+  type ParsedSheet,
+  type ParsedWorkbook,
+  parseWorkbook,
+} from "./parse-workbook.js";
+import { assertWithinSizeLimit, getExcerpt, ProblemError } from "./problems.js";
+import { type Cell, findHeaderIndex, MERGED_CELL, type Sheet } from "./sheet.js";
+import { readWorkbookCell } from "./workbook-cell.js";
 
 const ZIP_SIGNATURE = Buffer.from("PK\x03\x04", "latin1");
 /** Starts an .xls file, and an .xlsx file that has a password. */
 const COMPOUND_FILE_SIGNATURE = Buffer.from("d0cf11e0", "hex");
 
-const MAX_ENTRY_COUNT = 200;
-const MAX_EXPANDED_BYTES = 8 * 1024 * 1024;
-const MAX_CELL_COUNT = 1_000_000;
-
-const ROW_OR_CELL_TAG = /<(?:[^\s<:]+:)?(row|c)[\s/>][^<]*/g;
-const REFERENCE_ATTRIBUTE = /\br\s*=\s*["']([^"']*)/g;
-const REFERENCE = /^([A-Z]{0,3})(\d{1,7})$/;
+const MAX_SHEET_COUNT = 50;
+/** Of the whole workbook. */
+const MAX_FILLED_CELL_COUNT = 50_000;
+/** Of one sheet, up to its last filled row and column. */
+const MAX_SPANNED_CELL_COUNT = 200_000;
 
 export function isWorkbook(content: Buffer): boolean {
   const signature = content.subarray(0, 4);
   return signature.equals(ZIP_SIGNATURE) || signature.equals(COMPOUND_FILE_SIGNATURE);
 }
 
-function getColumnNumber(letters: string): number {
-  return Array.from(letters).reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0);
-}
-
-/** Counts the cells up to the last row and column of `xml`, since the reader allocates them all. */
-function countSpannedCells(xml: string): number {
-  let rowCount = 0;
-  let columnCount = 1;
-  for (const [tag, tagName] of xml.matchAll(ROW_OR_CELL_TAG)) {
-    if (tagName === "row") rowCount += 1;
-    for (const [, reference = ""] of tag.matchAll(REFERENCE_ATTRIBUTE)) {
-      const [, letters = "", rowNumber] = REFERENCE.exec(reference) ?? [];
-      if (rowNumber === undefined) throw new Error("A row or cell has an invalid r attribute");
-      rowCount = Math.max(rowCount, Number(rowNumber));
-      columnCount = Math.max(columnCount, getColumnNumber(letters));
-    }
+/** Returns the inclusive row and column indexes of an address or a range. */
+function parseRange(reference: string): Record<"top" | "left" | "bottom" | "right", number> {
+  const { top, left, bottom, right } = parseA1Range(reference) ?? {};
+  if (typeof top !== "number" || typeof left !== "number") {
+    throw new ProblemError({ code: "unreadable_workbook" });
   }
-  return rowCount * columnCount;
+  return { top, left, bottom: bottom ?? top, right: right ?? left };
 }
 
-function assertWithinLimit(count: number, limit: number): void {
-  if (count > limit) throw new ProblemError({ code: "sheet_too_large" });
+/** Drops the cells that have only a style, which can reach far beyond the content. */
+function listFilledCells({ cells }: ParsedSheet): [string, ParsedCell][] {
+  return Object.entries(cells).filter(([, { v, f }]) => (v ?? f) !== undefined);
 }
 
-/** Bounds the memory that reading takes. yauzl fails on an entry that exceeds its declared size. */
-async function assertBoundedWorkbook(content: Buffer): Promise<void> {
-  const archive = await yauzl.fromBufferPromise(content);
-  assertWithinLimit(archive.entryCount, MAX_ENTRY_COUNT);
-  let byteCount = 0;
+function buildSheet(parsedSheet: ParsedSheet, { numberFormats }: ParsedWorkbook): Sheet {
+  const cells = listFilledCells(parsedSheet).map(([address, cell]) => ({
+    ...parseRange(address),
+    cell: readWorkbookCell(cell, numberFormats[cell.s ?? 0]),
+  }));
+  const rowCount = cells.reduce((count, { top }) => Math.max(count, top + 1), 0);
+  const columnCount = cells.reduce((count, { left }) => Math.max(count, left + 1), 0);
+  assertWithinSizeLimit(rowCount * columnCount, MAX_SPANNED_CELL_COUNT);
+
+  const sheet = Array.from({ length: rowCount }, () => Array<Cell>(columnCount).fill(""));
+  for (const { top, left, cell } of cells) sheet[top]?.splice(left, 1, cell);
+  return sheet;
+}
+
+/** Marks the cells that a merged value covers. It could belong to one task or column, or to all. */
+function markMergedCells(sheet: Sheet, merges: string[]): void {
   let cellCount = 0;
-  for await (const entry of archive.eachEntry()) {
-    byteCount += entry.uncompressedSize;
-    assertWithinLimit(byteCount, MAX_EXPANDED_BYTES);
-    const text = await readText(await archive.openReadStreamPromise(entry));
-    if (/\.(xml|rels)$/.test(entry.fileName)) cellCount += countSpannedCells(text);
-    assertWithinLimit(cellCount, MAX_CELL_COUNT);
-  }
-}
-
-async function readSheets(content: Buffer): Promise<{ sheet: string; data: Sheet }[]> {
-  try {
-    await assertBoundedWorkbook(content);
-    // Like yauzl, and unlike the streaming Node entry point, this one reads the central directory.
-    return await readXlsxFile(content);
-  } catch (cause) {
-    if (cause instanceof ProblemError) throw cause;
-    throw new ProblemError({ code: "unreadable_workbook" }, { cause });
+  for (const { top, left, bottom, right } of merges.map(parseRange)) {
+    if (!sheet[top]?.[left]) continue;
+    for (const [offset, cells] of sheet.slice(top, bottom + 1).entries()) {
+      // Only a damaged file exceeds this, by ranges that overlap.
+      cellCount += Math.min(right + 1, cells.length) - left;
+      assertWithinSizeLimit(cellCount, MAX_SPANNED_CELL_COUNT);
+      cells.fill(MERGED_CELL, offset === 0 ? left + 1 : left, right + 1);
+    }
   }
 }
 
 /** Returns the workbook's only sheet of tasks. */
 export async function readWorkbook(content: Buffer): Promise<Sheet> {
-  const sheets = await readSheets(content);
-  const [taskSheet, otherSheet] = sheets.filter(({ data }) => findHeaderIndex(data) >= 0);
+  const workbook = await parseWorkbook(content);
+  assertWithinSizeLimit(workbook.sheets.length, MAX_SHEET_COUNT);
+  assertWithinSizeLimit(workbook.sheets.flatMap(listFilledCells).length, MAX_FILLED_CELL_COUNT);
+
+  const [taskSheet, otherSheet] = workbook.sheets
+    .map((parsedSheet) => ({ ...parsedSheet, rows: buildSheet(parsedSheet, workbook) }))
+    .filter(({ rows }) => findHeaderIndex(rows) >= 0);
   if (!taskSheet) throw new ProblemError({ code: "missing_header" });
   if (otherSheet) {
-    throw new ProblemError({ code: "several_sheets", value: getExcerpt(otherSheet.sheet) });
+    throw new ProblemError({ code: "several_sheets", value: getExcerpt(otherSheet.name) });
   }
-  return taskSheet.data;
+  markMergedCells(taskSheet.rows, taskSheet.merges);
+  return taskSheet.rows;
 }

@@ -1,9 +1,12 @@
 import type { Announcement, NewAnnouncement } from "../../domain/announcements.js";
-import { DomainError } from "../../domain/errors.js";
+import { MINUTE_MS } from "../../domain/durations.js";
+import { DomainError, RateLimitError } from "../../domain/errors.js";
 import { assertLaunched } from "../../domain/hunts.js";
+import { LIMITS } from "../../domain/limits.js";
 import { SequenceKey } from "../../domain/value-schemas.js";
 import {
   findAnnouncementByClientId,
+  findAnnouncementTime,
   insertAnnouncement,
   listAnnouncements,
   lockAnnouncedTeam,
@@ -15,11 +18,28 @@ import type { Actor, Context } from "../context.js";
 import { publishNotifications } from "../notifications/publish-notifications.js";
 import { type Page, type PageRequest, readPage } from "../pagination.js";
 
-/** Stores an announcement, with a notification for each player that it addresses. */
+/** Counts the stored announcements, so the limit holds across processes. */
+async function assertWithinRateLimit(
+  transaction: Transaction,
+  { huntId, createdAt }: NewAnnouncement,
+): Promise<void> {
+  const oldestIndex = LIMITS.announcementsPerWindow - 1;
+  const oldestTime = await findAnnouncementTime(transaction, huntId, oldestIndex);
+  if (oldestTime === undefined) return;
+  const windowEndMs = oldestTime.getTime() + LIMITS.announcementWindowMinutes * MINUTE_MS;
+  const retryAfterMs = windowEndMs - createdAt.getTime();
+  if (retryAfterMs > 0) throw new RateLimitError("announcement_rate_limited", retryAfterMs);
+}
+
+/** Stores an announcement of a locked hunt, with a notification for each player that it addresses. */
 export async function storeAnnouncement(
   transaction: Transaction,
   newAnnouncement: NewAnnouncement,
 ): Promise<Announcement> {
+  // An organizer must always be able to end a hunt.
+  if (newAnnouncement.kind !== "hunt_ended_early") {
+    await assertWithinRateLimit(transaction, newAnnouncement);
+  }
   const announcement = await insertAnnouncement(transaction, newAnnouncement);
   const { id, huntId, kind, teamId, createdAt } = announcement;
   await notifyAudience(

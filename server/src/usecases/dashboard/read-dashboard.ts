@@ -1,8 +1,6 @@
 import { type Dashboard, getActivityRange } from "../../domain/dashboard.js";
-import { requireFound } from "../../domain/errors.js";
 import { getDashboardCounts } from "../../repositories/dashboard.js";
-import { findHunt } from "../../repositories/hunts.js";
-import { requireOrganizer } from "../access.js";
+import { requireOrganizedHunt } from "../access.js";
 import type { Actor, Context } from "../context.js";
 
 export async function getDashboard(
@@ -10,8 +8,7 @@ export async function getDashboard(
   actor: Actor,
   huntId: string,
 ): Promise<Dashboard> {
-  await requireOrganizer(database, actor, huntId);
-  const hunt = requireFound(await findHunt(database, huntId), "hunt");
+  const hunt = await requireOrganizedHunt(database, actor, huntId);
   const range = getActivityRange(hunt, clock.getTime());
   const { bucketCounts, ...counts } = await getDashboardCounts(database, huntId, range);
   const { startsAt, bucketMs } = range;

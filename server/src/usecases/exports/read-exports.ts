@@ -8,13 +8,15 @@ import type {
   ExportKind,
   ExportSize,
 } from "../../domain/exports.js";
+import type { Hunt } from "../../domain/hunts.js";
+import { VOCABULARIES, type Vocabulary } from "../../domain/vocabulary.js";
 import {
   countExportedRows,
   listExportedCompletions,
   listExportedPhotos,
   listExportedResults,
 } from "../../repositories/exports.js";
-import { requireOrganizer } from "../access.js";
+import { requireOrganizedHunt, requireOrganizer } from "../access.js";
 import type { Actor, Context } from "../context.js";
 
 const COMPLETION_BATCH_SIZE = 1000;
@@ -63,28 +65,29 @@ export async function exportResults(
   { database }: Context,
   actor: Actor,
   huntId: string,
-): Promise<ExportedResult[]> {
-  await requireOrganizer(database, actor, huntId);
-  return listExportedResults(database, huntId);
+): Promise<{ words: Vocabulary; rows: ExportedResult[] }> {
+  const { format } = await requireOrganizedHunt(database, actor, huntId);
+  return { words: VOCABULARIES[format], rows: await listExportedResults(database, huntId) };
 }
 
 export async function exportCompletions(
   { database }: Context,
   actor: Actor,
   huntId: string,
-): Promise<AsyncIterable<ExportedCompletion>> {
-  await requireOrganizer(database, actor, huntId);
-  return readInBatches<ExportedCompletion>((after) =>
+): Promise<{ words: Vocabulary; rows: AsyncIterable<ExportedCompletion> }> {
+  const { format } = await requireOrganizedHunt(database, actor, huntId);
+  const rows = readInBatches<ExportedCompletion>((after) =>
     listExportedCompletions(database, { huntId, after, limit: COMPLETION_BATCH_SIZE }),
   );
+  return { words: VOCABULARIES[format], rows };
 }
 
 /** Reads each file whole, so that no handle or storage connection waits for the client. */
 async function* readAlbumFiles(
   { clock, database, logger, mediaStorage }: Context,
-  huntId: string,
+  { id: huntId, format }: Hunt,
 ): AsyncGenerator<AlbumFile> {
-  const albumPaths = new AlbumPaths();
+  const albumPaths = new AlbumPaths(VOCABULARIES[format]);
   const missingPaths: string[] = [];
   const photos = readInBatches<ExportedPhoto>((after) =>
     listExportedPhotos(database, { huntId, after, limit: PHOTO_BATCH_SIZE }),
@@ -107,6 +110,5 @@ export async function exportPhotos(
   actor: Actor,
   huntId: string,
 ): Promise<AsyncIterable<AlbumFile>> {
-  await requireOrganizer(context.database, actor, huntId);
-  return readAlbumFiles(context, huntId);
+  return readAlbumFiles(context, await requireOrganizedHunt(context.database, actor, huntId));
 }

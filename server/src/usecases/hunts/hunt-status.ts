@@ -8,10 +8,17 @@ import {
 } from "../../domain/hunts.js";
 import { lockCompetitors } from "../../repositories/competitors.js";
 import type { Transaction } from "../../repositories/database.js";
-import { findHuntByJoinCode, findHuntSummary, lockJoinCode } from "../../repositories/hunts.js";
+import {
+  findHuntByJoinCode,
+  findHuntSummary,
+  lockJoinCode,
+  updateHunt,
+} from "../../repositories/hunts.js";
 import { countTasks } from "../../repositories/tasks.js";
+import { lockOrganizedHunt } from "../access.js";
 import type { Actor, Context } from "../context.js";
 import { changeHunt } from "./change-hunt.js";
+import { getHunt } from "./read-hunts.js";
 
 /** Returns an unused join code, which stays reserved until `transaction` ends. */
 export async function reserveJoinCode(transaction: Transaction): Promise<string> {
@@ -53,4 +60,18 @@ export function archiveHunt(context: Context, actor: Actor, huntId: string): Pro
     assertEnded(hunt, context.clock.getTime());
     return { ...hunt, status: "archived" };
   });
+}
+
+/** Makes an archived hunt editable again. It stays ended. Any other hunt is returned unchanged. */
+export async function unarchiveHunt(
+  context: Context,
+  actor: Actor,
+  huntId: string,
+): Promise<HuntView> {
+  await context.database.runTransaction(async (transaction) => {
+    const hunt = await lockOrganizedHunt(transaction, actor, huntId);
+    if (hunt.status === "archived") await updateHunt(transaction, { ...hunt, status: "launched" });
+  });
+  context.signals.publish({ topic: "hunt", huntId });
+  return getHunt(context, actor, huntId);
 }

@@ -9,7 +9,7 @@ import {
   type OrganizerInvitation,
 } from "../../domain/organizers.js";
 import { insertAuditEntry } from "../../repositories/audit.js";
-import { findHunt, lockHunt } from "../../repositories/hunts.js";
+import { lockHunt } from "../../repositories/hunts.js";
 import {
   deleteInvitation,
   findOpenInvitation,
@@ -18,7 +18,7 @@ import {
   listOpenInvitations,
   listOrganizers,
 } from "../../repositories/organizers.js";
-import { findMembership, lockEditableHunt, requireOrganizer } from "../access.js";
+import { findMembership, lockEditableHunt, requireOrganizedHunt } from "../access.js";
 import type { Actor, Context } from "../context.js";
 import { getHunt } from "../hunts/read-hunts.js";
 import { type Page, toSinglePage } from "../pagination.js";
@@ -30,8 +30,7 @@ export async function listInvitations(
   actor: Actor,
   huntId: string,
 ): Promise<Page<OrganizerInvitation>> {
-  await requireOrganizer(database, actor, huntId);
-  assertOwner(requireFound(await findHunt(database, huntId), "hunt"), actor.userId);
+  assertOwner(await requireOrganizedHunt(database, actor, huntId), actor.userId);
   return toSinglePage(await listOpenInvitations(database, huntId, clock.getTime()));
 }
 

@@ -70,7 +70,7 @@ export function getOpenJoinCode(hunt: Hunt, now: Date): string | null {
 
 export async function getDisplayedJoinCode(context: Context, token: string): Promise<string> {
   const hunt = await requireDisplayedHunt(context, token);
-  return requireFound(getOpenJoinCode(hunt, context.clock.getTime()) ?? undefined, "join code");
+  return requireFound(getOpenJoinCode(hunt, context.clock.getTime()), "join code");
 }
 
 function isDisplayed(hunt: Hunt, { huntId, kind, isHidden }: MediaReference): boolean {

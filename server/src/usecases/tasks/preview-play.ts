@@ -1,8 +1,6 @@
-import { requireFound } from "../../domain/errors.js";
 import { type Preview, type PreviewAction, replayActions } from "../../domain/preview.js";
-import { findHunt } from "../../repositories/hunts.js";
 import { listTasks } from "../../repositories/tasks.js";
-import { requireOrganizer } from "../access.js";
+import { requireOrganizedHunt } from "../access.js";
 import type { Actor, Context } from "../context.js";
 
 /** Plays `actions` as a new player would, whatever the hunt's status and time. Writes nothing. */
@@ -12,7 +10,6 @@ export async function previewPlay(
   huntId: string,
   actions: PreviewAction[],
 ): Promise<Preview> {
-  await requireOrganizer(database, actor, huntId);
-  const { format } = requireFound(await findHunt(database, huntId), "hunt");
+  const { format } = await requireOrganizedHunt(database, actor, huntId);
   return replayActions(await listTasks(database, huntId), format, actions);
 }

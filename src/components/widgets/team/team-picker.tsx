@@ -27,6 +27,8 @@ import {
   type TeamRules,
 } from "@/shared/domain/team";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
+import { getVocabulary } from "@/shared/domain/vocabulary";
+import type { Hunt } from "@/shared/api/types";
 
 import { TeamOption } from "./team-option";
 
@@ -36,7 +38,7 @@ interface TeamPickerProps {
   title: string;
   source: TeamSource;
   /** Undefined while unknown. The server enforces them either way. */
-  rules: TeamRules | undefined;
+  rules: (TeamRules & Pick<Hunt, "format">) | undefined;
   currentTeamId?: string;
   /** Joins the named team, which the server creates if it is new. A rejection is shown. */
   onSubmit: (teamName: string) => Promise<void>;
@@ -88,7 +90,7 @@ export function TeamPicker({
     try {
       await onSubmit(teamName);
     } catch (error) {
-      setSubmitError(getErrorMessage(error));
+      setSubmitError(getErrorMessage(error, rules && getVocabulary(rules)));
       // The team may have closed or filled up since it was listed.
       void query.refetch();
     }

@@ -53,7 +53,7 @@ export const DISPLAY_BODY = html`
         ${renderMessage("no-entries", "trophy", "No points yet", "The first to score takes the lead.")}
       </section>
       <section id="slideshow" aria-label="Photos">
-        ${renderMessage("no-photos", "camera", "No photos yet", "Players’ photos appear here.")}
+        ${renderMessage("no-photos", "camera", "No photos yet", "Everyone’s photos appear here.")}
         ${renderMessage("photos-paused", "camera", "Photos are paused", "They return with the connection.")}
         <div id="slides"></div>
       </section>

@@ -1,3 +1,4 @@
+import { VOCABULARIES } from "../../../domain/vocabulary.js";
 import {
   type DisplayContent,
   getOpenJoinCode,
@@ -13,6 +14,7 @@ export function toDisplayState({ hunt, entries, photos }: DisplayContent, now: D
       gradient: selectGradientName(hunt.id),
       logoKey: hunt.logoKey,
       backgroundKey: hunt.backgroundKey,
+      words: VOCABULARIES[hunt.format],
       isDraft: hunt.status === "draft",
       joinCode: getOpenJoinCode(hunt, now),
       playerCount: hunt.participantCount,

@@ -3,6 +3,8 @@
  * token as the only message. The server sends a `DisplayMessage` on each change and heartbeat.
  */
 
+import type { Vocabulary } from "../../../domain/vocabulary.js";
+
 export const EVENTS_PATH = "/display/events";
 export const MEDIA_PATH = "/display/media";
 export const QR_CODE_PATH = "/display/qr-code";
@@ -15,6 +17,7 @@ export interface DisplayedHunt {
   gradient: string;
   logoKey: string | null;
   backgroundKey: string | null;
+  words: Vocabulary;
   isDraft: boolean;
   /** Null unless the hunt accepts new players. */
   joinCode: string | null;

@@ -8,7 +8,7 @@ import {
   exportResults,
   getExportSizes,
 } from "../../../usecases/exports/read-exports.js";
-import { COMPLETION_COLUMNS, createCsvStream, RESULT_COLUMNS } from "../../exports/csv.js";
+import { createCsvStream, getCompletionColumns, getResultColumns } from "../../exports/csv.js";
 import { createZipStream } from "../../exports/zip.js";
 import { HuntParams } from "../../schemas/common.js";
 import { ExportSizes } from "../../schemas/exports.js";
@@ -64,16 +64,20 @@ export function addExportRoutes(api: Api, context: Context): void {
     operationId: "exportResults",
     kind: "results",
     extension: "csv",
-    createStream: async (actor, huntId) =>
-      createCsvStream(RESULT_COLUMNS, await exportResults(context, actor, huntId)),
+    createStream: async (actor, huntId) => {
+      const { words, rows } = await exportResults(context, actor, huntId);
+      return createCsvStream(getResultColumns(words), rows);
+    },
   });
 
   addDownloadRoute(api, {
     operationId: "exportCompletions",
     kind: "completions",
     extension: "csv",
-    createStream: async (actor, huntId) =>
-      createCsvStream(COMPLETION_COLUMNS, await exportCompletions(context, actor, huntId)),
+    createStream: async (actor, huntId) => {
+      const { words, rows } = await exportCompletions(context, actor, huntId);
+      return createCsvStream(getCompletionColumns(words), rows);
+    },
   });
 
   addDownloadRoute(api, {

@@ -1,7 +1,12 @@
 import type { Context } from "../../../usecases/context.js";
 import { createHunt, duplicateHunt } from "../../../usecases/hunts/create-hunt.js";
 import { editHunt } from "../../../usecases/hunts/edit-hunt.js";
-import { archiveHunt, launchHunt, returnHuntToDraft } from "../../../usecases/hunts/hunt-status.js";
+import {
+  archiveHunt,
+  launchHunt,
+  returnHuntToDraft,
+  unarchiveHunt,
+} from "../../../usecases/hunts/hunt-status.js";
 import { getHunt, listOwnHunts } from "../../../usecases/hunts/read-hunts.js";
 import { removeHunt } from "../../../usecases/hunts/remove-hunt.js";
 import { CopyRequest, createPage, HuntParams, NoContent } from "../../schemas/common.js";
@@ -78,6 +83,12 @@ export function addHuntRoutes(api: Api, context: Context): void {
     "/hunts/:huntId/archive",
     { schema: { operationId: "archiveHunt", params: HuntParams, response: { 200: Hunt } } },
     ({ actor, params }) => archiveHunt(context, actor, params.huntId),
+  );
+
+  api.post(
+    "/hunts/:huntId/unarchive",
+    { schema: { operationId: "unarchiveHunt", params: HuntParams, response: { 200: Hunt } } },
+    ({ actor, params }) => unarchiveHunt(context, actor, params.huntId),
   );
 
   api.post(

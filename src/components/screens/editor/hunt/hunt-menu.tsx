@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import Archive from "lucide-react-native/icons/archive";
+import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import Copy from "lucide-react-native/icons/copy";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Trash from "lucide-react-native/icons/trash";
@@ -9,7 +10,12 @@ import { ActionSheet, type SheetAction } from "@/components/ui/action-sheet";
 import { useConfirm } from "@/components/ui/confirm.provider";
 import { IconButton } from "@/components/ui/icon-button";
 import { useToast } from "@/components/ui/toast.provider";
-import { useArchiveHunt, useDeleteHunt, useDuplicateHunt } from "@/shared/api/hunts.queries";
+import {
+  useArchiveHunt,
+  useDeleteHunt,
+  useDuplicateHunt,
+  useUnarchiveHunt,
+} from "@/shared/api/hunts.queries";
 import type { Hunt } from "@/shared/api/types";
 import { formatCount } from "@/shared/domain/format-number";
 import { capitalizeText, getVocabulary, type Vocabulary } from "@/shared/domain/vocabulary";
@@ -42,6 +48,7 @@ export function HuntMenu({ hunt, action, hasChanges, leaveScreen }: HuntMenuProp
   const isOwner = useIsOwner(hunt);
   const phase = useHuntPhase(hunt);
   const archiveMutation = useArchiveHunt(hunt.id);
+  const unarchiveMutation = useUnarchiveHunt(hunt.id);
   const deleteMutation = useDeleteHunt(hunt.id);
   const duplicateMutation = useDuplicateHunt(hunt.id);
   const openDraft = useOpenDraft();
@@ -61,13 +68,19 @@ export function HuntMenu({ hunt, action, hasChanges, leaveScreen }: HuntMenuProp
   async function archiveHunt(): Promise<void> {
     const isConfirmed = await confirm({
       title: `Archive this ${words.hunt}?`,
-      message: "Its results and photos stay visible, but it can’t be edited again.",
+      message:
+        "Its results and photos stay visible, but nothing can be changed until you unarchive it.",
       illustration: "parcel",
       confirmLabel: "Archive",
     });
     if (!isConfirmed) return;
     await archiveMutation.mutateAsync();
     returnToMyHunts(`${capitalizeText(words.hunt)} archived`);
+  }
+
+  async function unarchiveHunt(): Promise<void> {
+    await unarchiveMutation.mutateAsync();
+    showToast({ tone: "success", message: `${capitalizeText(words.hunt)} unarchived` });
   }
 
   async function deleteHunt(): Promise<void> {
@@ -101,6 +114,12 @@ export function HuntMenu({ hunt, action, hasChanges, leaveScreen }: HuntMenuProp
     isDisabled: phase !== "ended",
     onPress: () => action.runAction(archiveHunt),
   };
+  const unarchiveAction: SheetAction = {
+    label: `Unarchive ${words.hunt}`,
+    description: "It stays ended, and can be changed again",
+    icon: ArchiveRestore,
+    onPress: () => action.runAction(unarchiveHunt),
+  };
   const deleteAction: SheetAction = {
     label: `Delete ${words.hunt}`,
     icon: Trash,
@@ -111,6 +130,7 @@ export function HuntMenu({ hunt, action, hasChanges, leaveScreen }: HuntMenuProp
   const actions = [
     duplicateAction,
     ...(hunt.status === "launched" ? [archiveAction] : []),
+    ...(hunt.status === "archived" ? [unarchiveAction] : []),
     ...(isOwner ? [deleteAction] : []),
   ];
 

@@ -12,6 +12,7 @@ import { Text } from "@/components/ui/text";
 import { TitleBlock } from "@/components/ui/title-block";
 import type { ImportPreview, ImportProblem } from "@/shared/api/task-imports.queries";
 import { formatCount, formatNumber } from "@/shared/domain/format-number";
+import { useVocabulary } from "@/shared/providers/vocabulary.provider";
 
 import { TaskPreviewRow } from "../common/task-preview-row";
 import { getProblemLocation, getProblemMessage } from "./problem-text";
@@ -71,13 +72,14 @@ export function ProblemList({ preview }: { preview: ImportPreview }): ReactEleme
 }
 
 function ProblemRow({ problem }: { problem: ImportProblem }): ReactElement {
+  const words = useVocabulary();
   return (
     <Card className="flex-row gap-3">
       <Icon icon={CircleAlert} tone="danger" />
       <View accessible className="flex-1 gap-0.5">
         <Text variant="bodyStrong">{getProblemLocation(problem)}</Text>
         <Text variant="detail" tone="secondary">
-          {getProblemMessage(problem)}
+          {getProblemMessage(problem, words)}
         </Text>
       </View>
     </Card>

@@ -48,7 +48,7 @@ function ImportTasks({ hunt }: { hunt: Hunt }): ReactElement {
         label="Choose a file"
         icon={FileSpreadsheet}
         isDisabled={hunt.status === "archived"}
-        disabledReason={getErrorCodeMessage("hunt_archived")}
+        disabledReason={getErrorCodeMessage("hunt_archived", words)}
         onPress={chooseFile}
       />
       <Button

@@ -16,6 +16,7 @@ import { formatCount } from "@/shared/domain/format-number";
 import { formatRewardCondition } from "@/shared/domain/reward-status";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
+import { getVocabulary } from "@/shared/domain/vocabulary";
 
 import { AddItemFooter } from "../common/add-item-footer";
 import { EditorGate } from "../common/editor-gate";
@@ -49,7 +50,9 @@ function RewardList({ hunt }: { hunt: Hunt }): ReactElement {
         <AddItemFooter
           hunt={hunt}
           label="Add reward"
-          limitMessage={isFull ? getErrorCodeMessage("reward_limit_reached") : undefined}
+          limitMessage={
+            isFull ? getErrorCodeMessage("reward_limit_reached", getVocabulary(hunt)) : undefined
+          }
           onPress={() => openEditor()}
         />
       }

@@ -94,7 +94,7 @@ function CreateLinkAction({ hunt }: { hunt: Hunt }): ReactElement {
   const { mutate: createLink, error, isPending } = useCreatePublicDisplay(hunt.id);
   return (
     <View className="gap-3">
-      {error && <Notice tone="danger" message={getErrorMessage(error)} />}
+      {error && <Notice tone="danger" message={getErrorMessage(error, words)} />}
       <Button
         label="Create link"
         isLoading={isPending}

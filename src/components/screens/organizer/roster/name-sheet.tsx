@@ -9,6 +9,7 @@ import { FormTextField } from "@/components/widgets/form/form-fields";
 import { useSheetDiscardGuard } from "@/components/widgets/form/use-discard-guard";
 import { getErrorMessage } from "@/shared/api/error-messages";
 import { createRequiredTextSchema } from "@/shared/api/field-schemas";
+import { useVocabulary } from "@/shared/providers/vocabulary.provider";
 
 interface NameSheetProps {
   title: string;
@@ -33,6 +34,7 @@ export function NameSheet({
   onSubmit,
   onClose,
 }: NameSheetProps): ReactElement {
+  const words = useVocabulary();
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(z.object({ name: createRequiredTextSchema(limits, "Enter a name") })),
     defaultValues: { name: initialName },
@@ -45,7 +47,7 @@ export function NameSheet({
       if (name !== initialName) await onSubmit(name);
       onClose();
     } catch (error) {
-      setError("name", { message: getErrorMessage(error) });
+      setError("name", { message: getErrorMessage(error, words) });
     }
   });
 

@@ -23,6 +23,7 @@ import type { Hunt } from "@/shared/api/types";
 import { formatDateTime } from "@/shared/domain/format-time";
 import { formatRewardCondition, getGrantStatus } from "@/shared/domain/reward-status";
 import { useDevice } from "@/shared/providers/device.provider";
+import { getVocabulary } from "@/shared/domain/vocabulary";
 
 import { PrizeHolder } from "./prize-card";
 
@@ -43,7 +44,7 @@ export function PrizeSheet(props: PrizeSheetProps): ReactElement {
     if (!query.error) return <SkeletonList rowCount={3} rowClassName="h-20 bg-surfaceRaised" />;
     return (
       <>
-        <Notice tone="danger" message={getErrorMessage(query.error)} />
+        <Notice tone="danger" message={getErrorMessage(query.error, getVocabulary(hunt))} />
         {isRefusal(query.error) ? (
           <Button label="Done" variant="secondary" onPress={onClose} />
         ) : (
