@@ -35,7 +35,7 @@ export interface DemoPhoto {
   comments?: [author: PlayerName, body: string][];
 }
 
-export interface DemoPlayer {
+interface DemoPlayer {
   name: PlayerName;
   teamName?: string;
   /** The completed question, QR and GPS tasks. */

@@ -6,7 +6,7 @@ import type { LocalNotification, NotificationData } from "@/shared/interfaces/no
 /** A prompt grants "undetermined" and refuses "denied". "blocked" shows no prompt. */
 import { DEMO_SPREADSHEET } from "../demo/task-spreadsheet";
 
-export type PermissionSetting = "undetermined" | "granted" | "denied" | "blocked";
+type PermissionSetting = "undetermined" | "granted" | "denied" | "blocked";
 
 export interface PermissionSettings {
   camera: PermissionSetting;

@@ -64,7 +64,7 @@ async function finishStartup(
     console.error("Seeding the demo data failed:", error);
   });
   await waitForUrl(`http://localhost:${metroPort}/status`, signal);
-  console.log(formatBanner(apiPort, metroPort));
+  console.log(await formatBanner(apiPort, metroPort));
 }
 
 async function startDevelopment(): Promise<void> {

@@ -1,11 +1,12 @@
 import NetInfo from "@react-native-community/netinfo";
 
+import { API_BASE_PATH } from "@/shared/api/client";
 import type { Network } from "@/shared/interfaces/network";
 
 export function createNetwork(apiUrl: string): Network {
   // By default, netinfo polls a Google URL on iOS.
   NetInfo.configure({
-    reachabilityUrl: `${apiUrl}/api/v1/health`,
+    reachabilityUrl: `${apiUrl}${API_BASE_PATH}/health`,
     reachabilityMethod: "GET",
     reachabilityTest: async (response) => response.status === 200,
   });

@@ -79,7 +79,7 @@ export class OutboxHarness {
 
   private async transmit<Result>(handleRequest: () => Result): Promise<Result> {
     const fault = this.faults.shift() ?? this.defaultFault;
-    if (typeof fault === "number") throw new ApiError(fault, null);
+    if (typeof fault === "number") throw new ApiError(fault, fault === 403 ? "forbidden" : null);
     if (fault === "dropRequest") throw new NetworkError("unreachable");
     const result = handleRequest();
     if (fault === "dropResponse") throw new NetworkError("unreachable");

@@ -1,7 +1,7 @@
 const DATABASE_NAME = "waypost-files";
 const STORE_NAME = "files";
 
-export interface FileDatabase {
+interface FileDatabase {
   listFiles: () => Promise<File[]>;
   saveFile: (file: File) => Promise<void>;
   deleteFile: (fileName: string) => Promise<void>;

@@ -12,7 +12,7 @@ export interface Point {
   y: number;
 }
 
-export interface Projection {
+interface Projection {
   pixelsPerMeter: number;
   toPoint: (coordinates: Coordinates) => Point;
   toCoordinates: (point: Point) => Coordinates;

@@ -17,7 +17,7 @@ import type { Schemas } from "./types";
 
 export type SignedInDevice = Schemas["Device"];
 export type OwnedHunt = Schemas["OwnedHunt"];
-export type OperatorLinks = Schemas["OperatorLinks"];
+type OperatorLinks = Schemas["OperatorLinks"];
 
 const accountKeys = {
   devices: ["devices"] as const,

@@ -9,7 +9,7 @@ import { useUserServices } from "@/shared/providers/user-services.provider";
 
 import { updateCachedData } from "./cache-updates";
 import { getData } from "./client";
-import { huntKeys, useHuntMutation } from "./hunts.queries";
+import { huntKeys } from "./hunts.queries";
 import {
   getPagedItems,
   getPagedQueryOptions,
@@ -17,7 +17,7 @@ import {
   type PagedQuery,
   updatePagedItems,
 } from "./paging";
-import type { Hunt, Schemas } from "./types";
+import type { Schemas } from "./types";
 import { useRepeatableRequest } from "./use-repeatable-request";
 
 export type Announcement = Schemas["Announcement"];
@@ -65,28 +65,4 @@ export function useCreateAnnouncement(
       ),
     onSuccess: (announcement) => storeAnnouncement(queryClient, announcement),
   });
-}
-
-export function useDelayStart(
-  huntId: string,
-): UseMutationResult<Hunt, Error, Schemas["DelayStartRequest"]> {
-  return useHuntMutation((api, body) =>
-    api.POST("/hunts/{huntId}/delay-start", { params: { path: { huntId } }, body }),
-  );
-}
-
-export function useExtendHunt(
-  huntId: string,
-): UseMutationResult<Hunt, Error, Schemas["ExtendHuntRequest"]> {
-  return useHuntMutation((api, body) =>
-    api.POST("/hunts/{huntId}/extend", { params: { path: { huntId } }, body }),
-  );
-}
-
-export function useEndHunt(
-  huntId: string,
-): UseMutationResult<Hunt, Error, Schemas["EndHuntRequest"]> {
-  return useHuntMutation((api, body) =>
-    api.POST("/hunts/{huntId}/end", { params: { path: { huntId } }, body }),
-  );
 }

@@ -39,7 +39,12 @@ export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): error is Ap
   return error instanceof ApiError && error.code !== null && codes.includes(error.code);
 }
 
-/** True if the server rejected the request itself, so that repeating it cannot succeed. */
+/**
+ * True if the server rejected the request itself, so that repeating it cannot succeed. An error
+ * without a code is a proxy's, such as its 404 while the server is down. Only its 413 is final.
+ */
 export function isRefusal(error: unknown): error is ApiError {
-  return error instanceof ApiError && error.status < 500 && ![401, 408, 429].includes(error.status);
+  if (!(error instanceof ApiError)) return false;
+  if (error.code === null) return error.status === 413;
+  return error.status < 500 && ![401, 408, 429].includes(error.status);
 }

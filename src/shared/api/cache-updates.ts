@@ -1,4 +1,4 @@
-import type { QueryClient, QueryFilters, QueryKey } from "@tanstack/react-query";
+import type { Query, QueryClient, QueryFilters, QueryKey } from "@tanstack/react-query";
 
 /** Refetches every query under `queryKey`, and abandons requests that started before this call. */
 export async function refetchQueries(
@@ -30,4 +30,18 @@ export function mergeById<Item extends { id: string }>(
   changedItems: Item[],
 ): Item[] {
   return [...new Map([...items, ...changedItems].map((item) => [item.id, item])).values()];
+}
+
+/**
+ * Calls `listener` when a query receives data. `isFetched` is false for data that an event or a
+ * mutation wrote. Returns a function that removes the listener.
+ */
+export function watchQueryData(
+  queryClient: QueryClient,
+  listener: (query: Query, isFetched: boolean) => void,
+): () => void {
+  return queryClient.getQueryCache().subscribe((event) => {
+    if (event.type !== "updated" || event.action.type !== "success") return;
+    listener(event.query as Query, !event.action.manual);
+  });
 }

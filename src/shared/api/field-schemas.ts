@@ -1,7 +1,7 @@
 import { z } from "zod";
 
+import { countCodePoints } from "@/shared/domain/code-points";
 import { formatNumber } from "@/shared/domain/format-number";
-import { countCodePoints } from "@/shared/domain/text-length";
 
 // Each `limits` argument is a field of `REQUEST_LIMITS`, so a form and the server share one rule.
 

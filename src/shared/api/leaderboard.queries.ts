@@ -105,7 +105,7 @@ export function useLeaderboard(
   });
 }
 
-export interface OwnStanding extends OwnEntry {
+interface OwnStanding extends OwnEntry {
   /** The count of players or teams with points. */
   rankedCount: number;
 }

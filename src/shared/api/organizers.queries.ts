@@ -14,7 +14,7 @@ import type { Hunt, Schemas } from "./types";
 
 export type Organizer = Schemas["Organizer"];
 export type OrganizerInvitation = Schemas["OrganizerInvitation"];
-export type NewOrganizerInvitation = Schemas["NewOrganizerInvitation"];
+type NewOrganizerInvitation = Schemas["NewOrganizerInvitation"];
 
 const organizerKeys = {
   list: (huntId: string) => [...rosterKeys.all(huntId), "organizers"] as const,

@@ -24,7 +24,7 @@ export interface PrizeFilter {
   search: string;
 }
 
-export interface ClaimReference {
+interface ClaimReference {
   huntId: string;
   claimCode: string;
 }

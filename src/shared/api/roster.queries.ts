@@ -17,7 +17,7 @@ import type { Hunt, Schemas } from "./types";
 export type RosterPlayer = Schemas["RosterPlayer"];
 export type RosterTeam = Schemas["RosterTeam"];
 
-export interface PlayerFilter {
+interface PlayerFilter {
   /** Matches a part of the player's name or of their team's. */
   search?: string;
   teamId?: string;

@@ -1,4 +1,4 @@
-export interface ClockState {
+interface ClockState {
   /** The server's time minus the phone's time. */
   offsetMs: number;
   /** The latest corrected time that was read, in epoch milliseconds. */

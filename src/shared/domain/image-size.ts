@@ -1,6 +1,7 @@
+import { API_LIMITS } from "@/shared/api/limits.generated";
 import type { ImageSize } from "@/shared/interfaces/image-processor";
 
-export const PHOTO_MAX_EDGE_PX = 2048;
+export const PHOTO_MAX_EDGE_PX = API_LIMITS.imageEdgePixels;
 export const PHOTO_JPEG_QUALITY = 0.8;
 export const LOGO_MAX_EDGE_PX = 512;
 

@@ -6,7 +6,7 @@ export interface MapRegion extends Coordinates {
   lngSpan: number;
 }
 
-export type MapContent = Pick<MapViewProps, "markers" | "circle" | "line" | "userPosition">;
+type MapContent = Pick<MapViewProps, "markers" | "circle" | "line" | "userPosition">;
 
 export const METERS_PER_LAT_DEGREE = 111_195;
 

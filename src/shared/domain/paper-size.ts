@@ -1,5 +1,5 @@
 /** In points, at 72 per inch. */
-export interface PaperSize {
+interface PaperSize {
   width: number;
   height: number;
 }

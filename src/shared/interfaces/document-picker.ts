@@ -1,4 +1,4 @@
-export interface PickedDocument {
+interface PickedDocument {
   /** A copy in the cache directory. */
   uri: string;
   name: string;

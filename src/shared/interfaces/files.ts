@@ -12,7 +12,7 @@ export interface UploadOptions extends TransferOptions {
   onProgress?: (fraction: number) => void;
 }
 
-export interface UploadResponse {
+interface UploadResponse {
   status: number;
   body: string;
 }

@@ -17,13 +17,13 @@ export interface MapCircle extends Coordinates {
   radiusM: number;
 }
 
-export interface MapLine {
+interface MapLine {
   points: Coordinates[];
   /** A dotted white line points to a target, and a solid violet line joins the stops of a route. */
   variant: "dotted" | "route";
 }
 
-export interface MapPadding {
+interface MapPadding {
   top: number;
   right: number;
   bottom: number;

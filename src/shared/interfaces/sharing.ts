@@ -1,6 +1,6 @@
 import type { ImageMimeType } from "./image-processor";
 
-export interface SharedFile {
+interface SharedFile {
   /** A local file. */
   uri: string;
   mimeType: string;
@@ -8,7 +8,7 @@ export interface SharedFile {
   title: string;
 }
 
-export interface SharedImage {
+interface SharedImage {
   /** A local file. */
   uri: string;
   mimeType: ImageMimeType;

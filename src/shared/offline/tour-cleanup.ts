@@ -1,6 +1,7 @@
 import { matchQuery } from "@tanstack/react-query";
 
 import { isRefusal } from "@/shared/api/api-error";
+import { watchQueryData } from "@/shared/api/cache-updates";
 import { type ApiClient, getData } from "@/shared/api/client";
 import { huntKeys } from "@/shared/api/hunts.queries";
 import { getPagedItems, type PagedData } from "@/shared/api/paging";
@@ -30,9 +31,8 @@ async function removeUnlistedTours({ api, queryClient, tourImages }: UserService
 
 /** Deletes a tour's images once it leaves My Hunts. Returns a function that stops doing so. */
 export function startTourCleanup(services: UserServices): () => void {
-  return services.queryClient.getQueryCache().subscribe((event) => {
-    if (event.type !== "updated" || event.action.type !== "success") return;
-    if (!matchQuery({ queryKey: huntKeys.list("playing") }, event.query)) return;
+  return watchQueryData(services.queryClient, (query) => {
+    if (!matchQuery({ queryKey: huntKeys.list("playing") }, query)) return;
     removeUnlistedTours(services).catch((error: unknown) =>
       console.error("Failed to delete a tour's images", error),
     );

@@ -1,6 +1,7 @@
 import { createStore } from "zustand";
 
 import type { MediaClient } from "@/shared/api/media-client";
+import { createSerialQueue } from "@/shared/domain/serial-queue";
 import type { Files } from "@/shared/interfaces/files";
 
 /** Downloads run in series and share this file, so the cache directory keeps one copy at most. */
@@ -18,7 +19,7 @@ export type TourImageFiles = Pick<
   | "getFreeByteCount"
 >;
 
-export interface StoredImage {
+interface StoredImage {
   huntId: string;
   mediaKey: string;
   fileName: string;
@@ -46,7 +47,7 @@ export async function deleteTourImages(userId: string, files: TourImageFiles): P
  */
 export class TourImages {
   readonly store = createStore<{ images: StoredImage[] }>(() => ({ images: [] }));
-  private lastOperation: Promise<unknown> = Promise.resolve();
+  private readonly runInSeries = createSerialQueue();
   private isStarted = false;
 
   constructor(
@@ -113,11 +114,5 @@ export class TourImages {
 
   private assertStarted(): void {
     if (!this.isStarted) throw new Error(`The session of user ${this.userId} has ended`);
-  }
-
-  private runInSeries(operation: () => Promise<void>): Promise<void> {
-    const result = this.lastOperation.then(operation);
-    this.lastOperation = result.catch(() => undefined);
-    return result;
   }
 }

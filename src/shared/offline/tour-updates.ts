@@ -1,5 +1,6 @@
 import { matchQuery, type Query } from "@tanstack/react-query";
 
+import { watchQueryData } from "@/shared/api/cache-updates";
 import { huntKeys } from "@/shared/api/hunts.queries";
 import { getPagedItems, type PagedData } from "@/shared/api/paging";
 import { prefetchHunt } from "@/shared/api/prefetch-hunt";
@@ -54,12 +55,10 @@ function refetchStoredTours(services: UserServices, now: number): void {
  * images whenever their data changes. Returns a function that stops doing so.
  */
 export function startTourUpdates(services: UserServices, clock: Clock): () => void {
-  return services.queryClient.getQueryCache().subscribe((event) => {
-    if (event.type !== "updated" || event.action.type !== "success") return;
-    const huntId = findImageHuntId(event.query);
+  return watchQueryData(services.queryClient, (query, isFetched) => {
+    const huntId = findImageHuntId(query);
     if (huntId) storeTourImages(services, huntId, clock.getNow());
-    const isListFetch =
-      !event.action.manual && matchQuery({ queryKey: huntKeys.list("playing") }, event.query);
+    const isListFetch = isFetched && matchQuery({ queryKey: huntKeys.list("playing") }, query);
     if (isListFetch) refetchStoredTours(services, clock.getNow());
   });
 }

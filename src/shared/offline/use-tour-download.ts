@@ -11,7 +11,7 @@ import { listTourMediaKeys } from "@/shared/domain/tour";
 import { useDevice } from "@/shared/providers/device.provider";
 import { useCurrentUser, useUserServices } from "@/shared/providers/user-services.provider";
 
-export type TourDownload =
+type TourDownload =
   | { status: "ready" }
   | { status: "downloading"; storedCount: number; totalCount: number }
   | { status: "failed"; error: Error; retry: () => Promise<unknown> };

@@ -1,5 +1,6 @@
 import type { QueryClient } from "@tanstack/react-query";
 
+import { watchQueryData } from "@/shared/api/cache-updates";
 import { progressKeys } from "@/shared/api/progress.queries";
 import type { Progress } from "@/shared/api/types";
 
@@ -16,8 +17,7 @@ function isDecided({ clientId, subjectId }: OutboxEntry, progress: Progress | un
 
 /** Removes each held entry once it is credited or rejected. Returns a function that stops this. */
 export function watchHeldCompletions(outbox: Outbox, queryClient: QueryClient): () => void {
-  return queryClient.getQueryCache().subscribe((event) => {
-    if (event.type !== "updated" || event.action.type !== "success") return;
+  return watchQueryData(queryClient, () => {
     for (const entry of outbox.entryStore.getState().entries.filter(isHeld)) {
       if (!isDecided(entry, queryClient.getQueryData(progressKeys.detail(entry.huntId)))) continue;
       outbox

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createStore } from "zustand";
 
+import { createSerialQueue } from "@/shared/domain/serial-queue";
 import type { Files } from "@/shared/interfaces/files";
 
 import type { OutboxEntry } from "./outbox-entry";
@@ -19,14 +20,8 @@ export type OutboxFiles = Pick<
   "persistFile" | "deletePersistedFile" | "listPersistedFileNames"
 >;
 
-let lastOperation: Promise<unknown> = Promise.resolve();
-
-/** The lock spans instances: an ended session's last request can settle during the next session. */
-function runExclusively(operation: () => Promise<void>): Promise<void> {
-  const result = lastOperation.then(operation);
-  lastOperation = result.catch(() => undefined);
-  return result;
-}
+/** The queue spans instances: an ended session's last request can settle during the next session. */
+const runInSeries = createSerialQueue();
 
 /** One user's entries in AsyncStorage, and their photos in the document directory. */
 export class OutboxStorage {
@@ -55,7 +50,7 @@ export class OutboxStorage {
   }
 
   restore(): Promise<void> {
-    return runExclusively(async () => this.store.setState({ entries: await this.readEntries() }));
+    return runInSeries(async () => this.store.setState({ entries: await this.readEntries() }));
   }
 
   /** Persists the photo at `photoUri`, then `entry`, in place of the entries that `isReplaced`. */
@@ -64,7 +59,7 @@ export class OutboxStorage {
     photoUri: string | undefined,
     isReplaced: (other: OutboxEntry) => boolean,
   ): Promise<void> {
-    return runExclusively(async () => {
+    return runInSeries(async () => {
       if (entry.photo && photoUri) await this.files.persistFile(photoUri, entry.photo.fileName);
       await this.writeEntries((entries) => [
         ...entries.filter((other) => !isReplaced(other)),
@@ -77,7 +72,7 @@ export class OutboxStorage {
     clientId: string,
     changes: Partial<Pick<OutboxEntry, "photo" | "status" | "attempts" | "lastError">>,
   ): Promise<void> {
-    return runExclusively(() =>
+    return runInSeries(() =>
       this.writeEntries((entries) =>
         entries.map((entry) => (entry.clientId === clientId ? { ...entry, ...changes } : entry)),
       ),
@@ -85,7 +80,7 @@ export class OutboxStorage {
   }
 
   remove(isRemoved: (entry: OutboxEntry) => boolean): Promise<void> {
-    return runExclusively(async () => {
+    return runInSeries(async () => {
       await this.writeEntries((entries) => entries.filter((entry) => !isRemoved(entry)));
       await this.deleteUnusedPhotos();
     });

@@ -29,7 +29,7 @@ interface SubmissionFields<Kind extends OutboxKind> {
 }
 
 /** A union over the kinds, so that `payload` must match `kind`. */
-export type Submission<Kind extends OutboxKind = OutboxKind> = {
+type Submission<Kind extends OutboxKind = OutboxKind> = {
   [EachKind in Kind]: SubmissionFields<EachKind>;
 }[Kind];
 
@@ -38,7 +38,7 @@ export type SubmitOutcome<Kind extends OutboxKind = OutboxKind> =
   | { status: "refused"; error: ApiError }
   | { status: "queued" };
 
-export interface OutboxOptions {
+interface OutboxOptions {
   storage: OutboxStorage;
   senders: OutboxSenders;
   /** Uploads a persisted photo and resolves with its media key. */

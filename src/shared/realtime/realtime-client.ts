@@ -17,7 +17,7 @@ export interface Socket {
 
 type PhotoWatch = { isStreamOpen: true } | { photoId: string };
 
-export interface RealtimeClientOptions {
+interface RealtimeClientOptions {
   token: string;
   createSocket(): Socket;
   onInvalidSession(): void;

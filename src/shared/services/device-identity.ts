@@ -1,5 +1,6 @@
 import { REQUEST_LIMITS } from "@/shared/api/limits.generated";
 import type { Schemas } from "@/shared/api/types";
+import { truncateCodePoints } from "@/shared/domain/code-points";
 import type { DeviceServices } from "@/shared/interfaces/device-services";
 
 export const DEVICE_CREDENTIAL_KEY = "deviceCredential";
@@ -14,11 +15,7 @@ function encodeHex(bytes: Uint8Array): string {
 
 function toRequestName(deviceName: string | null): string | undefined {
   const { maxLength } = REQUEST_LIMITS.createSession.deviceName;
-  return (
-    Array.from(deviceName?.trim() ?? "")
-      .slice(0, maxLength)
-      .join("") || undefined
-  );
+  return truncateCodePoints(deviceName?.trim() ?? "", maxLength) || undefined;
 }
 
 /** A missing credential is created and saved first, so that a retried request repeats it. */

@@ -4,6 +4,7 @@ import { huntKeys } from "@/shared/api/hunts.queries";
 import { progressKeys } from "@/shared/api/progress.queries";
 import { taskKeys } from "@/shared/api/tasks.queries";
 import type { Hunt, Progress, Schemas, Task } from "@/shared/api/types";
+import { moveTimeWindow } from "@/shared/domain/time-window";
 import type { PlayActions, SubmittedTask } from "@/shared/hooks/use-play-actions";
 
 import type { UserServices } from "./user-services";
@@ -20,12 +21,10 @@ export interface PreviewSession {
 
 /** Returns the hunt as a player sees it in its first moment. */
 function toPlayedHunt(hunt: Hunt, now: number): Hunt {
-  const durationMs = Date.parse(hunt.endsAt) - Date.parse(hunt.startsAt);
   return {
     ...hunt,
     status: "launched",
-    startsAt: new Date(now).toISOString(),
-    endsAt: new Date(now + durationMs).toISOString(),
+    ...moveTimeWindow(hunt, now),
     isOrganizer: false,
     isParticipant: true,
   };

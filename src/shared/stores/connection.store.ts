@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from "zustand";
 
-export interface ConnectionState {
+interface ConnectionState {
   /** True from a failed request or a lost network until the server next answers. */
   isOffline: boolean;
 }

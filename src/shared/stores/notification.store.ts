@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createStore, type Mutate, type StoreApi } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
-export interface NotificationState {
+interface NotificationState {
   /** When false, nothing is displayed or scheduled. The inbox still fills. */
   isEnabled: boolean;
   isPermissionCardDismissed: boolean;
