@@ -129,6 +129,7 @@ test("a hidden sheet is ignored", async () => {
 
 test.each([
   ["that expands to 9 MB", " ".repeat(9e6)],
+  ["with 50,001 values", '<c r="E2"><v>1</v></c>'.repeat(50_001)],
   ["with a value in the last row and column", '<c r="XFD1048576"><v>1</v></c>'],
 ])("a workbook %s is refused", async (_name, xml) => {
   const { problems } = await readFile(await createWorkbookWithAnswerXml(xml));

@@ -14,7 +14,7 @@ import type { Clock, Context } from "../../src/usecases/context.js";
 /** The time at which every test begins. The default hunt runs from 09:00 to 11:00 that day. */
 export const START_TIME = "2030-06-01T09:30:00.000Z";
 
-export class TestClock implements Clock {
+class TestClock implements Clock {
   private time = new Date(START_TIME);
 
   getTime(): Date {

@@ -34,6 +34,8 @@ export interface ParsedWorkbook {
   numberFormats: (string | undefined)[];
 }
 
+/** Of the whole workbook. */
+export const MAX_FILLED_CELL_COUNT = 50_000;
 const MAX_ENTRY_COUNT = 200;
 const MAX_EXPANDED_BYTES = 8 * 1024 * 1024;
 const MAX_HEAP_MEGABYTES = 256;
@@ -52,6 +54,8 @@ async function inspectArchive(content: Buffer): Promise<{ stylesXml: string }> {
     byteCount += entry.uncompressedSize;
     assertWithinSizeLimit(byteCount, MAX_EXPANDED_BYTES);
     const text = await readText(await archive.openReadStreamPromise(entry));
+    // An estimate that saves seconds of parsing. `readWorkbook` checks the exact count.
+    assertWithinSizeLimit(text.match(/<\/c>/g)?.length ?? 0, MAX_FILLED_CELL_COUNT);
     if (entry.fileName === "xl/styles.xml") stylesXml = text;
   }
   return { stylesXml };

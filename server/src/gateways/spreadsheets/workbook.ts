@@ -1,6 +1,7 @@
 import { parseA1Range } from "@borgar/fx";
 
 import {
+  MAX_FILLED_CELL_COUNT,
   type ParsedCell,
   type ParsedSheet,
   type ParsedWorkbook,
@@ -15,8 +16,6 @@ const ZIP_SIGNATURE = Buffer.from("PK\x03\x04", "latin1");
 const COMPOUND_FILE_SIGNATURE = Buffer.from("d0cf11e0", "hex");
 
 const MAX_SHEET_COUNT = 50;
-/** Of the whole workbook. */
-const MAX_FILLED_CELL_COUNT = 50_000;
 /** Of one sheet, up to its last filled row and column. */
 const MAX_SPANNED_CELL_COUNT = 200_000;
 
