@@ -52,7 +52,7 @@ export function Chip({
       aria-label={accessibilityLabel}
       aria-checked={isSelected}
       onPress={onPress}
-      className="min-h-11 min-w-11 justify-center active:opacity-70"
+      className="min-h-11 min-w-11 max-w-full justify-center py-1 active:opacity-70"
     >
       {pill}
     </Pressable>

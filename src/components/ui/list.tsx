@@ -8,6 +8,7 @@ import { Card } from "./card";
 import { Icon, type IconComponent } from "./icon";
 import { SwitchIndicator } from "./switch";
 import { Text } from "./text";
+import { useIsLargeText } from "./use-is-large-text";
 
 const ROW_CLASSES = "min-h-[54px] flex-row items-center gap-3 px-4 py-2.5";
 
@@ -36,7 +37,8 @@ function RowContent({
   icon,
   left,
   isDestructive = false,
-}: RowContentProps): ReactElement {
+  children,
+}: RowContentProps & { children?: ReactNode }): ReactElement {
   return (
     <>
       {left ?? (icon && <Icon icon={icon} tone={isDestructive ? "danger" : "accent"} />)}
@@ -44,6 +46,7 @@ function RowContent({
         <Text variant="bodyStrong" tone={isDestructive ? "danger" : "primary"}>
           {label}
         </Text>
+        {children}
         {description ? (
           <Text variant="detail" tone="secondary">
             {description}
@@ -72,14 +75,20 @@ export function ListRow({
   ...contentProps
 }: ListRowProps): ReactElement {
   const isChevronVisible = hasChevron ?? Boolean(onPress && !right && !contentProps.isDestructive);
+  const isLargeText = useIsLargeText();
+  const valueText = value ? (
+    <Text
+      variant="detail"
+      tone="secondary"
+      className={isLargeText ? undefined : "max-w-[45%] text-right"}
+    >
+      {value}
+    </Text>
+  ) : null;
   const content = (
     <>
-      <RowContent {...contentProps} />
-      {value ? (
-        <Text variant="detail" tone="secondary" className="max-w-[45%] text-right">
-          {value}
-        </Text>
-      ) : null}
+      <RowContent {...contentProps}>{isLargeText && valueText}</RowContent>
+      {!isLargeText && valueText}
       {right}
       {isChevronVisible && <Icon icon={ChevronRight} tone="secondary" size={18} />}
     </>

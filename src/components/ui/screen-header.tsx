@@ -79,7 +79,13 @@ export function ScreenHeader({
       {subtitle ? (
         <View className="items-center pt-0.5">
           {typeof subtitle === "string" ? (
-            <Text variant="detail" tone="secondary" numberOfLines={2} className="text-center">
+            <Text
+              variant="detail"
+              tone="secondary"
+              numberOfLines={2}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+              className="text-center"
+            >
               {subtitle}
             </Text>
           ) : (

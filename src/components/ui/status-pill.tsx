@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { mergeClasses } from "@/shared/theme/merge-classes";
-import { applyOpacity } from "@/shared/theme/tokens";
+import { applyOpacity, COMPACT_FONT_SCALE_LIMIT } from "@/shared/theme/tokens";
 
 import { Icon, type IconComponent } from "./icon";
 import { type Tone, usePalette } from "./surface";
@@ -46,6 +46,7 @@ export function StatusPill({
         variant="caption"
         tone={labelTones[variant]}
         isTabular
+        maxFontSizeMultiplier={variant === "tinted" ? undefined : COMPACT_FONT_SCALE_LIMIT}
         className="shrink text-[13px] leading-[18px]"
       >
         {label}

@@ -1,6 +1,6 @@
 import { cva, type VariantProps } from "class-variance-authority";
 import type { ReactElement } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { PixelRatio, Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
 import { mergeClasses } from "@/shared/theme/merge-classes";
 import { COMPACT_FONT_SCALE_LIMIT } from "@/shared/theme/tokens";
@@ -34,25 +34,43 @@ const toneClasses: Record<Tone, { dark: string; inverse: string }> = {
   danger: { dark: "text-danger", inverse: "text-dangerInverse" },
 };
 
+/** The display typeface is wide: at twice their size, titles would break in the middle of a word. */
+const fontScaleLimits: Partial<Record<NonNullable<TextProps["variant"]>, number>> = {
+  hero: COMPACT_FONT_SCALE_LIMIT,
+  display: COMPACT_FONT_SCALE_LIMIT,
+  title: COMPACT_FONT_SCALE_LIMIT,
+  heading: 1.5,
+  subheading: 1.6,
+  label: 1.7,
+};
+
 export interface TextProps extends NativeTextProps, VariantProps<typeof getTextClasses> {
   tone?: Tone;
   /** Gives all digits one width, for scores and countdowns. */
   isTabular?: boolean;
 }
 
+/** Scaled text gets more lines, so that it is truncated at about the same word. */
+function scaleLineCount(lineCount: number, maxFontScale: number): number {
+  return lineCount * Math.max(1, Math.round(Math.min(PixelRatio.getFontScale(), maxFontScale)));
+}
+
 export function Text({
   variant = "body",
   tone = "primary",
   isTabular = false,
+  maxFontSizeMultiplier,
+  numberOfLines,
   className,
   style,
   ...props
 }: TextProps): ReactElement {
   const toneClass = toneClasses[tone][useIsInverse() ? "inverse" : "dark"];
-  const isLarge = variant === "hero" || variant === "display";
+  const maxFontScale = maxFontSizeMultiplier ?? fontScaleLimits[variant ?? "body"] ?? 2;
   return (
     <NativeText
-      maxFontSizeMultiplier={isLarge ? COMPACT_FONT_SCALE_LIMIT : 2}
+      maxFontSizeMultiplier={maxFontScale}
+      numberOfLines={numberOfLines && scaleLineCount(numberOfLines, maxFontScale)}
       className={mergeClasses(getTextClasses({ variant }), toneClass, className)}
       style={[isTabular && { fontVariant: ["tabular-nums"] }, style]}
       {...props}

@@ -69,7 +69,7 @@ export function MyHuntsScreen(): ReactElement {
       right={<InboxButton />}
       layout="fill"
       footer={
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           <Button
             label="Join Hunt"
             className="grow"

@@ -49,13 +49,13 @@ export function SecretCodeCard({ label, lines, formatMessage }: SecretCodeCardPr
           </Text>
         ))}
       </View>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           label="Copy"
           icon={Copy}
           variant="secondary"
           size="small"
-          className="flex-1"
+          className="min-w-[48%] grow"
           onPress={copyCode}
         />
         <Button
@@ -63,7 +63,7 @@ export function SecretCodeCard({ label, lines, formatMessage }: SecretCodeCardPr
           icon={Share}
           variant="secondary"
           size="small"
-          className="flex-1"
+          className="min-w-[48%] grow"
           onPress={() => sharing.shareText(formatMessage?.(formattedCode) ?? formattedCode)}
         />
       </View>

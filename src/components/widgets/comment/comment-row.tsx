@@ -123,7 +123,7 @@ function CommentRefusal({ entry }: { entry: OutboxEntry<"comment"> }): ReactElem
         tone="danger"
         variant="plain"
       />
-      <View className="flex-row gap-1">
+      <View className="flex-row flex-wrap gap-1">
         <Button
           label="Retry"
           variant="secondary"

@@ -10,6 +10,8 @@ import type { Leaderboard, LeaderboardEntry } from "@/shared/domain/leaderboard"
 import { AnimatedLeaderboardRow, LeaderboardRow } from "./leaderboard-row";
 import { Podium, PODIUM_SIZE } from "./podium";
 
+const PINNED_ROW_GAP = 12;
+
 type Edge = "top" | "bottom";
 
 /** Returns the edge of the viewport beyond which the row at `rank` lies, or null if it is in view. */
@@ -45,6 +47,7 @@ export function LeaderboardList({
   const scrollY = useRef(0);
   const bottomInset = useContentBottomInset(true);
   const [pinnedEdge, setPinnedEdge] = useState<Edge | null>(null);
+  const [pinnedRowHeight, setPinnedRowHeight] = useState(0);
   const rows = useMemo(() => entries.slice(PODIUM_SIZE), [entries]);
   const ownId = ownEntry?.id;
   const pointsBehind = ownEntry?.pointsBehind;
@@ -84,7 +87,11 @@ export function LeaderboardList({
           entries.length > 0 ? <Podium entries={entries} ownId={ownId} /> : emptyState
         }
         // Lets the last row scroll clear of the pinned one.
-        ListFooterComponent={pinnedEdge === "bottom" ? <View className="h-20" /> : undefined}
+        ListFooterComponent={
+          pinnedEdge === "bottom" ? (
+            <View style={{ height: pinnedRowHeight + PINNED_ROW_GAP }} />
+          ) : undefined
+        }
       />
       {ownEntry && pinnedEdge && entries.length > 0 && (
         <View
@@ -96,7 +103,9 @@ export function LeaderboardList({
               : { bottom: 0, paddingTop: 4, paddingBottom: bottomInset - 4 }
           }
         >
-          <LeaderboardRow {...ownEntry} isOwn />
+          <View onLayout={({ nativeEvent }) => setPinnedRowHeight(nativeEvent.layout.height)}>
+            <LeaderboardRow {...ownEntry} isOwn />
+          </View>
         </View>
       )}
     </View>

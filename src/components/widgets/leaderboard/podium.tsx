@@ -80,11 +80,21 @@ const OccupiedStep = memo(function OccupiedStep({
             ringColor={step.ringColor}
           />
           <View className="max-w-full">
-            <Text variant="detailStrong" numberOfLines={2} className="text-center">
+            <Text
+              variant="detailStrong"
+              numberOfLines={2}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+              className="text-center"
+            >
               {entry.name}
             </Text>
             {tags ? (
-              <Text variant="caption" tone={isOwn ? "accent" : "secondary"} className="text-center">
+              <Text
+                variant="caption"
+                tone={isOwn ? "accent" : "secondary"}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+                className="text-center"
+              >
                 {tags}
               </Text>
             ) : null}

@@ -10,6 +10,7 @@ import { Chip } from "@/components/ui/chip";
 import { GradientFill } from "@/components/ui/gradient-fill";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
+import { useIsLargeText } from "@/components/ui/use-is-large-text";
 import { useIsNarrowWindow } from "@/components/ui/use-is-narrow-window";
 import type { Reward } from "@/shared/api/rewards.queries";
 import {
@@ -39,6 +40,7 @@ export function EarnedRewardCard({
   onPress,
 }: RewardCardProps & { status: GrantStatus }): ReactElement {
   const isNarrow = useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
   return (
     <Card
       accessibilityLabel={`${reward.name}, ${GRANT_DESCRIPTIONS[status]}`}
@@ -46,7 +48,7 @@ export function EarnedRewardCard({
       className="flex-row items-center gap-4 overflow-hidden rounded-card bg-accentFill px-5"
     >
       <GradientFill gradient={[gradients.violet[0], colors.accentFill]} />
-      <RewardImage reward={reward} size={isNarrow ? 56 : 84} />
+      <RewardImage reward={reward} size={isNarrow || isLargeText ? 56 : 84} />
       <View className="flex-1 items-start gap-1">
         <Text variant="subheading" numberOfLines={2} className="max-w-full">
           {reward.name}

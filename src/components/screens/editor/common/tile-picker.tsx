@@ -3,7 +3,9 @@ import { Pressable, View } from "react-native";
 
 import { Icon, type IconComponent } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { useIsLargeText } from "@/components/ui/use-is-large-text";
 import { useDevice } from "@/shared/providers/device.provider";
+import { mergeClasses } from "@/shared/theme/merge-classes";
 import { applyOpacity, colors } from "@/shared/theme/tokens";
 
 export interface TileOption<Value> {
@@ -20,13 +22,14 @@ interface TilePickerProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** A single choice, as two columns of tiles. */
+/** A single choice, as two columns of tiles, or one for large text. */
 export function TilePicker<Value extends string>({
   label,
   options,
   value,
   onChange,
 }: TilePickerProps<Value>): ReactElement {
+  const isLargeText = useIsLargeText();
   const { haptics } = useDevice();
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
@@ -42,7 +45,10 @@ export function TilePicker<Value extends string>({
               haptics.playSelection();
               onChange(option.value);
             }}
-            className="min-h-14 grow basis-[45%] flex-row items-center gap-2.5 rounded-row border px-3.5 py-2 active:opacity-70"
+            className={mergeClasses(
+              "min-h-14 grow flex-row items-center gap-2.5 rounded-row border px-3.5 py-2 active:opacity-70",
+              isLargeText ? "basis-full" : "basis-[45%]",
+            )}
             style={{
               borderColor: isSelected ? option.color : colors.surface,
               backgroundColor: isSelected ? applyOpacity(option.color, 0.13) : colors.surface,

@@ -8,6 +8,7 @@ import { Text } from "@/components/ui/text";
 import { TitleBlock } from "@/components/ui/title-block";
 import type { Hunt } from "@/shared/api/types";
 import { getVocabulary } from "@/shared/domain/vocabulary";
+import { COMPACT_FONT_SCALE_LIMIT } from "@/shared/theme/tokens";
 
 import { FILE_SIZE_LIMIT_TEXT } from "./use-task-import";
 
@@ -66,6 +67,7 @@ function ExampleSheet(): ReactElement {
                 variant={rowIndex === 0 ? "detailStrong" : "detail"}
                 tone={rowIndex === 0 ? "accent" : "primary"}
                 numberOfLines={1}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
                 className={CELL_CLASSES[columnIndex]}
               >
                 {cell}

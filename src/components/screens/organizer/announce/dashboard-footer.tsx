@@ -14,12 +14,12 @@ export function DashboardFooter({ hunt }: { hunt: Hunt }): ReactElement {
   const phase = useHuntPhase(hunt);
   const [openSheet, setOpenSheet] = useState<"delay" | "extend" | "end" | null>(null);
   const sheetProps = { hunt, onClose: () => setOpenSheet(null) };
-  const secondaryProps = { variant: "secondary", className: "flex-1" } as const;
+  const secondaryProps = { variant: "secondary", className: "min-w-[48%] grow" } as const;
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <Button
         label="Announce"
-        className="flex-1"
+        className="min-w-[48%] grow"
         onPress={() => navigation.navigate("Announce", { huntId: hunt.id })}
       />
       {phase === "upcoming" ? (

@@ -125,18 +125,18 @@ function LinkActions({ huntId, url }: { huntId: string; url: string }): ReactEle
   return (
     <View className="gap-3">
       {error && <Notice tone="danger" message={getErrorMessage(error)} />}
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           label="Turn off"
           variant="secondary"
-          className="flex-1"
+          className="min-w-[48%] grow"
           isLoading={isPending}
           onPress={confirmRevocation}
         />
         <Button
           label="Share"
           icon={Share}
-          className="flex-1"
+          className="min-w-[48%] grow"
           onPress={() => sharing.shareText(url)}
         />
       </View>

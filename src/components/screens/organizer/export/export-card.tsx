@@ -31,7 +31,7 @@ export function ExportCard({ hunt, kind, size }: ExportCardProps): ReactElement 
   const { title, description, illustration, itemName, emptyText, extension } = exportFormats[kind];
   const { itemCount, estimatedBytes } = size;
   const name = title.toLowerCase();
-  const facts = [
+  const detailParts = [
     extension.toUpperCase(),
     formatCount(itemCount, itemName),
     formatFileSize(estimatedBytes),
@@ -47,7 +47,7 @@ export function ExportCard({ hunt, kind, size }: ExportCardProps): ReactElement 
             {description}
           </Text>
           <Text variant="detailStrong" tone="accent">
-            {itemCount === 0 ? emptyText : facts.join(" · ")}
+            {itemCount === 0 ? emptyText : detailParts.join(" · ")}
           </Text>
         </View>
       </View>
@@ -75,13 +75,13 @@ export function ExportCard({ hunt, kind, size }: ExportCardProps): ReactElement 
         </View>
       )}
       {state.status === "downloaded" && (
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           <Button
             label="Export again"
             accessibilityLabel={`Export ${name} again`}
             variant="secondary"
             size="small"
-            className="flex-1"
+            className="min-w-[48%] grow"
             onPress={startExport}
           />
           <Button
@@ -89,7 +89,7 @@ export function ExportCard({ hunt, kind, size }: ExportCardProps): ReactElement 
             accessibilityLabel={`Share ${name}`}
             icon={Share}
             size="small"
-            className="flex-1"
+            className="min-w-[48%] grow"
             onPress={() => shareFile(state.uri)}
           />
         </View>

@@ -14,6 +14,7 @@ import { useTasks } from "@/shared/api/tasks.queries";
 import type { Hunt } from "@/shared/api/types";
 import { getVocabulary } from "@/shared/domain/vocabulary";
 import { mergeClasses } from "@/shared/theme/merge-classes";
+import { COMPACT_FONT_SCALE_LIMIT } from "@/shared/theme/tokens";
 
 import { PickerOverlay, TaskPicker } from "./pickers";
 
@@ -116,7 +117,12 @@ function FilterButton({ name, icon, value, onPress }: FilterButtonProps): ReactE
       )}
     >
       <Icon icon={icon} tone="accent" size={18} />
-      <Text variant="detailStrong" numberOfLines={1} className="flex-1">
+      <Text
+        variant="detailStrong"
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        className="flex-1"
+      >
         {value ?? `All ${name}s`}
       </Text>
       <Icon icon={ChevronDown} tone="secondary" size={16} />
