@@ -1,8 +1,8 @@
-import { Image, type ImageProps } from "expo-image";
+import { Image } from "expo-image";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
-import { type IllustrationName, illustrations, selectLandmark } from "./illustrations";
+import { type IllustrationName, illustrations } from "./illustrations";
 
 interface IllustrationProps {
   name: IllustrationName;
@@ -18,35 +18,6 @@ export function Illustration({ name, size = 128 }: IllustrationProps): ReactElem
         contentFit="contain"
         style={{ width: size, height: size }}
       />
-    </View>
-  );
-}
-
-interface LogoTileProps {
-  /** Selects the landmark that is shown when there is no `source`. */
-  seed: string;
-  source?: ImageProps["source"];
-  size?: number;
-}
-
-/** A hunt's logo on a white tile. */
-export function LogoTile({ seed, source, size = 48 }: LogoTileProps): ReactElement {
-  return (
-    <View
-      aria-hidden
-      className="items-center justify-center overflow-hidden bg-white"
-      style={{ width: size, height: size, borderRadius: size / 3 }}
-    >
-      {source ? (
-        <Image
-          source={source}
-          accessibilityLabel=""
-          recyclingKey={seed}
-          style={StyleSheet.absoluteFill}
-        />
-      ) : (
-        <Illustration name={selectLandmark(seed)} size={size * 0.72} />
-      )}
     </View>
   );
 }

@@ -24,6 +24,7 @@ export function HuntCover({ hunt, hasFade = false, joinCode }: HuntCoverProps): 
           mediaKey={hunt.backgroundKey}
           size="full"
           joinCode={joinCode}
+          fallback={null}
           style={StyleSheet.absoluteFill}
         />
       )}

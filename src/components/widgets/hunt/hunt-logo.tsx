@@ -1,8 +1,10 @@
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
-import { LogoTile } from "@/components/ui/illustration";
+import { Illustration } from "@/components/ui/illustration";
+import { selectLandmark } from "@/components/ui/illustrations";
+import { MediaImage } from "@/components/widgets/media/media-image";
 import type { Hunt } from "@/shared/api/types";
-import { useMediaSource } from "@/shared/hooks/use-media-source";
 
 interface HuntLogoProps {
   hunt: Pick<Hunt, "id" | "logoKey">;
@@ -11,8 +13,26 @@ interface HuntLogoProps {
   joinCode?: string;
 }
 
-/** The hunt's logo, or a landmark illustration if it has none. */
-export function HuntLogo({ hunt, size, joinCode }: HuntLogoProps): ReactElement {
-  const source = useMediaSource(hunt.logoKey, "thumbnail", joinCode);
-  return <LogoTile seed={hunt.id} source={source} size={size} />;
+/** The hunt's logo on a white tile. A landmark replaces a logo that is unset or fails to load. */
+export function HuntLogo({ hunt, size = 48, joinCode }: HuntLogoProps): ReactElement {
+  const landmark = <Illustration name={selectLandmark(hunt.id)} size={size * 0.72} />;
+  return (
+    <View
+      aria-hidden
+      className="items-center justify-center overflow-hidden bg-white"
+      style={{ width: size, height: size, borderRadius: size / 3 }}
+    >
+      {hunt.logoKey ? (
+        <MediaImage
+          mediaKey={hunt.logoKey}
+          size="thumbnail"
+          joinCode={joinCode}
+          fallback={landmark}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        landmark
+      )}
+    </View>
+  );
 }

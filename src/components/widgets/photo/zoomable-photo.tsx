@@ -61,6 +61,7 @@ function PhotoLayers({ photo }: { photo: Photo }): ReactElement {
         mediaKey={photo.storageKey}
         size="full"
         allowDownscaling={false}
+        fallback={null}
         style={StyleSheet.absoluteFill}
       />
     </>

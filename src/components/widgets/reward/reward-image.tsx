@@ -11,13 +11,15 @@ interface RewardImageProps {
 
 /** The reward's image, or else a trophy for a rank reward and a gift for a threshold reward. */
 export function RewardImage({ reward, size }: RewardImageProps): ReactElement {
-  if (!reward.imageKey) {
-    return <Illustration name={reward.topRank === null ? "gift" : "trophy"} size={size} />;
-  }
+  const illustration = (
+    <Illustration name={reward.topRank === null ? "gift" : "trophy"} size={size} />
+  );
+  if (!reward.imageKey) return illustration;
   return (
     <MediaImage
       mediaKey={reward.imageKey}
       size="thumbnail"
+      fallback={illustration}
       style={{ width: size, height: size, borderRadius: size / 5 }}
     />
   );

@@ -23,6 +23,8 @@ export function TaskArtwork({ hunt, illustration }: TaskArtworkProps): ReactElem
   return (
     <View className="flex-1 pb-14" style={{ paddingTop: insets.top + 40 }}>
       <HuntCover hunt={hunt} />
+      {/* Sets the illustration apart from a busy image. */}
+      {hunt.backgroundKey ? <View className="absolute inset-0 bg-background/50" /> : null}
       <View
         className="flex-1 items-center justify-center"
         onLayout={({ nativeEvent }) => setAvailableHeight(nativeEvent.layout.height)}

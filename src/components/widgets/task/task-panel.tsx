@@ -45,7 +45,12 @@ export function TaskPanel({
       right={coverKey ? <TaskImageButton imageKey={coverKey} /> : headerRight}
       media={
         coverKey ? (
-          <MediaImage mediaKey={coverKey} size="full" style={StyleSheet.absoluteFill} />
+          <MediaImage
+            mediaKey={coverKey}
+            size="full"
+            fallback={media}
+            style={StyleSheet.absoluteFill}
+          />
         ) : (
           media
         )

@@ -69,7 +69,12 @@ function NextStop({ stop: { task, number } }: { stop: NumberedTask }): ReactElem
       <View className="overflow-hidden rounded-tile">
         <StopNumber number={number} size={PICTURE_SIZE} />
         {task.imageKey ? (
-          <MediaImage mediaKey={task.imageKey} size="thumbnail" style={StyleSheet.absoluteFill} />
+          <MediaImage
+            mediaKey={task.imageKey}
+            size="thumbnail"
+            fallback={null}
+            style={StyleSheet.absoluteFill}
+          />
         ) : null}
       </View>
       <View className="flex-1 gap-0.5">
