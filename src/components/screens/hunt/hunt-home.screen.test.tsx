@@ -49,6 +49,13 @@ it("requests no progress for an organizer who has not joined", async () => {
   expect(context.server.getRequests("GET /hunts/hunt-1/progress")).toEqual([]);
 });
 
+it.each(["Announcements", "Dashboard"])("offers %s to an organizer who plays", async (name) => {
+  serveHunt(context.server, { hunt: createHunt({ isOrganizer: true, isParticipant: true }) });
+  await renderApp(context, { path });
+
+  expect(await screen.findByRole("button", { name })).toBeOnTheScreen();
+});
+
 it("tells a user who is not a member that they are not in the hunt", async () => {
   await renderApp(context, { path });
 

@@ -8,9 +8,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Chip, ChipRow } from "@/components/ui/chip";
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
+import { ListGroup, ListRow } from "@/components/ui/list";
 import { PagedList } from "@/components/ui/paged-list";
 import { Screen } from "@/components/ui/screen";
 import { Skeleton, SkeletonList } from "@/components/ui/skeleton";
+import { useIsLargeText } from "@/components/ui/use-is-large-text";
 import { useIsNarrowWindow } from "@/components/ui/use-is-narrow-window";
 import { AnnouncementsButton } from "@/components/widgets/announcement/announcements-button";
 import { Countdown } from "@/components/widgets/hunt/countdown";
@@ -54,7 +56,6 @@ const skeleton = (
 );
 
 export function HuntHomeScreen(): ReactElement {
-  const navigation = useNavigation();
   const hunt = useCurrentHunt();
   const menuButton = useMenuButton();
   const isPreview = useIsPreview();
@@ -66,18 +67,7 @@ export function HuntHomeScreen(): ReactElement {
       background={<HeaderCover hunt={hunt} />}
       left={isPreview ? undefined : menuButton}
       title={<Countdown hunt={hunt} />}
-      right={
-        hunt.isOrganizer ? (
-          <IconButton
-            icon={ChartColumn}
-            label="Dashboard"
-            variant="frosted"
-            onPress={() => navigation.navigate("Dashboard", { huntId: hunt.id })}
-          />
-        ) : (
-          !isPreview && <AnnouncementsButton huntId={hunt.id} />
-        )
-      }
+      right={!isPreview && <AnnouncementsButton huntId={hunt.id} />}
     >
       <TaskList hunt={hunt} />
     </Screen>
@@ -140,6 +130,7 @@ function TaskList({ hunt }: { hunt: Hunt }): ReactElement {
         <View className="gap-3 pb-3">
           <HuntHeading hunt={hunt} team={play?.progress?.team} />
           {play && <HuntOverview hunt={hunt} play={play} summary={summary} />}
+          {hunt.isOrganizer && <DashboardLink hunt={hunt} />}
           {play && <QueryOfflineBanner query={playQuery} />}
           {isTour && hasMap && <RouteCard hunt={hunt} mappedStops={mappedTasks} />}
           {!isTour && !isPreview && play?.progress && Date.parse(hunt.endsAt) > now && (
@@ -160,14 +151,29 @@ function TaskList({ hunt }: { hunt: Hunt }): ReactElement {
   );
 }
 
+function DashboardLink({ hunt }: { hunt: Hunt }): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <ListGroup>
+      <ListRow
+        icon={ChartColumn}
+        label="Dashboard"
+        description={`You organize this ${getVocabulary(hunt).hunt}`}
+        onPress={() => navigation.navigate("Dashboard", { huntId: hunt.id })}
+      />
+    </ListGroup>
+  );
+}
+
 function MapChip({ huntId }: { huntId: string }): ReactElement {
   const navigation = useNavigation();
   const isNarrow = useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
   const openMap = (): void => navigation.navigate("HuntMap", { huntId });
   return (
     // The filters scroll through their gutter, so the margin keeps them clear of this chip.
     <View className="ml-6">
-      {isNarrow ? (
+      {isNarrow || isLargeText ? (
         <IconButton icon={MapIcon} label="Map" size="small" onPress={openMap} />
       ) : (
         <Chip icon={MapIcon} label="Map" onPress={openMap} />

@@ -1,6 +1,6 @@
-import Eye from "lucide-react-native/icons/eye";
 import Lock from "lucide-react-native/icons/lock";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
 import { Notice } from "@/components/ui/notice";
 import { StatTile, StatTiles } from "@/components/ui/stat-tiles";
@@ -36,7 +36,12 @@ export function HuntOverview({ hunt, play, summary }: HuntOverviewProps): ReactE
   const tasksTitle = capitalizeText(getVocabulary(hunt).tasks);
   return (
     <>
-      {progress.isDisqualified && <DisqualifiedNotice isTeam={hunt.teamMode} />}
+      {progress.isDisqualified && (
+        // The notice is translucent, and lies over the cover.
+        <View className="rounded-row bg-background">
+          <DisqualifiedNotice isTeam={hunt.teamMode} />
+        </View>
+      )}
       {hasEnded && <FinishSummary hunt={hunt} progress={progress} summary={summary} />}
       {!hasEnded && !isTour && (
         <ScoreTiles huntId={hunt.id} score={progress.score} summary={summary} />
@@ -59,15 +64,12 @@ function OrganizerOverview({ hunt }: { hunt: Hunt }): ReactElement {
   const { participantCount, totalPoints } = hunt;
   const words = getVocabulary(hunt);
   return (
-    <>
-      <StatTiles>
-        <StatTile
-          value={formatNumber(participantCount)}
-          label={participantCount === 1 ? words.player : words.players}
-        />
-        <StatTile value={formatNumber(totalPoints)} label="points to win" />
-      </StatTiles>
-      <Notice icon={Eye} message={`You’re viewing this ${words.hunt} as its organizer.`} />
-    </>
+    <StatTiles>
+      <StatTile
+        value={formatNumber(participantCount)}
+        label={participantCount === 1 ? words.player : words.players}
+      />
+      <StatTile value={formatNumber(totalPoints)} label="points to win" />
+    </StatTiles>
   );
 }
