@@ -54,10 +54,10 @@ test("a live hunt and its corrections", async ({
   const game = await createGame({ tasks: TASKS, teamName: "Night Owls" });
   const { organizer, player, hunt, tasks } = game;
   for (const teamName of ["Foxes", "Herons", "Otters"]) {
-    const rival = await createUser(`Ben ${teamName}`);
-    await joinHunt(rival, hunt, teamName);
-    await completeTask(rival, tasks.qr);
-    await submitWrongAnswer(rival, tasks.question, "Eiffel Tower");
+    const competitor = await createUser(`Ben ${teamName}`);
+    await joinHunt(competitor, hunt, teamName);
+    await completeTask(competitor, tasks.qr);
+    await submitWrongAnswer(competitor, tasks.question, "Eiffel Tower");
   }
   await submitWrongAnswer(player, tasks.question, "Louvre");
   await submitPhoto(player, tasks.photo, {

@@ -29,14 +29,14 @@ const STREAM_PHOTOS = [
   ["Mei", "🎡", gradients.violet],
 ] as const;
 
-async function fillStream(createUser: CreateUser, photoHunt: PhotoHunt): Promise<void> {
+async function addStreamPhotos(createUser: CreateUser, photoHunt: PhotoHunt): Promise<void> {
   for (const [name, emoji, gradient] of STREAM_PHOTOS) {
     const player = await createUser(name);
     await joinHunt(player, photoHunt.hunt);
     const image = await drawPhoto(emoji, gradient);
     const { photoId } = await postPhoto(player, photoHunt, { image });
-    const admirer = name === "Kofi" ? photoHunt.ben : photoHunt.ana;
-    await admirer.client.PUT("/photos/{photoId}/like", { params: { path: { photoId } } });
+    const liker = name === "Kofi" ? photoHunt.ben : photoHunt.ana;
+    await liker.client.PUT("/photos/{photoId}/like", { params: { path: { photoId } } });
   }
 }
 
@@ -60,7 +60,7 @@ async function createDiscussedPhoto(createUser: CreateUser): Promise<PhotoHunt &
 
 test("Photo Stream", async ({ createUser, openPhone }) => {
   const photoHunt = await createPhotoHunt(createUser);
-  await fillStream(createUser, photoHunt);
+  await addStreamPhotos(createUser, photoHunt);
   const phone = await openPhone({ user: photoHunt.ben, path: photoHunt.streamPath });
   await expect(getPhotoTile(phone, "Mei")).toBeVisible();
   await captureScreen(phone, "photos");

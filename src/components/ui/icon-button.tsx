@@ -29,7 +29,7 @@ const getIconButtonClasses = cva("items-center justify-center rounded-full activ
   ],
 });
 
-export interface IconButtonProps {
+interface IconButtonProps {
   icon: IconComponent;
   /** The accessible name. */
   label: string;

@@ -25,12 +25,12 @@ export function AttemptNotice({ state, errorMessage }: AttemptNoticeProps): Reac
   }
   if (state.status !== "waiting") return null;
 
-  const guesses = state.entries.flatMap(({ payload }) =>
+  const queuedAnswers = state.entries.flatMap(({ payload }) =>
     payload.answer ? [`“${payload.answer}”`] : [],
   );
   const message =
-    guesses.length > 0
-      ? `We’ll check ${guesses.join(", ")} as soon as you’re connected.`
+    queuedAnswers.length > 0
+      ? `We’ll check ${queuedAnswers.join(", ")} as soon as you’re connected.`
       : "It’s saved on this phone and will be sent as soon as you’re connected.";
   return <Notice tone="warning" icon={CloudUpload} title="Waiting to upload" message={message} />;
 }

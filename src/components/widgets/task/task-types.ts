@@ -8,7 +8,7 @@ import type { IconComponent } from "@/components/ui/icon";
 import type { TaskType } from "@/shared/api/types";
 import { colors } from "@/shared/theme/tokens";
 
-export interface TaskTypeAppearance {
+interface TaskTypeAppearance {
   icon: IconComponent;
   color: string;
   /** The type's name, for organizers. */
