@@ -1,4 +1,5 @@
 import { getGrantStatus, getRewardProgress } from "./reward-status";
+import { getVocabulary } from "./vocabulary";
 
 const THRESHOLD = { thresholdPoints: 100, topRank: null };
 const TOP_THREE = { thresholdPoints: null, topRank: 3 };
@@ -17,6 +18,14 @@ it.each([
   [TOP_THREE, { score: 0, rank: null, hasEnded: false }, "Top 3 · not ranked", 0],
 ])("describes the progress toward %j at %j as %s", (reward, result, label, fraction) => {
   expect(getRewardProgress(reward, result)).toEqual({ label, fraction });
+});
+
+it("asks a tour's visitor to complete a stop", () => {
+  const result = { score: 120, rank: 1, hasEnded: false };
+
+  const { label } = getRewardProgress(THRESHOLD, result, getVocabulary({ format: "tour" }));
+
+  expect(label).toBe("Complete any stop");
 });
 
 it.each([

@@ -1,6 +1,7 @@
 import type { Hunt, Schemas } from "@/shared/api/types";
 
 import { formatCount, formatNumber, formatOrdinal } from "./format-number";
+import { DEFAULT_VOCABULARY, type Vocabulary } from "./vocabulary";
 
 type Condition = Pick<Schemas["Reward"], "thresholdPoints" | "topRank">;
 
@@ -30,6 +31,7 @@ export function formatRewardCondition({ thresholdPoints, topRank }: Condition): 
 export function getRewardProgress(
   reward: Condition,
   { score, rank, isRankWithheld, isDisqualified, hasEnded }: PlayerResult,
+  words: Vocabulary = DEFAULT_VOCABULARY,
 ): RewardProgress {
   if (isDisqualified) return { label: "Not while disqualified", fraction: 0 };
   if (reward.topRank !== null) {
@@ -47,7 +49,10 @@ export function getRewardProgress(
   const thresholdPoints = reward.thresholdPoints ?? 0;
   if (score >= thresholdPoints) {
     // A member who joined after the team reached the threshold earns it with their first completion.
-    return { label: hasEnded ? "Needed a task of your own" : "Complete any task", fraction: 1 };
+    return {
+      label: hasEnded ? `Needed a ${words.task} of your own` : `Complete any ${words.task}`,
+      fraction: 1,
+    };
   }
   const missingPoints = formatCount(thresholdPoints - score, "point");
   return {

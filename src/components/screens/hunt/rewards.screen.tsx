@@ -6,6 +6,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
 import { SectionHeader } from "@/components/ui/section-header";
 import { SkeletonList } from "@/components/ui/skeleton";
+import { useIsLargeText } from "@/components/ui/use-is-large-text";
 import { QueryContent } from "@/components/widgets/query/query-content";
 import { QueryOfflineBanner } from "@/components/widgets/query/query-offline-banner";
 import { EarnedRewardCard, LockedRewardCard } from "@/components/widgets/reward/reward-cards";
@@ -84,6 +85,8 @@ interface RewardSectionsProps {
 }
 
 function RewardSections({ hunt, rewards }: RewardSectionsProps): ReactElement {
+  const words = getVocabulary(hunt);
+  const isLargeText = useIsLargeText();
   const result = usePlayerResult(hunt);
   const [openRewardId, setOpenRewardId] = useState<string | null>(null);
   const openReward = rewards.find(({ id }) => id === openRewardId);
@@ -108,10 +111,10 @@ function RewardSections({ hunt, rewards }: RewardSectionsProps): ReactElement {
       )}
       <View className="-mx-1 flex-row flex-wrap gap-y-4">
         {lockedRewards.map((reward) => (
-          <View key={reward.id} className="w-1/2 px-1">
+          <View key={reward.id} className={isLargeText ? "w-full px-1" : "w-1/2 px-1"}>
             <LockedRewardCard
               reward={reward}
-              progress={result && getRewardProgress(reward, result)}
+              progress={result && getRewardProgress(reward, result, words)}
               onPress={() => setOpenRewardId(reward.id)}
             />
           </View>
@@ -121,7 +124,7 @@ function RewardSections({ hunt, rewards }: RewardSectionsProps): ReactElement {
         <RewardSheet
           reward={openReward}
           hunt={hunt}
-          progress={result && getRewardProgress(openReward, result)}
+          progress={result && getRewardProgress(openReward, result, words)}
           onClose={() => setOpenRewardId(null)}
         />
       )}

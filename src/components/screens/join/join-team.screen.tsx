@@ -13,7 +13,7 @@ export function JoinTeamScreen({ route }: RootScreenProps<"JoinTeam">): ReactEle
     <TeamPicker
       title="Choose a team"
       source={{ joinCode }}
-      rules={preview}
+      hunt={preview}
       onSubmit={(teamName) => enterHunt({ joinCode, teamName })}
     />
   );

@@ -24,6 +24,7 @@ import { getVocabulary } from "@/shared/domain/vocabulary";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import { useHuntPhase } from "@/shared/hooks/use-now";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
+import { VocabularyProvider } from "@/shared/providers/vocabulary.provider";
 import { useHuntSubscription } from "@/shared/realtime/use-hunt-subscription";
 import { usePhotoWatch } from "@/shared/realtime/use-photo-watch";
 
@@ -38,7 +39,11 @@ export function PhotoDetailScreen({ route }: RootScreenProps<"PhotoDetail">): Re
   const hunt = getQueryData(huntQuery);
   const photo = getQueryData(photoQuery);
   if (hunt && photo) {
-    return <LoadedPhoto key={photo.id} hunt={hunt} photo={photo} query={photoQuery} />;
+    return (
+      <VocabularyProvider value={getVocabulary(hunt)}>
+        <LoadedPhoto key={photo.id} hunt={hunt} photo={photo} query={photoQuery} />
+      </VocabularyProvider>
+    );
   }
   return (
     <Screen title="Photo" left={backButton}>

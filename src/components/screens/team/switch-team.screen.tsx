@@ -24,7 +24,7 @@ export function SwitchTeamScreen({
     <TeamPicker
       title="Switch team"
       source={{ huntId }}
-      rules={hunt}
+      hunt={hunt}
       currentTeamId={currentTeamId}
       onSubmit={submitTeam}
     />

@@ -56,7 +56,11 @@ function TeamContent({ huntId }: { huntId: string }): ReactElement {
   const { team } = progress;
   if (!team) {
     return (
-      <EmptyState illustration="people" title="No teams" message="This hunt is played solo." />
+      <EmptyState
+        illustration="people"
+        title="No teams"
+        message={`Everyone takes part in this ${getVocabulary(hunt).hunt} on their own.`}
+      />
     );
   }
 

@@ -68,7 +68,7 @@ export function ContentMenu({
   if (hunt.isOrganizer) {
     actions.push({
       label: `${hidden ? "Unhide" : "Hide"} ${type}`,
-      description: hidden ? "Players will see it again" : "Only organizers will see it",
+      description: hidden ? "Everyone will see it again" : "Only organizers will see it",
       icon: hidden ? Eye : EyeOff,
       onPress: () => setHidden(content, !hidden),
     });

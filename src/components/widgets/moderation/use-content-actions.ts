@@ -8,6 +8,7 @@ import {
   useSetContentHidden,
 } from "@/shared/api/moderation.queries";
 import type { ContentReference, ReportReason } from "@/shared/domain/photos";
+import { useVocabulary } from "@/shared/providers/vocabulary.provider";
 
 const CONTENT_NAMES = { photo: "Photo", comment: "Comment" };
 
@@ -27,6 +28,7 @@ interface ContentActions {
 
 /** The moderation of a hunt's photos and comments, with confirmations and result toasts. */
 export function useContentActions(huntId: string): ContentActions {
+  const words = useVocabulary();
   const confirm = useConfirm();
   const runAction = useToastAction();
   const hiding = useSetContentHidden(huntId);
@@ -39,7 +41,7 @@ export function useContentActions(huntId: string): ContentActions {
     setHidden: ({ type, id }, hidden) =>
       runAction(
         hiding.mutateAsync({ type, id, hidden }),
-        `${CONTENT_NAMES[type]} ${hidden ? "hidden from players" : "visible again"}`,
+        `${CONTENT_NAMES[type]} ${hidden ? `hidden from ${words.players}` : "visible again"}`,
       ),
 
     async deleteContent({ type, id }) {

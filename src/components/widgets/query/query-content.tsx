@@ -5,6 +5,7 @@ import { ErrorState } from "@/components/ui/error-state";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { isRefusal, NetworkError } from "@/shared/api/api-error";
 import { getErrorMessage } from "@/shared/api/error-messages";
+import { useVocabulary } from "@/shared/providers/vocabulary.provider";
 
 interface QueryState<Data> extends Pick<UseQueryResult<Data>, "data" | "error"> {
   refetch: () => Promise<unknown>;
@@ -26,11 +27,12 @@ export function QueryFallback<Data>({
   query,
   skeleton = <SkeletonList />,
 }: QueryFallbackProps<Data>): ReactElement {
+  const words = useVocabulary();
   if (!query.error) return <>{skeleton}</>;
   return (
     <ErrorState
       isOffline={query.error instanceof NetworkError}
-      message={getErrorMessage(query.error)}
+      message={getErrorMessage(query.error, words)}
       onRetry={() => query.refetch()}
     />
   );

@@ -17,6 +17,7 @@ import { createOptionalTextSchema } from "@/shared/api/field-schemas";
 import { REQUEST_LIMITS } from "@/shared/api/limits.generated";
 import { getPagingProps } from "@/shared/api/paging";
 import { type TeamSource, useTeamSearch } from "@/shared/api/teams.queries";
+import type { Hunt } from "@/shared/api/types";
 import {
   collapseWhitespace,
   formatTeamSize,
@@ -26,9 +27,8 @@ import {
   type Team,
   type TeamRules,
 } from "@/shared/domain/team";
-import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import { getVocabulary } from "@/shared/domain/vocabulary";
-import type { Hunt } from "@/shared/api/types";
+import { useBackButton } from "@/shared/hooks/use-header-buttons";
 
 import { TeamOption } from "./team-option";
 
@@ -37,8 +37,8 @@ const searchSchema = createOptionalTextSchema(REQUEST_LIMITS.switchTeam.teamName
 interface TeamPickerProps {
   title: string;
   source: TeamSource;
-  /** Undefined while unknown. The server enforces them either way. */
-  rules: (TeamRules & Pick<Hunt, "format">) | undefined;
+  /** Undefined while unknown. The server enforces its team rules either way. */
+  hunt: (TeamRules & Pick<Hunt, "format">) | undefined;
   currentTeamId?: string;
   /** Joins the named team, which the server creates if it is new. A rejection is shown. */
   onSubmit: (teamName: string) => Promise<void>;
@@ -48,7 +48,7 @@ interface TeamPickerProps {
 export function TeamPicker({
   title,
   source,
-  rules,
+  hunt,
   currentTeamId,
   onSubmit,
 }: TeamPickerProps): ReactElement {
@@ -62,8 +62,8 @@ export function TeamPicker({
   const namedTeam = query.data?.find(({ name }) => isSameTeamName(name, typedName));
   const selectedTeam = pressedTeam ?? namedTeam;
   const teamName = selectedTeam?.name ?? typedName;
-  const maxTeamSize = rules?.maxTeamSize ?? null;
-  const canCreateTeam = !rules?.requiresPreparedTeam;
+  const maxTeamSize = hunt?.maxTeamSize ?? null;
+  const canCreateTeam = !hunt?.requiresPreparedTeam;
   const isNewName = canCreateTeam && typedName !== "" && !namedTeam;
 
   function getUnavailableReason(team: Team): string | undefined {
@@ -90,7 +90,7 @@ export function TeamPicker({
     try {
       await onSubmit(teamName);
     } catch (error) {
-      setSubmitError(getErrorMessage(error, rules && getVocabulary(rules)));
+      setSubmitError(getErrorMessage(error, hunt && getVocabulary(hunt)));
       // The team may have closed or filled up since it was listed.
       void query.refetch();
     }

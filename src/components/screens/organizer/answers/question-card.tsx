@@ -58,7 +58,7 @@ function WrongAnswerRows({ hunt, task }: QuestionCardProps): ReactElement {
   if (!wrongAnswers) {
     if (!error) return <Skeleton className="h-11 rounded-tile" />;
     return (
-      <Notice tone="danger" message={getErrorMessage(error)}>
+      <Notice tone="danger" message={getErrorMessage(error, getVocabulary(hunt))}>
         <Button label="Try again" size="small" variant="secondary" onPress={() => refetch()} />
       </Notice>
     );

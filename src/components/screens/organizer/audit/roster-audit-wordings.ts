@@ -59,9 +59,9 @@ export const rosterAuditWordings = {
   joining_opened: { icon: LockOpen, formatText: () => "Reopened joining" },
   team_size_changed: {
     icon: Users,
-    formatText: ({ detail }) =>
+    formatText: ({ detail, words }) =>
       detail
-        ? `Limited teams to ${formatCount(Number(detail), "player")}`
+        ? `Limited teams to ${formatCount(Number(detail), words.player)}`
         : "Removed the limit on team size",
   },
   prepared_teams_required: { icon: Lock, formatText: () => "Allowed prepared teams only" },

@@ -10,6 +10,7 @@ import type { Hunt } from "@/shared/api/types";
 import { useWrongAnswers } from "@/shared/api/wrong-answers.queries";
 import { SECOND_MS } from "@/shared/domain/duration";
 import { formatCompetitorCount } from "@/shared/domain/format-competitors";
+import { capitalizeText, getVocabulary } from "@/shared/domain/vocabulary";
 import { useActivityRefetch } from "@/shared/realtime/use-activity-refetch";
 
 import { AcceptAnswerButton } from "../answers/accept-answer-button";
@@ -41,7 +42,7 @@ export function WrongAnswerCard({ hunt }: { hunt: Hunt }): ReactElement | null {
       </View>
       <View className="flex-row items-center gap-3">
         <Text variant="detail" tone="secondary" numberOfLines={2} className="flex-1">
-          Task {task.order + 1} accepts “{task.answers?.[0]}”
+          {capitalizeText(getVocabulary(hunt).task)} {task.order + 1} accepts “{task.answers?.[0]}”
         </Text>
         <AcceptAnswerButton hunt={hunt} task={task} wrongAnswer={wrongAnswer} />
       </View>

@@ -33,13 +33,6 @@ function createChoiceSchema(blankMessage: string): z.ZodType<typeof NO_CHOICE, t
   return z.object({ id: z.string(), name: z.string() }).refine(({ id }) => id !== "", blankMessage);
 }
 
-const creditSchema = z.object({
-  task: createChoiceSchema("Pick a task"),
-  player: createChoiceSchema("Pick a player"),
-  reason: createOptionalTextSchema(REASON_LIMITS),
-});
-
-type CreditValues = z.infer<typeof creditSchema>;
 type ChoiceName = "task" | "player";
 
 export function CreditTaskScreen({ route }: RootScreenProps<"CreditTask">): ReactElement {
@@ -57,7 +50,13 @@ function CreditForm({ huntId }: { huntId: string }): ReactElement {
   const creditMutation = useCreditTask(huntId);
   const [pickerName, setPickerName] = useState<ChoiceName | null>(null);
   const { control, formState, handleSubmit, setValue } = useForm({
-    resolver: zodResolver(creditSchema),
+    resolver: zodResolver(
+      z.object({
+        task: createChoiceSchema(`Pick a ${words.task}`),
+        player: createChoiceSchema(`Pick a ${words.player}`),
+        reason: createOptionalTextSchema(REASON_LIMITS),
+      }),
+    ),
     defaultValues: { task: NO_CHOICE, player: NO_CHOICE, reason: "" },
   });
   const [task, player] = useWatch({ control, name: ["task", "player"] });
@@ -73,7 +72,7 @@ function CreditForm({ huntId }: { huntId: string }): ReactElement {
     setPickerName(null);
   }
 
-  async function creditTask({ reason }: CreditValues): Promise<void> {
+  async function creditTask({ reason }: { reason: string }): Promise<void> {
     await creditMutation.mutateAsync({ taskId: task.id, participantId: player.id, reason });
     showToast({ tone: "success", message: `Credited to ${player.name}` });
     leaveScreen();
@@ -123,7 +122,7 @@ function CreditForm({ huntId }: { huntId: string }): ReactElement {
         characterLimit={REASON_LIMITS.maxLength}
       />
       {pickerName && (
-        <PickerOverlay title={`Pick a ${pickerName}`} onClose={() => setPickerName(null)}>
+        <PickerOverlay title={`Pick a ${words[pickerName]}`} onClose={() => setPickerName(null)}>
           {pickerName === "task" ? (
             <TaskPicker
               huntId={huntId}

@@ -21,18 +21,17 @@ import { type RosterTeam, useMovePlayer, useRosterTeams } from "@/shared/api/ros
 import type { Hunt } from "@/shared/api/types";
 import { toNameSearch } from "@/shared/domain/search-text";
 import { formatTeamSize, isTeamFull } from "@/shared/domain/team";
+import { getVocabulary } from "@/shared/domain/vocabulary";
 import { useBackButton } from "@/shared/hooks/use-header-buttons";
 import type { RootScreenProps } from "@/shared/interfaces/routes";
 
 import { NoTeams } from "./team-list";
 
-const TITLE = "Move player";
-
 type MovePlayerProps = RootScreenProps<"MovePlayer">["route"]["params"] & { hunt: Hunt };
 
 export function MovePlayerScreen({ route }: RootScreenProps<"MovePlayer">): ReactElement {
   return (
-    <EditorGate huntId={route.params.huntId} title={TITLE}>
+    <EditorGate huntId={route.params.huntId} title="Move">
       {(hunt) => <MovePlayer hunt={hunt} {...route.params} />}
     </EditorGate>
   );
@@ -44,6 +43,7 @@ function MovePlayer({
   displayName,
   currentTeamId,
 }: MovePlayerProps): ReactElement {
+  const words = getVocabulary(hunt);
   const navigation = useNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
@@ -57,7 +57,7 @@ function MovePlayer({
   async function movePlayer({ id: teamId, name }: RosterTeam): Promise<void> {
     const isConfirmed = await confirm({
       title: `Move to ${name}?`,
-      message: `${displayName} takes their completed tasks and points along. A task counts once per team. Both teams’ scores and uncollected rewards change to match.`,
+      message: `${displayName} takes their completed ${words.tasks} and points along. A ${words.task} counts once per team. Both teams’ scores and uncollected rewards change to match.`,
       confirmLabel: "Move",
     });
     if (!isConfirmed) return;
@@ -92,7 +92,7 @@ function MovePlayer({
 
   return (
     <Screen
-      title={TITLE}
+      title={`Move ${words.player}`}
       left={useBackButton()}
       layout="fill"
       footer={

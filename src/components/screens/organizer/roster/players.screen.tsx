@@ -26,11 +26,7 @@ import { AddTeamButton } from "./add-team-button";
 import { PlayerList } from "./player-list";
 import { TeamList } from "./team-list";
 
-const TABS = [
-  { value: "players", label: "Players" },
-  { value: "teams", label: "Teams" },
-] as const;
-type Tab = (typeof TABS)[number]["value"];
+type Tab = "players" | "teams";
 
 export function PlayersScreen({ route }: RootScreenProps<"Players">): ReactElement {
   const { huntId, tab = "players" } = route.params;
@@ -69,6 +65,10 @@ function Roster({ hunt, initialTab }: { hunt: Hunt; initialTab: Tab }): ReactEle
   const search = toNameSearch(text);
   const isArchived = hunt.status === "archived";
   const isTeamsTab = hunt.teamMode && tab === "teams";
+  const tabs = [
+    { value: "players", label: capitalizeText(words.players) },
+    { value: "teams", label: "Teams" },
+  ] as const;
 
   function openTab(newTab: Tab, team: RosterTeam | null = null): void {
     setTab(newTab);
@@ -94,7 +94,7 @@ function Roster({ hunt, initialTab }: { hunt: Hunt; initialTab: Tab }): ReactEle
       footer={isTeamsTab && !isArchived && <AddTeamButton huntId={hunt.id} />}
     >
       <View className="gap-3 px-gutter pb-3">
-        {hunt.teamMode && <SegmentedTabs options={TABS} value={tab} onChange={openTab} />}
+        {hunt.teamMode && <SegmentedTabs options={tabs} value={tab} onChange={openTab} />}
         {isArchived && <Notice message={getErrorCodeMessage("hunt_archived", words)} />}
         <SearchField
           label={isTeamsTab ? "Find a team" : `Find a ${words.player}`}

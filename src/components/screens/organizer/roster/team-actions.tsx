@@ -9,6 +9,7 @@ import { type RosterTeam, useDeleteTeam, useRenameTeam } from "@/shared/api/rost
 import type { Hunt } from "@/shared/api/types";
 import { formatTeamSize } from "@/shared/domain/team";
 import { useToastAction } from "@/components/widgets/query/use-toast-action";
+import { getVocabulary } from "@/shared/domain/vocabulary";
 
 import { NameSheet } from "./name-sheet";
 import { useDisqualifyAction } from "./use-disqualify-action";
@@ -42,7 +43,11 @@ export function TeamActions({
     };
     const isDeletable = target.memberCount === 0 && !target.isDisqualified;
     return [
-      { label: "Show players", icon: Users, onPress: () => onShowPlayers(target) },
+      {
+        label: `Show ${getVocabulary(hunt).players}`,
+        icon: Users,
+        onPress: () => onShowPlayers(target),
+      },
       { label: "Rename", icon: Pencil, onPress: () => setRenamedTeam(target) },
       isDeletable ? deleteAction : buildDisqualifyAction(target),
     ];

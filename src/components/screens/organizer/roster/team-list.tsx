@@ -10,6 +10,7 @@ import { getPagingProps } from "@/shared/api/paging";
 import { type RosterTeam, useRosterTeams } from "@/shared/api/roster.queries";
 import type { Hunt } from "@/shared/api/types";
 import { formatTeamSize, isClosedToNewcomers } from "@/shared/domain/team";
+import { useVocabulary } from "@/shared/providers/vocabulary.provider";
 
 import { RosterRow } from "./roster-row";
 import { TeamActions } from "./team-actions";
@@ -25,11 +26,12 @@ function formatDetail(team: RosterTeam, maxTeamSize: number | null): string {
 }
 
 export function NoTeams({ search }: { search: string }): ReactElement {
+  const words = useVocabulary();
   return search === "" ? (
     <EmptyState
       illustration="people"
       title="No teams yet"
-      message="Add teams for players to pick from, or let them create their own."
+      message={`Add teams for ${words.players} to pick from, or let them create their own.`}
     />
   ) : (
     <EmptyState illustration="magnifier" title="No team found" message="Try another name." />

@@ -14,6 +14,7 @@ import { createIntegerSchema } from "@/shared/api/field-schemas";
 import { REQUEST_LIMITS } from "@/shared/api/limits.generated";
 import { useUpdateJoiningRules } from "@/shared/api/roster.queries";
 import type { Hunt } from "@/shared/api/types";
+import { getVocabulary } from "@/shared/domain/vocabulary";
 
 const SUGGESTED_TEAM_SIZE = 5;
 const limits = REQUEST_LIMITS.updateJoiningRules.maxTeamSize;
@@ -27,6 +28,7 @@ export function TeamSizeSheet({
   hunt: Hunt;
   onClose: () => void;
 }): ReactElement {
+  const words = getVocabulary(hunt);
   const { errorMessage, runAction } = useEditorAction();
   const rulesMutation = useUpdateJoiningRules(hunt.id);
   const { control, handleSubmit, formState } = useForm({
@@ -46,13 +48,13 @@ export function TeamSizeSheet({
     <Sheet
       isOpen
       title="Team size"
-      message="Teams that are already larger keep their players."
+      message={`Teams that are already larger keep their ${words.players}.`}
       onClose={() => requestClose(onClose)}
     >
       <FormNumberField
         control={control}
         name="maxTeamSize"
-        label="Most players in a team"
+        label={`Most ${words.players} in a team`}
         min={limits.minimum}
         max={limits.maximum}
       />
