@@ -7,7 +7,7 @@ import { buildOpenApiDocument } from "../src/gateways/rest/plugins/openapi.js";
 
 // Building the app opens no connection, so the address is never used.
 const config = parseConfig({ DATABASE_URL: "postgres://", LOG_LEVEL: "silent" });
-const app = await buildApp(config, createContext(config));
+const app = await buildApp(config, await createContext(config));
 await app.ready();
 const document = JSON.stringify(buildOpenApiDocument(app), null, 2);
 await writeFile(new URL("../openapi.json", import.meta.url), `${document}\n`);

@@ -7,7 +7,7 @@ import { JobQueue } from "./repositories/job-queue.js";
 import { SharedReads } from "./repositories/shared-reads.js";
 import { SignalBus } from "./repositories/signal-bus.js";
 import { createDiskStorage } from "./storage/disk-storage.js";
-import { createS3Storage } from "./storage/s3-storage.js";
+import type { MediaStorage } from "./storage/media-storage.js";
 import type { Clock, Context } from "./usecases/context.js";
 import { createRateLimiters } from "./usecases/rate-limits.js";
 import { SessionCache } from "./usecases/sessions/session-cache.js";
@@ -18,10 +18,10 @@ const LOG_FLUSH_INTERVAL_MS = 200;
 const systemClock: Clock = { getTime: () => new Date() };
 
 /** Creates the services without connecting to anything. */
-export function createContext(
+export async function createContext(
   config: Config,
   { clock = systemClock, logger = createLogger(config) }: { clock?: Clock; logger?: Logger } = {},
-): Context {
+): Promise<Context> {
   const database = createDatabase({
     databaseUrl: config.databaseUrl,
     poolSize: config.databasePoolSize,
@@ -36,7 +36,7 @@ export function createContext(
     database,
     jobs: new JobQueue(database, (error) => logger.error({ err: error }, "The job queue failed")),
     logger,
-    mediaStorage: config.s3 ? createS3Storage(config.s3) : createDiskStorage(config.mediaDirectory),
+    mediaStorage: await createMediaStorage(config),
     operatorLinks: config.operatorLinks,
     storeLinks: config.storeLinks,
     publicOrigin: config.publicOrigin,
@@ -45,6 +45,13 @@ export function createContext(
     sessionCache: new SessionCache(database, signals),
     signals,
   };
+}
+
+/** The S3 SDK is loaded only when it is used, because it takes about 20 MB of memory. */
+async function createMediaStorage({ s3, mediaDirectory }: Config): Promise<MediaStorage> {
+  if (!s3) return createDiskStorage(mediaDirectory);
+  const { createS3Storage } = await import("./storage/s3-storage.js");
+  return createS3Storage(s3);
 }
 
 function createLogger({ logLevel }: Config): Logger {

@@ -24,7 +24,7 @@ function explainListenFailure(address: string): (error: unknown) => never {
 }
 
 export async function startServer(config: Config): Promise<RunningServer> {
-  const context = createContext(config);
+  const context = await createContext(config);
   const pendingMigrations = await explainDatabaseFailure(config.databaseUrl, () =>
     listPendingMigrations(context.database),
   );

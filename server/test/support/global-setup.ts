@@ -18,7 +18,7 @@ export default async function createTemplateDatabase(
   const template = await createTemporaryDatabase(config.databaseUrl);
   await migrateDatabase(template.url);
   // Starting once creates the job queue's schema.
-  const context = createContext({ ...config, databaseUrl: template.url });
+  const context = await createContext({ ...config, databaseUrl: template.url });
   await startContext(context);
   await closeContext(context);
 

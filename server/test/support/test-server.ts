@@ -37,7 +37,7 @@ export interface TestServer {
 
 /** Starts the app on loopback. Job workers do not run; a test calls their use cases. */
 export async function startTestServer(config: Config, clock: TestClock): Promise<TestServer> {
-  const context = createContext(config, { clock });
+  const context = await createContext(config, { clock });
   await startContext(context);
   const app = await buildApp(config, context);
   const origin = await app.listen({ host: "127.0.0.1", port: 0 });

@@ -1,3 +1,4 @@
+import type { Standing } from "../../domain/leaderboard.js";
 import type { Membership } from "../../repositories/memberships.js";
 import type { ServerMessage } from "../schemas/events.js";
 import type { Connection } from "./connection.js";
@@ -10,6 +11,8 @@ export interface Subscriber {
   isSynchronized: boolean;
   /** What it holds of the last tick's leaderboard: nothing, its own standing, or the rows too. */
   leaderboardState: "none" | "standing" | "rows";
+  /** The own standing that it was last sent. */
+  standing?: Standing;
 }
 
 /** Sends `message` to `subscribers`, serializing it once. */

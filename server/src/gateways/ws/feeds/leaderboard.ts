@@ -9,7 +9,7 @@ import { getStanding, type Ranking } from "./ranking.js";
 const MAX_SUBSCRIBERS_FOR_UNWATCHED_ROWS = 200;
 
 /** Requests are served after this many subscribers, since writing to 5,000 sockets takes long. */
-const SUBSCRIBERS_PER_TURN = 50;
+const SUBSCRIBERS_PER_TURN = 200;
 
 type SharedFields = Omit<
   Extract<ServerMessage, { type: "leaderboard" }>,
@@ -27,18 +27,12 @@ function createMessageBuilder(huntId: string, fields: SharedFields): MessageBuil
   return (own) => (own ? `${unclosedJson},"own":${JSON.stringify(own)}}` : sharedMessage);
 }
 
-function getChangedStanding(
-  previous: Ranking,
-  current: Ranking,
-  competitorId: string | null,
-): Standing | undefined {
-  const before = getStanding(previous, competitorId);
-  const after = getStanding(current, competitorId);
-  const isSame =
+function isSameStanding(before: Standing | undefined, after: Standing | undefined): boolean {
+  return (
     before?.rank === after?.rank &&
     before?.score === after?.score &&
-    before?.pointsBehind === after?.pointsBehind;
-  return isSame ? undefined : after;
+    before?.pointsBehind === after?.pointsBehind
+  );
 }
 
 /** Sends a snapshot or the changes to each subscriber who may see the leaderboard. */
@@ -75,10 +69,12 @@ export async function pushLeaderboard(
     const needsSnapshot =
       leaderboardState === "none" || (receivesRows && leaderboardState === "standing");
     const buildChange = receivesRows ? buildRowChange : buildStandingChange;
+    const standing = getStanding(current, membership.competitorId);
     const json = needsSnapshot
-      ? buildSnapshot(getStanding(current, membership.competitorId))
-      : buildChange(getChangedStanding(previous, current, membership.competitorId));
+      ? buildSnapshot(standing)
+      : buildChange(isSameStanding(subscriber.standing, standing) ? undefined : standing);
     if (json) connection.sendSerialized(json);
+    subscriber.standing = standing;
     subscriber.leaderboardState = receivesRows ? "rows" : "standing";
   }
 }
