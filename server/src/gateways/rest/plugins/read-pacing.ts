@@ -11,8 +11,15 @@ import type { Api } from "../api.js";
  */
 export function paceReads(api: Api): void {
   const runInSequence = pLimit(1);
-  api.addHook("onRequest", (request, _reply, done) => {
-    if (request.method !== "GET" || request.ws) done();
-    else void runInSequence(() => yieldToEventLoop()).then(() => done());
+  api.addHook("onRequest", (request, reply, done) => {
+    if (request.method !== "GET" || request.ws) {
+      done();
+      return;
+    }
+    void runInSequence(async () => {
+      await yieldToEventLoop();
+      // A client that timed out in the queue retries, so its first request would be wasted work.
+      if (request.socket.destroyed) reply.hijack();
+    }).then(() => done());
   });
 }
