@@ -52,22 +52,26 @@ export function listPrizeRows(
   const searchCondition = sql`AND (
     strpos(lower(display_name), lower(${search})) > 0
     OR strpos(normalized_team_name, nullif(${normalizedSearch}, '')) > 0)`;
-  // The holders are sorted first, so that grants are read only until the page is full.
+  const grants = sql`
+    SELECT * FROM reward_grants
+    WHERE participant_id = holder.id AND ${STATUS_CONDITIONS[status]}
+      ${rewardId ? sql`AND reward_id = ${rewardId}` : empty}
+      ${after ? sql`AND (participant_id <> ${after[2]} OR reward_id > ${after[3]})` : empty}`;
+  // Each OFFSET 0 keeps this order of work: sort the holders, then read grants until the page is full.
+  const sortedHolders = sql`
+    SELECT * FROM (${HOLDERS} WHERE competitors.hunt_id = ${huntId} AND profile.hunt_id = ${huntId}) AS holders
+    WHERE true ${search ? searchCondition : empty}
+      ${after ? sql`AND (sort_name, joined_at, id) >= (${after[0]}, ${after[1]}, ${after[2]})` : empty}
+    ORDER BY sort_name, joined_at, id
+    OFFSET 0`;
   return database.queryRows(sql`
     SELECT ${PRIZE_COLUMNS}, sort_name
     FROM (
-      SELECT * FROM (${HOLDERS} WHERE competitors.hunt_id = ${huntId} AND profile.hunt_id = ${huntId}) AS holders
-      WHERE true ${search ? searchCondition : empty}
-        ${after ? sql`AND (sort_name, joined_at, id) >= (${after[0]}, ${after[1]}, ${after[2]})` : empty}
+      SELECT * FROM (${sortedHolders}) AS holder WHERE EXISTS (${grants} OFFSET 0)
       ORDER BY sort_name, joined_at, id
+      LIMIT ${limit}
     ) AS holder
-    CROSS JOIN LATERAL (
-      SELECT * FROM reward_grants
-      WHERE participant_id = holder.id AND ${STATUS_CONDITIONS[status]}
-        ${rewardId ? sql`AND reward_id = ${rewardId}` : empty}
-        ${after ? sql`AND (participant_id <> ${after[2]} OR reward_id > ${after[3]})` : empty}
-      ORDER BY reward_id
-    ) AS grants
+    CROSS JOIN LATERAL (${grants}) AS grants
     ORDER BY sort_name, holder.joined_at, holder.id, reward_id
     LIMIT ${limit}`);
 }
