@@ -1,6 +1,7 @@
 import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 
 import type { FastifyRequest } from "fastify";
+import pLimit from "p-limit";
 import { Type } from "typebox";
 
 import { DomainError } from "../../domain/errors.js";
@@ -8,6 +9,9 @@ import { BinaryContent } from "../schemas/media.js";
 
 /** Documents a request whose only part is `file`. */
 export const FileUpload = Type.Object({ file: BinaryContent });
+
+/** Over all uploads, only this many chunks are read per turn of the event loop. */
+const limitChunks = pLimit(4);
 
 async function readFilePart(request: FastifyRequest, maxBytes: number): Promise<Buffer> {
   const part = await request.file({
@@ -22,7 +26,7 @@ async function readFilePart(request: FastifyRequest, maxBytes: number): Promise<
     chunks.push(chunk as Buffer);
     if (part.file.truncated) break;
     // Fast uploads would otherwise be parsed whole before any other request gets a turn.
-    await yieldToEventLoop();
+    await limitChunks(() => yieldToEventLoop());
   }
   if (part.file.truncated)
     throw new DomainError("file_too_large", `file exceeds ${maxBytes} bytes`);
