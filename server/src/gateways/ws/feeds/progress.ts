@@ -21,7 +21,11 @@ export async function pushProgress(
   subscribers: Subscriber[],
   allChanges: CompetitorChange[],
 ): Promise<void> {
-  const members = groupBy(subscribers, ({ membership }) => membership.competitorId);
+  const changedIds = new Set<string | null>(allChanges.map(({ id }) => id));
+  const members = groupBy(
+    subscribers.filter(({ membership }) => changedIds.has(membership.competitorId)),
+    ({ membership }) => membership.competitorId,
+  );
   const changes = allChanges.filter(({ id }) => members.has(id));
   if (changes.length === 0) return;
 

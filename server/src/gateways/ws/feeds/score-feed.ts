@@ -30,8 +30,10 @@ export function createScoreFeed({ database }: Context, huntId: string): Feed {
     const unsynchronized = subscribers.filter(({ isSynchronized }) => !isSynchronized);
     const changes = listCompetitorChanges(previous, current);
     confirmSubscriptions(huntId, unsynchronized);
-    await pushLeaderboard(huntId, subscribers, previous, current);
+    await Promise.all([
+      pushLeaderboard(huntId, subscribers, previous, current),
+      pushProgress(database, huntId, synchronized, changes),
+    ]);
     previous = current;
-    await pushProgress(database, huntId, synchronized, changes);
   };
 }
