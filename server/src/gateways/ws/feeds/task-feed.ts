@@ -35,8 +35,8 @@ export async function pushPlayedTasks(
   membersByCompetitor: Map<string | null, Subscriber[]>,
   tasks: PlayedTask[],
 ): Promise<void> {
-  const updates = tasks.flatMap((task) =>
-    task.competitorIds
+  const updates = tasks.flatMap(({ competitorIds, ...task }) =>
+    competitorIds
       .flatMap((competitorId) => membersByCompetitor.get(competitorId) ?? [])
       .map((subscriber) => ({ subscriber, task })),
   );
@@ -44,13 +44,9 @@ export async function pushPlayedTasks(
 
   const viewers = updates.map(({ subscriber }) => subscriber.membership);
   const presentTask = await loadTaskPresenter(database, huntId, tasks, viewers);
-  for (const [{ connection, membership }, ownUpdates] of groupBy(
-    updates,
-    ({ subscriber }) => subscriber,
-  )) {
-    const items = ownUpdates.map(({ task: { competitorIds, ...task } }) =>
-      presentTask(task, membership),
-    );
+  const updatesBySubscriber = groupBy(updates, ({ subscriber }) => subscriber);
+  for (const [{ connection, membership }, ownUpdates] of updatesBySubscriber) {
+    const items = ownUpdates.map(({ task }) => presentTask(task, membership));
     connection.send({ type: "tasks", huntId, items, removedIds: [] });
   }
 }
