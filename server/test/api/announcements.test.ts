@@ -14,6 +14,7 @@ import {
   sendCompletion,
 } from "../support/fixtures.js";
 import { getInbox, listNotificationKinds } from "../support/notifications.js";
+import { getOutcomesByRole } from "../support/roles.js";
 import { setUpTestServer, START_TIME } from "../support/test-server.js";
 import { subscribeToHunt } from "../support/test-socket.js";
 import { getOutcome, type JsonPage, type TestUser } from "../support/test-user.js";
@@ -239,5 +240,28 @@ describe("after 60 announcements at 09:30", () => {
     server.clock.setTime("2030-06-01T09:38:00Z");
     const { headers } = await sendAction(game, "announcements", { text: "Hi" });
     expect(headers["retry-after"]).toBe("120");
+  });
+});
+
+describe("access by owner, co-organizer, player and non-member", () => {
+  test("only members list announcements", async () => {
+    const outcomes = await getOutcomesByRole(
+      () => createLaunchedHunt(server),
+      (user, { hunt }) => user.sendRequest("GET", `/hunts/${hunt.id}/announcements`),
+    );
+    expect(outcomes).toEqual(["200", "200", "200", "404 not_found"]);
+  });
+
+  test.each([
+    ["announcements", { text: "Hi" }, {}, "201"],
+    ["delay-start", { minutes: 5 }, UPCOMING, "200"],
+    ["extend", { minutes: 5 }, {}, "200"],
+    ["end", {}, {}, "200"],
+  ])("only organizers post to %s", async (action, fields, huntFields, status) => {
+    const outcomes = await getOutcomesByRole(
+      () => createLaunchedHunt(server, huntFields),
+      (user, game) => sendAction({ ...game, organizer: user }, action, fields),
+    );
+    expect(outcomes).toEqual([status, status, "403 forbidden", "404 not_found"]);
   });
 });

@@ -1,3 +1,4 @@
+import sql from "sql-template-tag";
 import { describe, expect, test } from "vitest";
 
 import type { Dashboard } from "../../src/gateways/schemas/dashboard.js";
@@ -13,7 +14,7 @@ import {
 import { createHuntWithPhoto } from "../support/photos.js";
 import { setUpTestServer } from "../support/test-server.js";
 import { subscribeToHunt } from "../support/test-socket.js";
-import type { Json, TestUser } from "../support/test-user.js";
+import { createUser, getOutcome, type Json, type TestUser } from "../support/test-user.js";
 
 const server = await setUpTestServer();
 
@@ -161,6 +162,22 @@ test("only organizers receive activity events", async () => {
   await playerSocket.waitForMessage("pong");
 
   expect(playerSocket.messages.map(({ type }) => type)).not.toContain("activity");
+});
+
+test.each([
+  ["owner", "200"],
+  ["coOrganizer", "200"],
+  ["player", "403 forbidden"],
+  ["nonMember", "404 not_found"],
+] as const)("the %s gets %s", async (role, outcome) => {
+  const { organizer, hunt, ana } = await createGame();
+  const coOrganizer = await createUser(server);
+  await server.context.database.execute(sql`
+    INSERT INTO organizers (hunt_id, user_id, joined_at) VALUES (${hunt.id}, ${coOrganizer.id}, now())`);
+  const users = { owner: organizer, coOrganizer, player: ana, nonMember: await createUser(server) };
+  expect(getOutcome(await users[role].sendRequest("GET", `/hunts/${hunt.id}/dashboard`))).toBe(
+    outcome,
+  );
 });
 
 test("a task's completion rate stays within 100% after a scoring player leaves", async () => {

@@ -15,6 +15,7 @@ import {
   type LaunchedHunt,
 } from "../support/fixtures.js";
 import { createHuntWithPhoto, postPhoto } from "../support/photos.js";
+import { getOutcomesByRole } from "../support/roles.js";
 import { setUpTestServer } from "../support/test-server.js";
 import { getOutcome } from "../support/test-user.js";
 
@@ -253,3 +254,15 @@ describe("a tour", () => {
     expect(await listAlbumPaths(tour)).toEqual(["Deleted stops/Ana.jpg"]);
   });
 });
+
+test.each(["", "/results", "/completions", "/photos"])(
+  "only organizers read /exports%s",
+  async (path) => {
+    const outcomes = await getOutcomesByRole(
+      () => createLaunchedHunt(server),
+      (user, { hunt }) => user.sendRequest("GET", `/hunts/${hunt.id}/exports${path}`),
+    );
+
+    expect(outcomes).toEqual(["200", "200", "403 forbidden", "404 not_found"]);
+  },
+);

@@ -1,3 +1,4 @@
+import sql from "sql-template-tag";
 import { expect, test } from "vitest";
 
 import type { PreviewAction } from "../../src/domain/preview.js";
@@ -5,6 +6,7 @@ import type { PlayPreview } from "../../src/gateways/schemas/preview.js";
 import {
   createHunt,
   createLaunchedHunt,
+  createPlayer,
   createTask,
   getProgress,
   joinHunt,
@@ -31,6 +33,23 @@ function previewPlay(
     actions: actions.map((action) => ({ type: "complete", taskId: task.id, ...action })),
   });
 }
+
+test.each([
+  ["owner", 200],
+  ["coOrganizer", 200],
+  ["player", 403],
+  ["nonMember", 404],
+] as const)("a preview answers the %s with status %d", async (role, expectedStatus) => {
+  const { organizer: owner, hunt } = await createLaunchedHunt(server);
+  const coOrganizer = await createUser(server);
+  await server.context.database.execute(
+    sql`INSERT INTO organizers VALUES (${hunt.id}, ${coOrganizer.id}, now())`,
+  );
+  const player = await createPlayer(server, hunt);
+  const user = { owner, coOrganizer, player, nonMember: await createUser(server) }[role];
+  const response = await user.sendRequest("POST", `/hunts/${hunt.id}/preview`, { actions: [] });
+  expect(response.statusCode).toBe(expectedStatus);
+});
 
 test("an answer is checked by the rule of real play", async () => {
   const draft = await createDraft();

@@ -12,6 +12,7 @@ import {
   type HuntJson,
   type LaunchedHunt,
 } from "../support/fixtures.js";
+import { getOutcomesByRole } from "../support/roles.js";
 import { setUpTestServer } from "../support/test-server.js";
 import { subscribeToHunt } from "../support/test-socket.js";
 import { getOutcome, type JsonPage, type Method, type TestUser } from "../support/test-user.js";
@@ -239,4 +240,17 @@ describe("the list", () => {
       collectedCount: 1,
     });
   });
+});
+
+test.each([
+  ["GET", "prize-counts"],
+  ["GET", "prizes"],
+  ["GET", "prizes/CODE"],
+  ["POST", "prizes/CODE/collection"],
+  ["DELETE", "prizes/CODE/collection"],
+] as const)("%s %s is for the owner and co-organizers only", async (method, path) => {
+  const outcomes = await getOutcomesByRole(createGame, (user, { hunt, claimCode }) =>
+    user.sendRequest(method, `/hunts/${hunt.id}/${path.replace("CODE", claimCode)}`),
+  );
+  expect(outcomes).toEqual(["200", "200", "403 forbidden", "404 not_found"]);
 });

@@ -3,6 +3,7 @@ import { describe, expect, test } from "vitest";
 import { buildTaskBody, createHunt, createLaunchedHunt } from "../support/fixtures.js";
 import { sendUpload } from "../support/images.js";
 import { listTasks, previewImport } from "../support/imports.js";
+import { getOutcomesByRole } from "../support/roles.js";
 import { setUpTestServer } from "../support/test-server.js";
 import { createUser, getOutcome } from "../support/test-user.js";
 
@@ -51,6 +52,15 @@ describe("a preview", () => {
     const path = `/hunts/${hunt.id}/task-imports/preview`;
     const response = await sendUpload(organizer, Buffer.alloc(1024 * 1024 + 1), path);
     expect(getOutcome(response)).toBe("413 file_too_large");
+  });
+
+  test("is for the owner and co-organizers", async () => {
+    const outcomes = await getOutcomesByRole(
+      () => createLaunchedHunt(server),
+      (user, { hunt }) =>
+        sendUpload(user, Buffer.from("Type,Title"), `/hunts/${hunt.id}/task-imports/preview`),
+    );
+    expect(outcomes).toEqual(["200", "200", "403 forbidden", "404 not_found"]);
   });
 });
 

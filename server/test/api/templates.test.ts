@@ -18,6 +18,7 @@ import {
 } from "../support/fixtures.js";
 import { uploadImage } from "../support/images.js";
 import { listTasks } from "../support/imports.js";
+import { getOutcomesByRole } from "../support/roles.js";
 import { setUpTestServer } from "../support/test-server.js";
 import { createUser, getOutcome, type JsonPage, type TestUser } from "../support/test-user.js";
 
@@ -174,3 +175,14 @@ test.each(CREATIONS)("POST %s with one clientId creates once", async (path, body
 
   expect(second).toEqual(first);
 });
+
+test.each(CREATIONS.filter(([path]) => path.includes("{")))(
+  "POST %s is for the owner and co-organizers",
+  async (path, body) => {
+    const outcomes = await getOutcomesByRole(
+      () => createLaunchedHunt(server),
+      (user, { task }) => user.sendRequest("POST", fillPath(path, task), body),
+    );
+    expect(outcomes).toEqual(["201", "201", "403 forbidden", "404 not_found"]);
+  },
+);

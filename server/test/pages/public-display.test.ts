@@ -12,6 +12,7 @@ import {
 } from "../support/fixtures.js";
 import { uploadImage } from "../support/images.js";
 import { createHuntWithPhoto, postPhoto } from "../support/photos.js";
+import { getOutcomesByRole } from "../support/roles.js";
 import { setUpTestServer, startTestServer } from "../support/test-server.js";
 import { createUser, getOutcome } from "../support/test-user.js";
 
@@ -265,4 +266,17 @@ describe("a token", () => {
 
     expect(await getMediaOutcome(token, launched.photo.storageKey)).toBe("404 not_found");
   });
+});
+
+test.each([
+  ["GET", "200"],
+  ["PUT", "200"],
+  ["DELETE", "204"],
+] as const)("only organizers %s the link", async (method, expectedStatus) => {
+  const outcomes = await getOutcomesByRole(
+    () => createLaunchedHunt(server),
+    (user, { hunt }) => user.sendRequest(method, `/hunts/${hunt.id}/public-display`),
+  );
+
+  expect(outcomes).toEqual([expectedStatus, expectedStatus, "403 forbidden", "404 not_found"]);
 });
